@@ -1,0 +1,5 @@
+import type { Dependencies } from '../dependencies';
+
+export const removeExpiredCredentials: (
+  dependencies: Dependencies,
+) => Promise<void> = async () => {};

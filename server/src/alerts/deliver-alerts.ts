@@ -1,0 +1,3 @@
+import type { Dependencies } from '../dependencies';
+
+export const deliverAlerts: (dependencies: Dependencies) => Promise<void> = async () => {};

@@ -1,0 +1,53 @@
+import type { ClaimRecord } from '@mining-claims/core/claims/claim';
+import type { AreaGeometry } from '@mining-claims/core/geometry/types';
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../database/database';
+import { selectGeoJson } from '../database/geometry-sql';
+import type { Tables } from '../database/tables';
+
+/** Starts a query for whole claim records, removed ones included. */
+export function selectClaimRecords(
+  database: Database,
+  province: ProvinceCode,
+): SelectQueryBuilder<Tables, 'claims' | 'layerVersions', ClaimRecord> {
+  return database
+    .selectFrom('claims')
+    .innerJoin('layerVersions', (join) =>
+      join
+        .onRef('layerVersions.province', '=', 'claims.province')
+        .onRef('layerVersions.layerId', '=', 'claims.layerId'),
+    )
+    .select([
+      'claims.province',
+      'tenureId',
+      'kind',
+      'tenureRight',
+      'typeLabel',
+      'name',
+      'holder',
+      'holderNames',
+      'registryStatus',
+      'isLegacy',
+      'issuedAt',
+      'expiresAt',
+      'removedAt',
+      'areaHectares',
+      'cellKeys',
+      sql<string>`coalesce(last_seen_date, import_date)`.as('lastSeenImport'),
+      selectGeoJson<AreaGeometry>('geometry').as('geometry'),
+    ])
+    .where('claims.province', '=', province);
+}
+
+export async function findClaimRecord(
+  database: Database,
+  province: ProvinceCode,
+  tenureId: string,
+): Promise<ClaimRecord | null> {
+  return (
+    (await selectClaimRecords(database, province)
+      .where('tenureId', '=', tenureId)
+      .executeTakeFirst()) ?? null
+  );
+}

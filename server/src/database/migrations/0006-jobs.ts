@@ -1,0 +1,1 @@
+export const jobsMigration = `select 1`;

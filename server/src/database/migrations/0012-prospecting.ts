@@ -1,0 +1,1 @@
+export const prospectingMigration = `select 1`;

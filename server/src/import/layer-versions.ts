@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/database';
+import type { LayerVersionTable } from './tables';
+
+/** Records a successful import. Call it in the transaction that wrote the layer's rows. */
+export async function recordLayerImport(
+  database: Database,
+  { hasChanged, ...values }: Omit<LayerVersionTable, 'dataVersion'> & { hasChanged: boolean },
+): Promise<void> {
+  await database
+    .insertInto('layerVersions')
+    .values({ ...values, dataVersion: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['province', 'layerId'])
+        .doUpdateSet({
+          ...values,
+          dataVersion: sql`layer_versions.data_version + ${hasChanged ? 1 : 0}`,
+        }),
+    )
+    .execute();
+}

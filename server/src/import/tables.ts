@@ -1,0 +1,18 @@
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
+
+/** One row for each layer that has been imported or derived. */
+export interface LayerVersionTable {
+  province: ProvinceCode;
+  layerId: string;
+  /** Rises when the layer's rows change. Tiles, indexes and packs are rebuilt when behind it. */
+  dataVersion: number;
+  rowCount: number;
+  /** The date and the time of the last successful import, changed or not. */
+  importDate: CalendarDate;
+  updatedAt: Date;
+}
+
+export interface ImportTables {
+  layerVersions: LayerVersionTable;
+}

@@ -1,0 +1,4 @@
+export const removeUserMedia: (
+  dataDirectory: string,
+  userId: string,
+) => Promise<void> = async () => {};

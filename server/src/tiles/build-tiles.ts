@@ -1,0 +1,7 @@
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import type { Dependencies } from '../dependencies';
+
+export const buildTiles: (
+  dependencies: Dependencies,
+  province: ProvinceCode,
+) => Promise<void> = async () => {};

@@ -1,0 +1,4 @@
+import type { Dependencies } from '../dependencies';
+import type { ApiServer } from '../http/api-server';
+
+export const registerTileRoutes: (server: ApiServer, dependencies: Dependencies) => void = () => {};

@@ -1,0 +1,4 @@
+export {
+  createTemplateDatabase as setup,
+  dropTemplateDatabase as teardown,
+} from './template-database';
