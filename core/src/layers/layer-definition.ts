@@ -13,6 +13,19 @@ export type LayerGroup = (typeof LAYER_GROUPS)[number];
 export const LAYER_PRESETS = ['staking', 'geology', 'field'] as const;
 export type LayerPreset = (typeof LAYER_PRESETS)[number];
 
+/** What a layer's features count as in "what is here", the assessment and the targets. */
+export const LAYER_ROLES = [
+  'occurrences',
+  'geochemistry',
+  'drill-holes',
+  'mines',
+  'workings',
+  'faults',
+  'bedrock',
+  'surficial',
+] as const;
+export type LayerRole = (typeof LAYER_ROLES)[number];
+
 export const POINT_SHAPES = [
   'diamond',
   'picks',
@@ -77,6 +90,9 @@ export interface LayerDefinition {
   /** What one feature is called, such as `Mineral occurrence`. */
   featureLabel: string;
   group: LayerGroup;
+  role?: LayerRole;
+  /** Set when each feature is a copy of the feature with the same ID in that layer. */
+  copiedFromLayerId?: string;
   isPro: boolean;
   isVisibleByDefault: boolean;
   presets: readonly LayerPreset[];

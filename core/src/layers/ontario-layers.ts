@@ -1,0 +1,293 @@
+import { CREDITS } from './credits';
+import { ALWAYS_DRAWN, CLOSED, CONDITIONAL, createSingleClass, defineLayer } from './define-layer';
+import type { FieldDefinition, LayerDefinition } from './layer-definition';
+import * as templates from './layer-templates';
+import { LAND_COLORS, ROCK_CLASSES, WORKING_CLASSES } from './legend-classes';
+import { NATIONAL_LAYERS } from './national-layers';
+
+const OCCURRENCE_FIELDS: FieldDefinition[] = [
+  { key: 'STATUS', label: 'Status' },
+  { key: 'PRIMARY_COMMODITIES', label: 'Main commodities' },
+  { key: 'CLASS', label: 'Deposit type' },
+  { key: 'ALL_NAMES', label: 'Also known as' },
+  { key: 'TOWNSHIP', label: 'Township or area' },
+  { key: 'RGP_DISTRICT', label: 'Resident geologist district' },
+  { key: 'MDI_IDENT', label: 'Inventory number' },
+];
+
+export const ONTARIO_LAYERS: LayerDefinition[] = [
+  defineLayer({ ...templates.CLAIMS, ...CREDITS.ontarioRegistry }),
+  defineLayer({
+    id: 'patents-leases',
+    name: 'Patents and leases',
+    description: 'Mining patents, leases and licences of occupation',
+    featureLabel: 'Patent or lease',
+    group: 'tenure',
+    symbol: { kind: 'tenure' },
+    ...ALWAYS_DRAWN,
+    ...CREDITS.ontarioRegistry,
+  }),
+  templates.STAKING_GRID,
+  defineLayer({ ...templates.AVAILABLE_GROUND, ...CREDITS.ontarioRegistry }),
+  defineLayer({
+    id: 'held-tenure',
+    name: 'Held tenure',
+    description: 'Every cell under a claim, patent or lease',
+    featureLabel: 'Held ground',
+    group: 'tenure',
+    minZoom: 5,
+    symbol: { kind: 'area', fill: 'tint', classes: createSingleClass('Held', '#8A6F5C') },
+    ...CREDITS.ontarioRegistry,
+  }),
+  defineLayer({ ...templates.EXPIRED_CLAIMS, ...CREDITS.ontarioRegistry }),
+  defineLayer({
+    id: 'exploration-permits',
+    name: 'Exploration permits',
+    description: 'Early exploration plans and permits',
+    featureLabel: 'Exploration plan or permit',
+    group: 'tenure',
+    symbol: {
+      kind: 'area',
+      fill: 'outline',
+      classes: createSingleClass('Plan or permit', '#E8622C'),
+    },
+    fields: [
+      { key: 'EARLY_EXPLORATION_STATUS_DESC', label: 'Status' },
+      { key: 'TENURE_HOLDER', label: 'Holder' },
+      { key: 'SUBMISSION_DATE', label: 'Submitted' },
+      { key: 'TOWNSHIP_NAME', label: 'Township or area' },
+      { key: 'EARLY_EXPLORATION_NUMBER', label: 'Permit number' },
+    ],
+    ...CREDITS.ontarioRegistry,
+  }),
+
+  defineLayer({ ...templates.OCCURRENCES, fields: OCCURRENCE_FIELDS, ...CREDITS.ontarioSurvey }),
+  defineLayer({
+    id: 'gold-deposits',
+    name: 'Gold mines and deposits',
+    description: 'Where gold is a main commodity',
+    featureLabel: 'Gold mine or deposit',
+    group: 'geology',
+    copiedFromLayerId: 'occurrences',
+    symbol: {
+      kind: 'point',
+      shape: 'square',
+      classes: [
+        { category: 'mine', label: 'Gold mine, past or present', color: '#FFDD33' },
+        { category: 'deposit', label: 'Gold deposit', color: '#FFF2A8' },
+      ],
+    },
+    fields: OCCURRENCE_FIELDS,
+    ...CREDITS.ontarioSurvey,
+  }),
+  defineLayer({
+    ...templates.DRILL_HOLES,
+    fields: [
+      { key: 'COMPANY_NAME', label: 'Company' },
+      { key: 'PROPERTY_NAME', label: 'Property' },
+      { key: 'YEAR_DRILLED', label: 'Year drilled' },
+      { key: 'HOLE_TYPE', label: 'Type' },
+      { key: 'LENGTH', label: 'Length', unit: 'm' },
+      { key: 'AZIMUTH', label: 'Azimuth', unit: '°' },
+      { key: 'DIP', label: 'Dip', unit: '°' },
+      { key: 'OVERBURDEN', label: 'Overburden', unit: 'm' },
+      { key: 'COMMENTS', label: 'Comments' },
+      { key: 'TECH_ID', label: 'Assessment file' },
+      { key: 'HOLE_IDENT', label: 'Database number' },
+    ],
+    ...CREDITS.ontarioSurvey,
+  }),
+  defineLayer({
+    ...templates.BEDROCK,
+    symbol: {
+      kind: 'area',
+      fill: 'solid',
+      classes: [
+        ROCK_CLASSES.maficVolcanic,
+        ROCK_CLASSES.felsicVolcanic,
+        ROCK_CLASSES.metasedimentary,
+        ROCK_CLASSES.ultramafic,
+        ROCK_CLASSES.maficIntrusive,
+        ROCK_CLASSES.felsicIntrusive,
+        ROCK_CLASSES.metamorphic,
+        ROCK_CLASSES.sedimentary,
+        ROCK_CLASSES.other,
+      ],
+    },
+    fields: [
+      { key: 'ROCKTYPE_P', label: 'Rock types' },
+      { key: 'STRAT_P', label: 'Stratigraphy' },
+      { key: 'EON_P', label: 'Eon' },
+      { key: 'ERA_P', label: 'Era' },
+      { key: 'PERIOD_P', label: 'Period' },
+      { key: 'PROVINCE_P', label: 'Geological province' },
+      { key: 'TYPE_P', label: 'Map unit' },
+    ],
+    ...CREDITS.ontarioSurvey,
+  }),
+  defineLayer({
+    ...templates.SURFICIAL,
+    fields: [
+      { key: 'MATERIAL', label: 'Material' },
+      { key: 'AGE', label: 'Age' },
+    ],
+    ...CREDITS.ontarioSurvey,
+  }),
+  defineLayer({ ...templates.FAULTS, ...CREDITS.ontarioSurvey }),
+  defineLayer({
+    id: 'iron-formations',
+    name: 'Iron formations',
+    description: 'Banded iron formation, a host for gold',
+    featureLabel: 'Iron formation',
+    group: 'geology',
+    presets: ['geology'],
+    minZoom: 5,
+    symbol: {
+      kind: 'line',
+      isDashed: false,
+      classes: createSingleClass('Iron formation', '#C2502D'),
+    },
+    ...CREDITS.ontarioSurvey,
+  }),
+  defineLayer({
+    id: 'dikes',
+    name: 'Dikes',
+    description: 'Diabase and other dike swarms',
+    featureLabel: 'Dike',
+    group: 'geology',
+    presets: ['geology'],
+    minZoom: 6,
+    symbol: { kind: 'line', isDashed: true, classes: createSingleClass('Dike', '#B0679B') },
+    ...CREDITS.ontarioSurvey,
+  }),
+  defineLayer({ ...templates.ICE_FLOW, ...CREDITS.ontarioSurvey }),
+  defineLayer({ ...templates.WATER, ...CREDITS.ontarioOpen }),
+
+  defineLayer({ ...templates.GEOCHEMISTRY, ...CREDITS.ontarioSurvey }),
+  defineLayer({ ...templates.HEATMAP, ...CREDITS.ontarioSurvey }),
+
+  defineLayer({ ...templates.LIDAR_HILLSHADE, ...CREDITS.ontarioOpen }),
+
+  defineLayer({ ...templates.MINES, fields: OCCURRENCE_FIELDS, ...CREDITS.ontarioSurvey }),
+  defineLayer({
+    id: 'abandoned-mines',
+    name: 'Abandoned mines',
+    description: 'Sites in the provincial inventory; hazards may remain',
+    featureLabel: 'Abandoned mine site',
+    group: 'historic',
+    role: 'workings',
+    presets: ['field'],
+    symbol: { kind: 'point', shape: 'square', classes: createSingleClass('Mine site', '#B5482A') },
+    ...CREDITS.ontarioSurvey,
+  }),
+  defineLayer({
+    id: 'mine-workings',
+    name: 'Mine workings',
+    description: 'Shafts, adits, pits and trenches',
+    featureLabel: 'Mine working',
+    group: 'historic',
+    role: 'workings',
+    presets: ['field'],
+    minZoom: 6,
+    symbol: { kind: 'point', shape: 'triangle', classes: WORKING_CLASSES },
+    ...CREDITS.ontarioSurvey,
+  }),
+
+  defineLayer({
+    id: 'withdrawn-lands',
+    name: 'Withdrawn lands',
+    description: 'Withdrawals, notices and other dispositions: check in MLAS',
+    featureLabel: 'Withdrawn land',
+    group: 'land-status',
+    symbol: {
+      kind: 'area',
+      fill: 'hatch',
+      // The feed does not tell a withdrawal of mining rights from one of surface rights alone.
+      classes: [
+        {
+          category: 'disposition',
+          label: 'Non-mining disposition',
+          color: LAND_COLORS.conditional,
+          restriction: CONDITIONAL,
+        },
+        {
+          category: 'alienation',
+          label: 'Withdrawal or notice',
+          color: LAND_COLORS.closed,
+          restriction: CONDITIONAL,
+        },
+      ],
+    },
+    fields: [
+      { key: 'ALIEN_DESC', label: 'Description' },
+      { key: 'JUSTIFICAT', label: 'Reason' },
+      { key: 'ALIEN_ID', label: 'Order or notice' },
+      { key: 'TITLE_TYPE', label: 'Type of title' },
+      { key: 'DISPOSITIO', label: 'Rights' },
+      { key: 'EFFECTIVE_', label: 'In effect from' },
+    ],
+    ...ALWAYS_DRAWN,
+    ...CREDITS.ontarioRegistry,
+  }),
+  defineLayer({
+    ...templates.PROTECTED_AREAS,
+    symbol: {
+      kind: 'area',
+      fill: 'hatch',
+      classes: [
+        {
+          category: 'park',
+          label: 'Provincial park',
+          color: LAND_COLORS.park,
+          restriction: CLOSED,
+        },
+        {
+          category: 'conservation-reserve',
+          label: 'Conservation reserve',
+          color: LAND_COLORS.otherProtected,
+          restriction: CLOSED,
+        },
+        {
+          category: 'federal',
+          label: 'Federal protected area',
+          color: '#3B7A57',
+          restriction: CLOSED,
+        },
+      ],
+    },
+    fields: [
+      { key: 'PROVINCIAL_PARK_CLASS_ENG', label: 'Park class' },
+      { key: 'STATUS_ENG', label: 'Status' },
+      { key: 'LEGISLATION', label: 'Legislation' },
+      { key: 'REGULATION_NUMBER', label: 'Regulation' },
+    ],
+    ...CREDITS.ontarioOpen,
+  }),
+  defineLayer({ ...templates.FIRST_NATION_RESERVES, ...CREDITS.ontarioOpen }),
+  defineLayer({
+    id: 'crown-land-use',
+    name: 'Crown land use',
+    description: 'The land use policy for each area',
+    featureLabel: 'Land use area',
+    group: 'land-status',
+    minZoom: 5,
+    symbol: {
+      kind: 'area',
+      fill: 'tint',
+      classes: [
+        { category: 'general', label: 'General use', color: '#D9CFA3' },
+        { category: 'enhanced', label: 'Enhanced management', color: '#A9BCE0' },
+        { category: 'protected', label: 'Park or reserve', color: LAND_COLORS.otherProtected },
+        { category: 'other', label: 'Other designation', color: '#C9B3A6' },
+      ],
+    },
+    fields: [
+      { key: 'DESIGNATION_ENG', label: 'Designation' },
+      { key: 'CATEGORY_ENG', label: 'Category' },
+      { key: 'POLICY_IDENT', label: 'Policy number' },
+    ],
+    ...CREDITS.ontarioOpen,
+  }),
+
+  ...NATIONAL_LAYERS,
+];
