@@ -1,0 +1,93 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import type { Polygon } from 'geojson';
+import { listPolygons, type AreaGeometry, type Position } from '../geometry/types';
+import { measureCellOverlap, SLIVER_FRACTION } from './cell-overlap';
+import {
+  toCellKey,
+  toGridPosition,
+  type Cell,
+  type CellKey,
+  type GridPosition,
+  type StakingGrid,
+} from './staking-grid';
+
+/** About 20,000 km². No title is near this size, so a larger polygon is a fault in the data. */
+export const MAX_SPANNED_CELL_COUNT = 100_000;
+
+/** How far an edge may lie from a grid line and still follow it, in cell widths. */
+const GRID_LINE_TOLERANCE = 0.1;
+
+function isSameGridLine(a: number, b: number): boolean {
+  const line = Math.round(a);
+  return Math.abs(a - line) < GRID_LINE_TOLERANCE && Math.abs(b - line) < GRID_LINE_TOLERANCE;
+}
+
+function followsGridLines(ring: GridPosition[]): boolean {
+  return ring.every(([column, row], index) => {
+    const [nextColumn, nextRow] = ring[index + 1] ?? [column, row];
+    return isSameGridLine(column, nextColumn) || isSameGridLine(row, nextRow);
+  });
+}
+
+/** Returns the cells that the bounding box of `ring` reaches into by more than `margin`. */
+function listSpannedCells(ring: GridPosition[], margin: number): Cell[] {
+  let [minColumn, minRow, maxColumn, maxRow] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [column, row] of ring) {
+    minColumn = Math.min(minColumn, column);
+    maxColumn = Math.max(maxColumn, column);
+    minRow = Math.min(minRow, row);
+    maxRow = Math.max(maxRow, row);
+  }
+  const cellCount = Math.round((maxColumn - minColumn) * (maxRow - minRow));
+  if (cellCount > MAX_SPANNED_CELL_COUNT)
+    throw new RangeError(
+      `A polygon may span at most ${MAX_SPANNED_CELL_COUNT} cells, received ${cellCount}`,
+    );
+
+  const cells: Cell[] = [];
+  for (let row = Math.floor(minRow + margin); row <= maxRow - margin; row++)
+    for (let column = Math.floor(minColumn + margin); column <= maxColumn - margin; column++)
+      cells.push({ column, row });
+  return cells;
+}
+
+function listCellsByCentre(gridRings: GridPosition[][]): CellKey[] {
+  const polygon: Polygon = { type: 'Polygon', coordinates: gridRings };
+  return listSpannedCells(gridRings[0] ?? [], GRID_LINE_TOLERANCE)
+    .filter(({ column, row }) => booleanPointInPolygon([column + 0.5, row + 0.5], polygon))
+    .map(toCellKey);
+}
+
+function listCellsByOverlap(grid: StakingGrid, polygons: Position[][][]): CellKey[] {
+  const overlaps = new Map<CellKey, number>();
+  for (const rings of polygons) {
+    const outerRing = (rings[0] ?? []).map((position) => toGridPosition(grid, position));
+    for (const cellKey of listSpannedCells(outerRing, 0).map(toCellKey)) {
+      const overlap = measureCellOverlap(grid, cellKey, { type: 'Polygon', coordinates: rings });
+      overlaps.set(cellKey, (overlaps.get(cellKey) ?? 0) + overlap);
+    }
+  }
+  return [...overlaps]
+    .sort(([, a], [, b]) => b - a)
+    .filter(([, overlap], rank) => overlap > SLIVER_FRACTION || rank === 0)
+    .map(([cellKey]) => cellKey);
+}
+
+/**
+ * Returns the cells that a title covers, in ascending order, and always at least one. A title that
+ * follows the grid covers the cells whose centres it contains. A clipped or legacy title covers
+ * those that it overlaps by more than a sliver. The rings of `geometry` must be closed.
+ */
+export function listCoveredCellKeys(
+  grid: StakingGrid,
+  { geometry, isLegacy }: { geometry: AreaGeometry; isLegacy: boolean },
+): CellKey[] {
+  const polygons = listPolygons(geometry);
+  const gridPolygons = polygons.map((rings) =>
+    rings.map((ring) => ring.map((position) => toGridPosition(grid, position))),
+  );
+  const isOnGrid = !isLegacy && gridPolygons.every((rings) => rings.every(followsGridLines));
+  const centreKeys = isOnGrid ? gridPolygons.flatMap(listCellsByCentre) : [];
+  const cellKeys = centreKeys.length > 0 ? centreKeys : listCellsByOverlap(grid, polygons);
+  return cellKeys.length === 1 ? cellKeys : [...new Set(cellKeys)].sort((a, b) => a - b);
+}

@@ -1,0 +1,98 @@
+import type { SourceLocation, SourceRow, TenureRow, TenureSource } from '../source-definition';
+import { readDate, readText, requireAreaGeometry, requireText } from './tenure-fields';
+import { TITLE_HISTORY_LAYER_ID, type TitleHistorySource } from './title-history-source';
+
+const SERVICE_URL = 'https://novarocmaps.novascotia.ca/arcgis/rest/services/NovaRoc/MapServer';
+const ID_FIELD = 'TENURE_NUMBER_ID';
+const STATUS_FIELD = 'MINERAL_TENURE_STATUS_CODE';
+
+const STATUS_LABELS = new Map([
+  ['GOOD_STAND', 'Good standing'],
+  ['PENDING', 'Application pending'],
+  ['APPL_RNWL', 'Renewal applied for'],
+  ['PEND_RGP', 'Regroup pending'],
+  ['APPL_TRANS', 'Transfer applied for'],
+  ['PEND_EXPIRY', 'Expiry pending'],
+  ['EXPIRED', 'Expired'],
+]);
+
+function locateLayer(layerId: number, layerName: string): SourceLocation {
+  return { protocol: 'arcgis', serviceUrl: SERVICE_URL, layerId, layerName };
+}
+
+/** Any other status, known or not, holds its ground. */
+function isTerminated(row: SourceRow, status: string | null): boolean {
+  if (status === 'EXPIRED') return readDate(row, 'TERMINATION_DATE') !== null;
+  return status === 'TERMINATED' || status === 'CANCELLED';
+}
+
+/** Recognises a lease in a file that has both kinds: by its type code, or a number such as `98-1`. */
+function isLeaseRow(row: SourceRow): boolean {
+  return (
+    readText(row, 'MTA_TITLE_TYPE_CODE') === 'MLE' ||
+    readText(row, 'MTA_TENURE_TYPE_CODE') === 'MLE' ||
+    /^\d\d-\d+$/.test(requireText(row, ID_FIELD))
+  );
+}
+
+function parseTitle(row: SourceRow, isLease: boolean): TenureRow | null {
+  const status = readText(row, STATUS_FIELD);
+  if (isTerminated(row, status)) return null;
+  const grantedKind = isLease ? 'lease' : 'claim';
+  return {
+    tenureId: requireText(row, ID_FIELD),
+    kind: status === 'PENDING' ? 'application' : grantedKind,
+    tenureRight: 'mineral',
+    typeLabel: isLease ? 'Mineral lease' : 'Exploration licence',
+    name: null,
+    holder: null,
+    holderNames: [],
+    registryStatus: status && (STATUS_LABELS.get(status) ?? status),
+    isLegacy: false,
+    issuedAt: readDate(row, 'ISSUE_DATE'),
+    expiresAt: readDate(row, 'EXPIRY_DATE', 'GOOD_TO_DATE'),
+    geometry: requireAreaGeometry(row),
+  };
+}
+
+const SHARED_DEFINITION = {
+  layerId: 'claims',
+  requiredFields: [ID_FIELD, STATUS_FIELD, 'EXPIRY_DATE'],
+  needsPermission: false,
+  isConfirmed: true,
+  readTenureId: (row: SourceRow) => readText(row, ID_FIELD),
+};
+
+export const NOVA_SCOTIA_TENURE_SOURCES: TenureSource[] = [
+  {
+    ...SHARED_DEFINITION,
+    id: 'ns-claims',
+    location: locateLayer(1, 'Exploration Licences'),
+    parseRow: (row) => parseTitle(row, isLeaseRow(row)),
+  },
+  {
+    ...SHARED_DEFINITION,
+    id: 'ns-leases',
+    location: locateLayer(7, 'Mineral Leases'),
+    parseRow: (row) => parseTitle(row, true),
+  },
+];
+
+/** Unconfirmed: the layer was seen in a sibling service, and its fields are assumed. */
+export const NOVA_SCOTIA_HISTORY_SOURCE: TitleHistorySource = {
+  id: 'ns-title-history',
+  layerId: TITLE_HISTORY_LAYER_ID,
+  location: locateLayer(20, 'Inactive Licences'),
+  requiredFields: [ID_FIELD],
+  needsPermission: false,
+  isConfirmed: false,
+  parseRow: (row) => ({
+    tenureId: requireText(row, ID_FIELD),
+    revision: Number(readText(row, 'REVISION_NUMBER')) || 0,
+    holder: null,
+    fromDate: readDate(row, 'ISSUE_DATE'),
+    toDate: readDate(row, 'TERMINATION_DATE', 'EXPIRY_DATE'),
+    endReason: readText(row, STATUS_FIELD) === 'CANCELLED' ? 'cancelled' : 'unknown',
+    geometry: requireAreaGeometry(row),
+  }),
+};

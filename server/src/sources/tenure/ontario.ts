@@ -1,0 +1,138 @@
+import type { TenureKind } from '@mining-claims/core/claims/claim';
+import type { SourceLocation, SourceRow, TenureSource } from '../source-definition';
+import { parseCurrentHolders, parseFormerHolders } from './ontario-holders';
+import {
+  readDate,
+  readText,
+  requireAreaGeometry,
+  requireText,
+  toSentenceCase,
+} from './tenure-fields';
+import {
+  TITLE_HISTORY_LAYER_ID,
+  type TitleHistoryRow,
+  type TitleHistorySource,
+} from './title-history-source';
+
+const OPERATIONAL_ARCHIVE_URL =
+  'https://www.geologyontario.mines.gov.on.ca/mmd/mines/documents/claimaps/mlas_operational_gis_data.zip';
+
+// Each list of field names has the REST service's name, then the shapefile's.
+const ID_FIELDS = ['TENURE_NUMBER_ID', 'TENURE_NUM'];
+
+function locateMember(memberPattern: RegExp): SourceLocation {
+  return { protocol: 'file', url: OPERATIONAL_ARCHIVE_URL, memberPattern };
+}
+
+const claimSource: TenureSource = {
+  id: 'on-claims',
+  layerId: 'claims',
+  location: locateMember(/Operational_Cell_Claims\.shp$/i),
+  // The only fields that have the same name in both forms.
+  requiredFields: ['ISSUE_DATE', 'HOLDER'],
+  needsPermission: true,
+  isConfirmed: true,
+  readTenureId: (row) => readText(row, ...ID_FIELDS),
+  parseRow: (row) => ({
+    tenureId: requireText(row, ...ID_FIELDS),
+    kind: 'claim',
+    tenureRight: 'mineral',
+    typeLabel: toSentenceCase(readText(row, 'TITLE_TYPE_DESC', 'TITLE_TY_1') ?? 'Mining claim'),
+    name: null,
+    ...parseCurrentHolders(readText(row, 'HOLDER')),
+    registryStatus: readText(row, 'TENURE_STATUS_DESC', 'TENURE_S_1'),
+    isLegacy: false,
+    issuedAt: readDate(row, 'ISSUE_DATE'),
+    // Forfeiture follows the due date, which extensions move past the anniversary.
+    expiresAt: readDate(row, 'CLAIM_DUE_DATE', 'CLAIM_DUE_'),
+    geometry: requireAreaGeometry(row),
+  }),
+};
+
+const LAND_TENURE_TYPES = {
+  patent: { idPrefix: 'PAT', label: 'Mining patent' },
+  licence: { idPrefix: 'MLO', label: 'Licence of occupation' },
+  lease: { idPrefix: 'LEA', label: 'Mining lease' },
+} satisfies Partial<Record<TenureKind, unknown>>;
+
+/** Unconfirmed: the values of the type field. Any other value is taken for a lease. */
+function readLandTenureKind(row: SourceRow): keyof typeof LAND_TENURE_TYPES {
+  const description = `${readText(row, 'TITLE_TYPE_DESC', 'TITLE_TYPE')} ${readText(row, ...ID_FIELDS)}`;
+  if (/\bpat/i.test(description)) return 'patent';
+  return /licen[cs]e|\b[ME]LO\b/i.test(description) ? 'licence' : 'lease';
+}
+
+/** A bare number gets a prefix, because a claim can have the same number. */
+function readLandTenureId(row: SourceRow): string {
+  const number = requireText(row, ...ID_FIELDS);
+  if (!/^\d+$/.test(number)) return number;
+  return `${LAND_TENURE_TYPES[readLandTenureKind(row)].idPrefix}-${number}`;
+}
+
+const landTenureSource: TenureSource = {
+  id: 'on-patents-leases',
+  layerId: 'patents-leases',
+  location: locateMember(/(?<!Non_)Mining_Land_Tenure\.shp$/i),
+  requiredFields: [],
+  needsPermission: true,
+  isConfirmed: true,
+  readTenureId: (row) => readText(row, ...ID_FIELDS) && readLandTenureId(row),
+  parseRow(row) {
+    const kind = readLandTenureKind(row);
+    const { label } = LAND_TENURE_TYPES[kind];
+    const rights = readText(row, 'DISPOSITION_LEGAL_RIGHT_DESC', 'DISPOSITIO');
+    return {
+      tenureId: readLandTenureId(row),
+      kind,
+      tenureRight: 'mineral',
+      typeLabel: rights ? `${label} (${rights.toLowerCase()})` : label,
+      name: null,
+      ...parseCurrentHolders(readText(row, 'HOLDER')),
+      registryStatus: readText(row, 'TENURE_STATUS_DESC', 'STATUS'),
+      isLegacy: true,
+      issuedAt: readDate(row, 'ISSUE_DATE'),
+      expiresAt: readDate(row, 'EXPIRY_DATE', 'EXPIRY_DAT'),
+      geometry: requireAreaGeometry(row),
+    };
+  },
+};
+
+/**
+ * Both come from the daily archive, and the claims are read first. Leases that were older than the
+ * claims would make a conversion to lease look like a lapse.
+ */
+export const ONTARIO_TENURE_SOURCES: TenureSource[] = [claimSource, landTenureSource];
+
+const END_REASONS = new Map<string, TitleHistoryRow['endReason']>([
+  ['Cancelled', 'cancelled'],
+  ['Amalgamated', 'amalgamated'],
+  ['Merged', 'amalgamated'],
+  ['Leased', 'leased'],
+]);
+
+function readEndReason(row: SourceRow): TitleHistoryRow['endReason'] {
+  const status = readText(row, 'STATUS') ?? '';
+  return /^(Active|Hold)/.test(status) ? null : (END_REASONS.get(status) ?? 'unknown');
+}
+
+export const ONTARIO_HISTORY_SOURCE: TitleHistorySource = {
+  id: 'on-title-history',
+  layerId: TITLE_HISTORY_LAYER_ID,
+  location: locateMember(/Cancelled_Claim_Polygons\.shp$/i),
+  requiredFields: ['TENURE_NUM', 'STATUS'],
+  needsPermission: true,
+  isConfirmed: true,
+  parseRow(row) {
+    const holder = parseFormerHolders(readText(row, 'HOLDER'));
+    if (holder && /\btest\b|do not use/i.test(holder)) return null;
+    return {
+      tenureId: requireText(row, ...ID_FIELDS),
+      revision: Number(readText(row, 'REVISION_N')) || 0,
+      holder,
+      fromDate: readDate(row, 'ISSUE_DATE'),
+      toDate: readDate(row, 'TERMINATIO'),
+      endReason: readEndReason(row),
+      geometry: requireAreaGeometry(row),
+    };
+  },
+};

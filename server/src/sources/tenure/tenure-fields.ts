@@ -1,0 +1,67 @@
+import { isAreaGeometry, type AreaGeometry } from '@mining-claims/core/geometry/types';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
+import type { SourceRow } from '../source-definition';
+
+/** One field of a row is malformed. The rest of the row may still be read without it. */
+export class UnreadableFieldError extends Error {
+  constructor(
+    readonly fieldName: string,
+    value: unknown,
+  ) {
+    super(`${fieldName} must be a date, received ${JSON.stringify(value)}`);
+  }
+}
+
+/** Registries write these for a missing date. The first is a DBF date of zeros. */
+const PLACEHOLDER_DATES = new Set(['1899-11-30', '1899-12-30', '1900-01-01']);
+const EPOCH_MILLISECONDS = /^-?\d{9,}$/;
+const YEAR_MONTH_DAY = /^(\d{4})[-/]?(\d{2})[-/]?(\d{2})(?:$|[TZ ])/;
+
+function findFieldName({ attributes }: SourceRow, fieldNames: string[]): string | undefined {
+  return fieldNames.find((fieldName) => (attributes[fieldName] ?? null) !== null);
+}
+
+/** Returns the value of the first of `fieldNames` that has one. */
+export function readText(row: SourceRow, ...fieldNames: string[]): string | null {
+  const fieldName = findFieldName(row, fieldNames);
+  return fieldName ? String(row.attributes[fieldName]) : null;
+}
+
+export function requireText(row: SourceRow, ...fieldNames: string[]): string {
+  const text = readText(row, ...fieldNames);
+  if (text === null) throw new Error(`The row has no ${fieldNames.join(' or ')}`);
+  return text;
+}
+
+function formatUtcDate(epochMilliseconds: number): CalendarDate | null {
+  const date = new Date(epochMilliseconds);
+  const year = date.getUTCFullYear();
+  return year >= 1000 && year <= 9999 ? date.toISOString().slice(0, 10) : null;
+}
+
+function parseDate(text: string): CalendarDate | null {
+  if (text === '0' || EPOCH_MILLISECONDS.test(text)) return formatUtcDate(Number(text));
+  const date = YEAR_MONTH_DAY.exec(text)?.slice(1).join('-');
+  // Date.parse turns 30 February into a day of March, which then differs from `date`.
+  return date && formatUtcDate(Date.parse(date)) === date ? date : null;
+}
+
+/** Reads epoch milliseconds as their UTC date, and text by its first date, with no zone conversion. */
+export function readDate(row: SourceRow, ...fieldNames: string[]): CalendarDate | null {
+  const fieldName = findFieldName(row, fieldNames);
+  if (!fieldName) return null;
+  const date = parseDate(String(row.attributes[fieldName]));
+  if (!date) throw new UnreadableFieldError(fieldName, row.attributes[fieldName]);
+  return PLACEHOLDER_DATES.has(date) ? null : date;
+}
+
+export function requireAreaGeometry({ geometry }: SourceRow): AreaGeometry {
+  if (!geometry || !isAreaGeometry(geometry))
+    throw new Error(`geometry must be a polygon, received ${geometry?.type ?? null}`);
+  return geometry;
+}
+
+/** `LICENCE OF OCCUPATION` becomes `Licence of occupation`. */
+export function toSentenceCase(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1).toLowerCase();
+}
