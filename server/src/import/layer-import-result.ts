@@ -15,3 +15,7 @@ export interface LayerImportResult {
   changedClaimCount?: number;
   openedCellCount?: number;
 }
+
+export function isFailure({ status }: Pick<LayerImportResult, 'status'>): boolean {
+  return status === 'rejected' || status === 'failed';
+}

@@ -11,12 +11,10 @@ export async function recordLayerImport(
     .insertInto('layerVersions')
     .values({ ...values, dataVersion: 1 })
     .onConflict((conflict) =>
-      conflict
-        .columns(['province', 'layerId'])
-        .doUpdateSet({
-          ...values,
-          dataVersion: sql`layer_versions.data_version + ${hasChanged ? 1 : 0}`,
-        }),
+      conflict.columns(['province', 'layerId']).doUpdateSet({
+        ...values,
+        dataVersion: sql`layer_versions.data_version + ${hasChanged ? 1 : 0}`,
+      }),
     )
     .execute();
 }

@@ -1,0 +1,58 @@
+import { pipeline } from 'node:stream/promises';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+import Cursor from 'pg-cursor';
+import type { Database } from '../database/database';
+import type { Tables } from '../database/tables';
+import type { Dependencies } from '../dependencies';
+import { formatCopyChunks, type CopyRow } from './copy-format';
+
+/** One connection that holds a lock. Its lock and temporary tables end with it, also after a kill. */
+export interface ImportSession {
+  database: Database;
+  /** Streams `rows`, whose values are in the table's column order, into `tableName`. */
+  copyRows(tableName: string, rows: AsyncIterable<CopyRow>): Promise<void>;
+}
+
+/** The defaults suit short requests. An import hashes and sorts whole provinces, each once. */
+const SESSION_SETTINGS = `set work_mem = '128MB'; set temp_buffers = '256MB'; set jit = off`;
+
+function wrapClient(client: pg.Client): Database {
+  client.setTypeParser(pg.types.builtins.DATE, (date) => date);
+  client.setTypeParser(pg.types.builtins.INT8, Number);
+  const pooledClient = Object.assign(client, { release() {} });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: { connect: async () => pooledClient, end: () => client.end() },
+      cursor: Cursor,
+    }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Waits until no other session holds `lockName`, then runs `run`. */
+export async function withImportSession<Result>(
+  { settings, logger }: Pick<Dependencies, 'settings' | 'logger'>,
+  lockName: string,
+  run: (session: ImportSession) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({ connectionString: settings.databaseUrl, keepAlive: true });
+  // A lost connection also emits 'error', which would end the process if it had no listener.
+  client.on('error', (error) => logger.warn(error));
+  await client.connect();
+  try {
+    await client.query(SESSION_SETTINGS);
+    await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+    return await run({
+      database: wrapClient(client),
+      copyRows: (tableName, rows) =>
+        pipeline(
+          formatCopyChunks(rows),
+          client.query(copyFrom(`copy ${pg.escapeIdentifier(tableName)} from stdin`)),
+        ),
+    });
+  } finally {
+    await client.end();
+  }
+}
