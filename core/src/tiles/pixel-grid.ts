@@ -1,0 +1,111 @@
+import type { ProjectedArea } from './projected-area';
+import type { PlanarPolygon, Point } from './tile-coordinates';
+
+/** A raster window. The point `[x, y]` is in column `x × scale − left` and row `y × scale − top`. */
+export interface PixelWindow {
+  scale: number;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface PixelGrid extends PixelWindow {
+  /** Row by row. 0 is an unpainted pixel. */
+  values: Int32Array;
+}
+
+export function createPixelGrid(window: PixelWindow): PixelGrid {
+  return { ...window, values: new Int32Array(window.width * window.height) };
+}
+
+function paintSpan(
+  { values, width }: PixelGrid,
+  row: number,
+  firstColumn: number,
+  lastColumn: number,
+  value: number,
+): void {
+  const endColumn = Math.min(lastColumn + 1, width);
+  for (let column = Math.max(firstColumn, 0); column < endColumn; column++)
+    values[row * width + column] = value;
+}
+
+type EdgeVisitor = (topX: number, topY: number, bottomX: number, bottomY: number) => void;
+
+/** Calls `visitEdge` in pixel coordinates, with the upper end of each edge first. */
+function visitEdges(
+  { scale, left, top }: PixelGrid,
+  polygon: PlanarPolygon,
+  visitEdge: EdgeVisitor,
+): void {
+  for (const ring of polygon) {
+    for (let index = 1; index < ring.length; index++) {
+      const start = ring[index - 1] as Point;
+      const end = ring[index] as Point;
+      const upper = start[1] <= end[1] ? start : end;
+      const lower = upper === start ? end : start;
+      visitEdge(
+        upper[0] * scale - left,
+        upper[1] * scale - top,
+        lower[0] * scale - left,
+        lower[1] * scale - top,
+      );
+    }
+  }
+}
+
+/** Paints the pixels that a ring of `polygon` passes through. */
+function paintOutline(grid: PixelGrid, polygon: PlanarPolygon, value: number): void {
+  visitEdges(grid, polygon, (topX, topY, bottomX, bottomY) => {
+    const slope = (bottomX - topX) / (bottomY - topY);
+    const lastRow = Math.min(Math.floor(bottomY), grid.height - 1);
+    for (let row = Math.max(Math.floor(topY), 0); row <= lastRow; row++) {
+      const entryX = row <= topY ? topX : topX + slope * (row - topY);
+      const exitX = row + 1 > bottomY ? bottomX : topX + slope * (row + 1 - topY);
+      const firstColumn = Math.floor(Math.min(entryX, exitX));
+      paintSpan(grid, row, firstColumn, Math.floor(Math.max(entryX, exitX)), value);
+    }
+  });
+}
+
+/** Paints the pixels whose centres are inside `polygon`, by the even-odd rule. */
+function paintInterior(grid: PixelGrid, polygon: PlanarPolygon, value: number): void {
+  const crossingsByRow = new Map<number, number[]>();
+  visitEdges(grid, polygon, (topX, topY, bottomX, bottomY) => {
+    const slope = (bottomX - topX) / (bottomY - topY);
+    const endRow = Math.min(Math.ceil(bottomY - 0.5), grid.height);
+    for (let row = Math.max(Math.ceil(topY - 0.5), 0); row < endRow; row++) {
+      const crossings = crossingsByRow.get(row) ?? [];
+      crossings.push(topX + slope * (row + 0.5 - topY));
+      crossingsByRow.set(row, crossings);
+    }
+  });
+  for (const [row, crossings] of crossingsByRow) {
+    const columns = crossings.map((x) => Math.ceil(x - 0.5)).sort((a, b) => a - b);
+    for (let index = 1; index < columns.length; index += 2)
+      paintSpan(grid, row, columns[index - 1] as number, (columns[index] as number) - 1, value);
+  }
+}
+
+/** Paints the pixels whose centres `area` contains. Areas that share edges leave no gap. */
+export function paintPixelCentres(grid: PixelGrid, area: ProjectedArea, value: number): void {
+  for (const polygon of area.polygons) paintInterior(grid, polygon, value);
+}
+
+/** Paints every pixel that `area` touches, however small or thin it is. */
+export function paintTouchedPixels(grid: PixelGrid, area: ProjectedArea, value: number): void {
+  const { scale, left, top } = grid;
+  const firstColumn = Math.floor(area.box[0] * scale - left);
+  const firstRow = Math.floor(area.box[1] * scale - top);
+  const columnCount = Math.floor(area.box[2] * scale - left) - firstColumn + 1;
+  const rowCount = Math.floor(area.box[3] * scale - top) - firstRow + 1;
+  if (columnCount === 1 && rowCount === 1) {
+    if (firstRow >= 0 && firstRow < grid.height)
+      paintSpan(grid, firstRow, firstColumn, firstColumn, value);
+    return;
+  }
+  for (const polygon of area.polygons) paintOutline(grid, polygon, value);
+  // A box of two rows or two columns has no pixel that the outline can enclose without touching.
+  if (columnCount > 2 && rowCount > 2) paintPixelCentres(grid, area, value);
+}

@@ -1,0 +1,59 @@
+import { intersectsBounds } from '../geometry/bounds';
+import { listPolygons, type AreaGeometry } from '../geometry/types';
+import {
+  getTileBox,
+  listChildTiles,
+  projectPosition,
+  type Box,
+  type PlanarPolygon,
+  type Tile,
+} from './tile-coordinates';
+
+/** An area in world coordinates. */
+export interface ProjectedArea {
+  polygons: PlanarPolygon[];
+  box: Box;
+}
+
+/**
+ * Geometry continues this many tile widths past each edge of its tile. The renderer clips at the
+ * edge, so the outline along the cut is never drawn.
+ */
+export const TILE_MARGIN = 1 / 128;
+
+export function measureBox(polygons: PlanarPolygon[]): Box {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [outerRing = []] of polygons) {
+    for (const [x, y] of outerRing) {
+      box[0] = Math.min(box[0], x);
+      box[1] = Math.min(box[1], y);
+      box[2] = Math.max(box[2], x);
+      box[3] = Math.max(box[3], y);
+    }
+  }
+  return box;
+}
+
+export function projectArea(geometry: AreaGeometry): ProjectedArea {
+  const polygons = listPolygons(geometry).map((rings) =>
+    rings.map((ring) => ring.map(projectPosition)),
+  );
+  return { polygons, box: measureBox(polygons) };
+}
+
+/**
+ * Yields, depth first, each tile down to `maxZoom` that the box of an area reaches, margin
+ * included. The areas of a tile keep their order.
+ */
+export function* groupAreasByTile<Area extends ProjectedArea>(
+  candidates: Area[],
+  maxZoom: number,
+  tile: Tile = { z: 0, x: 0, y: 0 },
+): Generator<{ tile: Tile; areas: Area[] }> {
+  const tileBox = getTileBox(tile, TILE_MARGIN);
+  const areas = candidates.filter((area) => intersectsBounds(area.box, tileBox));
+  if (areas.length === 0) return;
+  yield { tile, areas };
+  if (tile.z < maxZoom)
+    for (const childTile of listChildTiles(tile)) yield* groupAreasByTile(areas, maxZoom, childTile);
+}
