@@ -19,7 +19,10 @@ function selectVertices(integers: number[]): number[] {
 }
 
 /** Returns the cell boundaries of `grid` in WGS 84. They cover the bounds and end just past them. */
-export function buildGridLines(grid: StakingGrid, [west, south, east, north]: Bounds): Position[][] {
+export function buildGridLines(
+  grid: StakingGrid,
+  [west, south, east, north]: Bounds,
+): Position[][] {
   const corners: Position[] = [
     [west, south],
     [east, south],

@@ -55,5 +55,6 @@ export function* groupAreasByTile<Area extends ProjectedArea>(
   if (areas.length === 0) return;
   yield { tile, areas };
   if (tile.z < maxZoom)
-    for (const childTile of listChildTiles(tile)) yield* groupAreasByTile(areas, maxZoom, childTile);
+    for (const childTile of listChildTiles(tile))
+      yield* groupAreasByTile(areas, maxZoom, childTile);
 }

@@ -1,7 +1,12 @@
 import type { Feature, MultiPolygon } from 'geojson';
 import type { ClaimRecord } from '../claims/claim';
 import { toEpochDay, type CalendarDate } from '../time/calendar-date';
-import { buildOverview, type OverviewArea, type OverviewOptions, type OverviewRegion } from './overview';
+import {
+  buildOverview,
+  type OverviewArea,
+  type OverviewOptions,
+  type OverviewRegion,
+} from './overview';
 import { groupAreasByTile, projectArea } from './projected-area';
 import { unprojectPoint, type Point, type Tile } from './tile-coordinates';
 import type { TenureTileProperties } from './tile-properties';

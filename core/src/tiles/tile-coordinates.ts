@@ -41,7 +41,12 @@ export function getTileAt(position: Position, zoom: number): Tile {
 /** Returns the tile in world coordinates, widened on each side by `margin` tile widths. */
 export function getTileBox({ z, x, y }: Tile, margin = 0): Box {
   const size = 2 ** -z;
-  return [(x - margin) * size, (y - margin) * size, (x + 1 + margin) * size, (y + 1 + margin) * size];
+  return [
+    (x - margin) * size,
+    (y - margin) * size,
+    (x + 1 + margin) * size,
+    (y + 1 + margin) * size,
+  ];
 }
 
 /** Returns the tile in WGS 84, widened on each side by `margin` tile widths. */

@@ -52,7 +52,9 @@ function measureSignedArea(ring: Point[]): number {
 }
 
 function containsBox(outer: Box, inner: Box): boolean {
-  return outer[0] <= inner[0] && outer[1] <= inner[1] && inner[2] <= outer[2] && inner[3] <= outer[3];
+  return (
+    outer[0] <= inner[0] && outer[1] <= inner[1] && inner[2] <= outer[2] && inner[3] <= outer[3]
+  );
 }
 
 function clipArea({ polygons, box }: ProjectedArea, tile: Tile): PlanarPolygon[] {
@@ -80,7 +82,10 @@ function coverWithSquares(frame: TileFrame, polygon: PlanarPolygon): Point[][] {
   return [...traceRegions(grid).values()]
     .flat(2)
     .map((ring) =>
-      ring.map(([x, y]) => [(left + x) * MIN_POLYGON_SIDE_UNITS, (top + y) * MIN_POLYGON_SIDE_UNITS]),
+      ring.map(([x, y]) => [
+        (left + x) * MIN_POLYGON_SIDE_UNITS,
+        (top + y) * MIN_POLYGON_SIDE_UNITS,
+      ]),
     );
 }
 

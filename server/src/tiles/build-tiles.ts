@@ -42,7 +42,12 @@ async function publishTileSet(
   version: LayerVersionTable,
   writeTiles: (tileSet: TileSet, directory: string) => Promise<void>,
 ): Promise<void> {
-  const tileSet = await insertTileSet(database, version, hashLayerDefinition(layer), clock.getNow());
+  const tileSet = await insertTileSet(
+    database,
+    version,
+    hashLayerDefinition(layer),
+    clock.getNow(),
+  );
   const directory = getTileSetDirectory(settings.dataDirectory, tileSet);
   await createTileSetDirectory(directory);
   await writeTiles(tileSet, directory);

@@ -47,7 +47,9 @@ export async function encodeTile(
 ): Promise<Buffer | null> {
   if (features.length === 0) return null;
   // @types/vt-pbf declares a layer as a geojson-vt index, but vt-pbf reads only its `features`.
-  const layers = { [layerId]: { features } } as unknown as Parameters<typeof vtPbf.fromGeojsonVt>[0];
+  const layers = { [layerId]: { features } } as unknown as Parameters<
+    typeof vtPbf.fromGeojsonVt
+  >[0];
   return gzipAsync(vtPbf.fromGeojsonVt(layers, { version: 2, extent }));
 }
 

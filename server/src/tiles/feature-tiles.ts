@@ -22,8 +22,11 @@ export async function renderIntoTileSet(
   tile: Tile,
 ): Promise<{ data: Buffer | null; isOfTileSet: boolean }> {
   const { province, layerId } = tileSet;
-  const { version, result: data } = await readLayerSnapshot(database, province, layerId, (snapshot) =>
-    renderFeatureTile(layer, { database: snapshot, province, layerId, tile }),
+  const { version, result: data } = await readLayerSnapshot(
+    database,
+    province,
+    layerId,
+    (snapshot) => renderFeatureTile(layer, { database: snapshot, province, layerId, tile }),
   );
   const isOfTileSet = version.dataVersion === tileSet.dataVersion;
   if (data && isOfTileSet)

@@ -72,7 +72,9 @@ export async function fetchRasterTile(
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Promise<RasterTile> {
   const bbox = getTileMercatorBounds(tile).join(',');
-  const url = new URL(sourceAccess.resolveUrl(source.urlTemplate.replace('{bbox-epsg-3857}', bbox)));
+  const url = new URL(
+    sourceAccess.resolveUrl(source.urlTemplate.replace('{bbox-epsg-3857}', bbox)),
+  );
   const signal = AbortSignal.timeout(timeoutMs);
   try {
     return await readImage(await fetchOnSameHost(url, signal));

@@ -30,7 +30,11 @@ function getStoredDataState(
 }
 
 export async function listLayerStatuses(
-  { database, settings, sourceAccess }: Pick<Dependencies, 'database' | 'settings' | 'sourceAccess'>,
+  {
+    database,
+    settings,
+    sourceAccess,
+  }: Pick<Dependencies, 'database' | 'settings' | 'sourceAccess'>,
   province: ProvinceCode,
 ): Promise<LayerStatus[]> {
   const [versions, tileSets] = await Promise.all([
@@ -75,7 +79,8 @@ export async function listLayerStatuses(
       updatedAt: updatedAt?.toISOString() ?? null,
       attribution: layer.licence.attribution,
       maxZoom: layer.maxZoom,
-      tileUrl: tileVersion && `${layerUrl}/${tileVersion}/{z}/{x}/{y}.${isStreamed ? 'png' : 'pbf'}`,
+      tileUrl:
+        tileVersion && `${layerUrl}/${tileVersion}/{z}/{x}/{y}.${isStreamed ? 'png' : 'pbf'}`,
     };
   });
 }

@@ -38,7 +38,10 @@ export function registerTileRoutes(server: ApiServer, dependencies: Dependencies
     {
       config: { access: 'public', rateLimit: TILE_RATE_LIMIT },
       logLevel: 'warn',
-      schema: { summary: 'One tile of a free layer; 204 when it is empty', params: tileParamsSchema },
+      schema: {
+        summary: 'One tile of a free layer; 204 when it is empty',
+        params: tileParamsSchema,
+      },
     },
     (request, reply) => handleTile(request, reply, false),
   );
@@ -50,7 +53,10 @@ export function registerTileRoutes(server: ApiServer, dependencies: Dependencies
       config: { access: 'public', rateLimit: TILE_RATE_LIMIT },
       preValidation: (request) => authorizeProTileRequest(dependencies, request),
       logLevel: 'warn',
-      schema: { summary: 'One tile of a Pro layer; 204 when it is empty', params: tileParamsSchema },
+      schema: {
+        summary: 'One tile of a Pro layer; 204 when it is empty',
+        params: tileParamsSchema,
+      },
     },
     (request, reply) => handleTile(request, reply, true),
   );

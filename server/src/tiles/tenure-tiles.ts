@@ -8,7 +8,10 @@ import {
 } from '@mining-claims/core/tiles/tenure-overview';
 import type { Tile } from '@mining-claims/core/tiles/tile-coordinates';
 import { toTileRings } from '@mining-claims/core/tiles/tile-geometry';
-import { MAX_OVERVIEW_ZOOM, type TenureTileProperties } from '@mining-claims/core/tiles/tile-properties';
+import {
+  MAX_OVERVIEW_ZOOM,
+  type TenureTileProperties,
+} from '@mining-claims/core/tiles/tile-properties';
 import {
   encodeTile,
   getTileFrame,

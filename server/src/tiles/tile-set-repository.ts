@@ -23,7 +23,10 @@ function selectCurrentTileSets(
     .orderBy('buildNumber', 'desc');
 }
 
-export function listCurrentTileSets(database: Database, province: ProvinceCode): Promise<TileSet[]> {
+export function listCurrentTileSets(
+  database: Database,
+  province: ProvinceCode,
+): Promise<TileSet[]> {
   return selectCurrentTileSets(database).where('province', '=', province).execute();
 }
 
@@ -47,7 +50,15 @@ export function insertTileSet(
   const id = randomBytes(6).toString('hex');
   return database
     .insertInto('tileSets')
-    .values({ id, province, layerId, dataVersion, dataUpdatedAt: updatedAt, definitionHash, startedAt })
+    .values({
+      id,
+      province,
+      layerId,
+      dataVersion,
+      dataUpdatedAt: updatedAt,
+      definitionHash,
+      startedAt,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -82,7 +93,11 @@ export function listLayerVersions(
   database: Database,
   province: ProvinceCode,
 ): Promise<LayerVersionTable[]> {
-  return database.selectFrom('layerVersions').selectAll().where('province', '=', province).execute();
+  return database
+    .selectFrom('layerVersions')
+    .selectAll()
+    .where('province', '=', province)
+    .execute();
 }
 
 /** Runs `read` on one snapshot of the database, and returns the layer's version in that snapshot. */

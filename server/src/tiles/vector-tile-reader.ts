@@ -34,7 +34,12 @@ export function createVectorTileReader(
   const { database, settings } = dependencies;
   const limitRenders = pLimit(MAX_CONCURRENT_RENDERS);
 
-  async function readFromCurrentSet({ province, layer, version, tile }: TileRequest): Promise<VectorTile> {
+  async function readFromCurrentSet({
+    province,
+    layer,
+    version,
+    tile,
+  }: TileRequest): Promise<VectorTile> {
     const tileSet = await findCurrentTileSet(database, province, layer.id);
     if (!tileSet)
       throw new ApiError(404, 'tiles_not_found', `Layer ${layer.id} of ${province} has no tiles`);
@@ -51,7 +56,11 @@ export function createVectorTileReader(
     }
     // A missing tenure tile means that no ground is held there, but only if the set is on disk.
     if (!(await hasTileSetDirectory(directory)))
-      throw new ApiError(503, 'tiles_unavailable', `Tile set ${tileSet.id} is not in DATA_DIRECTORY`);
+      throw new ApiError(
+        503,
+        'tiles_unavailable',
+        `Tile set ${tileSet.id} is not in DATA_DIRECTORY`,
+      );
     return { data: null, isRequestedVersion };
   }
 
