@@ -17,7 +17,10 @@ export async function fetchTileFeatures(server, tileUrl, tile, headers = {}) {
   const response = await server.inject({ url: formatTilePath(tileUrl, tile), headers });
   if (response.statusCode === 204) return [];
   if (response.statusCode !== 200) throw new Error(`HTTP ${response.statusCode}: ${response.body}`);
-  const layer = new VectorTile(new Pbf(response.rawPayload)).layers[tileUrl.split('/').at(-5)];
+  // Pbf ignores the byte offset of a pooled Buffer when it reads a double, so it gets a copy.
+  const layer = new VectorTile(new Pbf(new Uint8Array(response.rawPayload))).layers[
+    tileUrl.split('/').at(-5)
+  ];
   return Array.from({ length: layer.length }, (_, index) =>
     layer.feature(index).toGeoJSON(tile.x, tile.y, tile.z),
   );
