@@ -20,8 +20,14 @@ const DEVICE_MODULES = {
   message: 'Only app/src/platform/native/ imports a device module. Use PlatformServices.',
 };
 
+const ICON_INDEX = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'Import lucide-react-native/icons/NAME: Metro would bundle every icon of the index.',
+};
+
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { patterns }] };
+  return { 'no-restricted-imports': ['error', { patterns, paths: [ICON_INDEX] }] };
 }
 
 function forbidImportsFrom(target, from) {
@@ -122,5 +128,19 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { process: 'readonly', __filename: 'readonly', __dirname: 'readonly' },
+    },
+  },
+  {
+    files: ['app/src/navigation/params.ts'],
+    rules: {
+      '@typescript-eslint/no-namespace': 'off',
+      '@typescript-eslint/no-empty-object-type': 'off',
+    },
+  },
+  { files: [...TEST_FILES, '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

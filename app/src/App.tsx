@@ -1,0 +1,76 @@
+import { StatusBar } from 'expo-status-bar';
+import { Provider } from 'jotai';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SWRConfig } from 'swr';
+import { AccountEffects } from './account/AccountEffects';
+import { createSwrConfig } from './api/create-swr-config';
+import { createAppStore } from './create-app-store';
+import { RootNavigator } from './navigation/RootNavigator';
+import { PackEffects } from './offline/PackEffects';
+import type { PlatformServices } from './platform/platform-services';
+import { SyncEffects } from './saved-items/SyncEffects';
+import { connectionAtom, servicesAtom, type AppStore } from './state/services';
+import { StateView } from './ui/StateView';
+import { useTheme } from './ui/theme';
+import { ToastHost } from './ui/Toast';
+import { useAppFonts } from './ui/use-app-fonts';
+
+type Startup = { state: 'loading' } | { state: 'failed' } | { state: 'ready'; store: AppStore };
+
+function ReadyApp({ store }: { store: AppStore }): ReactNode {
+  const swrConfig = useMemo(() => createSwrConfig(store), [store]);
+  useEffect(
+    () =>
+      store.get(servicesAtom).connectivity.subscribe((state) => store.set(connectionAtom, state)),
+    [store],
+  );
+  return (
+    <Provider store={store}>
+      <SWRConfig value={swrConfig}>
+        <RootNavigator />
+        <AccountEffects />
+        <SyncEffects />
+        <PackEffects />
+        <ToastHost />
+      </SWRConfig>
+    </Provider>
+  );
+}
+
+export function App({ services }: { services: PlatformServices }): ReactNode {
+  const { colors } = useTheme();
+  const areFontsReady = useAppFonts();
+  const [startup, setStartup] = useState<Startup>({ state: 'loading' });
+
+  const start = useCallback(() => {
+    createAppStore(services).then(
+      (store) => setStartup({ state: 'ready', store }),
+      (error: unknown) => {
+        console.error(error);
+        setStartup({ state: 'failed' });
+      },
+    );
+  }, [services]);
+  useEffect(start, [start]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        {areFontsReady && startup.state === 'ready' && <ReadyApp store={startup.store} />}
+        {startup.state === 'failed' && (
+          <StateView
+            icon={TriangleAlert}
+            tone="warning"
+            title="Couldn’t open your data"
+            message="Nothing was deleted. Check that the phone has free space, then try again."
+            action={{ label: 'Try again', onPress: start }}
+          />
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

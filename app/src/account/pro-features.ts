@@ -1,0 +1,17 @@
+export type ProFeature =
+  | 'layers'
+  | 'terrain'
+  | 'what-is-here'
+  | 'near-me'
+  | 'unlimited-saves'
+  | 'photos'
+  | 'export'
+  | 'claim-watch'
+  | 'open-ground'
+  | 'expiring'
+  | 'staking-history'
+  | 'assessment'
+  | 'targets'
+  | 'calculator'
+  | 'work-tracker'
+  | 'offline';

@@ -1,0 +1,88 @@
+import { ApiError, apiErrorBodySchema } from '@mining-claims/core/api/api-error';
+import type { z } from 'zod';
+import type { PlatformServices } from '../platform/platform-services';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+/** The server was not reached, did not answer in time, or answered with something other than JSON. */
+export class NetworkError extends Error {}
+
+export interface Authenticator {
+  getAccessToken(): string | null;
+  /** Called once after a 401 for `rejectedToken`. Returns null when the user must sign in again. */
+  refreshAccessToken(rejectedToken: string): Promise<string | null>;
+}
+
+export interface RequestOptions {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  query?: Record<string, string | number | boolean | null | undefined>;
+  body?: unknown;
+  timeoutMs?: number;
+  /** Sends no token and never refreshes one. */
+  isAnonymous?: boolean;
+}
+
+export interface ApiClient {
+  /** Throws `ApiError` or `NetworkError`. An empty response is parsed as `null`. */
+  request<Result>(
+    path: string,
+    responseSchema: z.ZodType<Result>,
+    options?: RequestOptions,
+  ): Promise<Result>;
+}
+
+function buildQueryString(query: RequestOptions['query'] = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined || value === null ? [] : [`${name}=${encodeURIComponent(value)}`],
+  );
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
+export function createApiClient(
+  { apiUrl, fetch }: Pick<PlatformServices, 'apiUrl' | 'fetch'>,
+  authenticator: Authenticator,
+): ApiClient {
+  async function sendRequest(
+    path: string,
+    { method = 'GET', query, body, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions,
+    token: string | null,
+  ): Promise<{ status: number; json: unknown }> {
+    const controller = new AbortController();
+    const timeout = setTimeout(() => controller.abort(), timeoutMs);
+    const headers: Record<string, string> = {};
+    if (token !== null) headers.authorization = `Bearer ${token}`;
+    if (body !== undefined) headers['content-type'] = 'application/json';
+    try {
+      const response = await fetch(apiUrl + path + buildQueryString(query), {
+        method,
+        headers,
+        body: JSON.stringify(body),
+        signal: controller.signal,
+      });
+      const text = await response.text();
+      return { status: response.status, json: text === '' ? null : JSON.parse(text) };
+    } catch (cause) {
+      throw new NetworkError(`${method} ${path} got no JSON response`, { cause });
+    } finally {
+      clearTimeout(timeout);
+    }
+  }
+
+  return {
+    async request(path, responseSchema, options = {}) {
+      const token = options.isAnonymous ? null : authenticator.getAccessToken();
+      let response = await sendRequest(path, options, token);
+      if (response.status === 401 && token !== null) {
+        const refreshedToken = await authenticator.refreshAccessToken(token);
+        if (refreshedToken !== null) response = await sendRequest(path, options, refreshedToken);
+      }
+      if (response.status >= 400) {
+        const { code, message } = apiErrorBodySchema
+          .catch({ code: 'http_error', message: `${path} answered ${response.status}` })
+          .parse(response.json);
+        throw new ApiError(response.status, code, message);
+      }
+      return responseSchema.parse(response.json);
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { latLonSchema } from '@mining-claims/core/geometry/types';
+import {
+  provinceCodeSchema,
+  type ProvinceConfig,
+} from '@mining-claims/core/provinces/province-config';
+import { useAtom, useAtomValue, useStore } from 'jotai';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { z } from 'zod';
+import type { Camera, MapViewHandle, Viewport } from '../platform/map-view';
+import { createPersistedAtom } from '../state/persisted-atom';
+import { fitCamera, revealCamera } from './fit-camera';
+import { cameraRequestAtom, sheetHeightAtom, viewportAtom } from './map-camera';
+
+const ANIMATION_MS = 600;
+/** The search bar or the tool bar, with its margins. */
+const TOP_BAR_HEIGHT = 68;
+const PROVINCE_MAX_ZOOM = 8;
+
+const savedCamerasAtom = createPersistedAtom(
+  'cameras',
+  z.partialRecord(provinceCodeSchema, z.object({ centre: latLonSchema, zoom: z.number() })),
+  {},
+);
+
+export interface CameraControl {
+  initialCamera: Camera;
+  /** Where the camera last came to rest. Null until the map has loaded. */
+  idleViewport: Viewport | null;
+  moveCamera(camera: Partial<Camera>): void;
+  handleIdle(viewport: Viewport): void;
+  handleLayout(event: LayoutChangeEvent): void;
+}
+
+/** Restores and saves the camera of `province`, and carries out the requests of `useMapCamera`. */
+export function useCameraControl(
+  province: ProvinceConfig,
+  mapRef: RefObject<MapViewHandle | null>,
+): CameraControl {
+  const store = useStore();
+  const windowSize = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const sheetHeight = useAtomValue(sheetHeightAtom);
+  const isMotionReduced = useReducedMotion();
+  const [request, setRequest] = useAtom(cameraRequestAtom);
+  const [{ width, height }, setSize] = useState({
+    width: windowSize.width,
+    height: windowSize.height,
+  });
+  const [idleViewport, setIdleViewport] = useState<Viewport | null>(null);
+  const [initialCamera] = useState<Camera>(() => ({
+    ...(store.get(savedCamerasAtom)[province.code] ??
+      fitCamera(
+        province.bounds,
+        { width, height, topInset: 0, bottomInset: 0 },
+        PROVINCE_MAX_ZOOM,
+      )),
+    heading: 0,
+    pitch: 0,
+  }));
+
+  const moveCamera = useCallback(
+    (camera: Partial<Camera>) =>
+      mapRef.current?.moveCamera(camera, isMotionReduced ? 0 : ANIMATION_MS),
+    [mapRef, isMotionReduced],
+  );
+
+  useEffect(() => {
+    if (!request || !idleViewport) return;
+    // The delay of one frame lets a sheet that opens with the request report its height.
+    const frameId = requestAnimationFrame(() => {
+      const frame = { width, height, topInset, bottomInset: sheetHeight };
+      const { bounds, maxZoom, isOnlyIfHidden } = request;
+      const camera = isOnlyIfHidden
+        ? revealCamera(bounds, frame, maxZoom, store.get(viewportAtom) ?? idleViewport)
+        : fitCamera(bounds, frame, maxZoom);
+      if (camera) moveCamera(camera);
+      setRequest(null);
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [request, idleViewport, width, height, topInset, sheetHeight, store, moveCamera, setRequest]);
+
+  return {
+    initialCamera,
+    idleViewport,
+    moveCamera,
+    handleIdle(viewport) {
+      // The map also goes idle after its content changes, with the camera where it was.
+      if (viewport.bounds.join() === idleViewport?.bounds.join()) return;
+      setIdleViewport(viewport);
+      store.set(viewportAtom, viewport);
+      void store.set(savedCamerasAtom, (cameras) => ({
+        ...cameras,
+        [province.code]: { centre: viewport.centre, zoom: viewport.zoom },
+      }));
+    },
+    handleLayout: ({ nativeEvent }) => setSize(nativeEvent.layout),
+  };
+}

@@ -1,0 +1,3 @@
+import type { AppStore } from '../state/services';
+
+export const loadPacks: (store: AppStore) => Promise<void> = async () => {};

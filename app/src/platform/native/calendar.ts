@@ -1,0 +1,3 @@
+import type { CalendarService } from '../calendar';
+
+export const createNativeCalendarService = (): CalendarService => ({});

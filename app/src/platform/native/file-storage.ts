@@ -1,0 +1,3 @@
+import type { FileStorage } from '../file-storage';
+
+export const createNativeFileStorage = (): FileStorage => ({});

@@ -1,0 +1,3 @@
+import type { OfflineMaps } from '../offline-maps';
+
+export const createNativeOfflineMaps = (): OfflineMaps => ({});

@@ -1,0 +1,3 @@
+import type { PackStorage } from '../pack-storage';
+
+export const createNativePackStorage = (): PackStorage => ({});

@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '../photo-picker';
+
+export const createNativePhotoPicker = (): PhotoPicker => ({});

@@ -1,0 +1,3 @@
+import type { PurchaseGateway } from '../purchase-gateway';
+
+export const createNativePurchaseGateway = (): PurchaseGateway => ({});

@@ -1,0 +1,7 @@
+import type { SecureStorage } from '../secure-storage';
+
+export const createNativeSecureStorage = (): SecureStorage => ({
+  read: async () => null,
+  write: async () => {},
+  remove: async () => {},
+});

@@ -1,0 +1,3 @@
+import type { Sqlite } from '../sqlite';
+
+export const createNativeSqlite = (): Sqlite => ({});

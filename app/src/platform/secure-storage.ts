@@ -1,0 +1,6 @@
+/** The iOS keychain or the Android keystore. */
+export interface SecureStorage {
+  read(key: string): Promise<string | null>;
+  write(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}

@@ -1,0 +1,16 @@
+export interface SharedFile {
+  /** A `file://` URI in the app's own storage. */
+  uri: string;
+  mimeType: string;
+}
+
+/** Hands something to the operating system. A share that the user cancels resolves normally. */
+export interface SystemService {
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+  copyText(text: string): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+  playSelectionHaptic(): void;
+  createUuid(): string;
+}

@@ -1,0 +1,65 @@
+import NativeSlider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { TOUCH_TARGET, useTheme } from './theme';
+
+interface SliderProps {
+  label: string;
+  /** Replaces `label` for screen readers, where a screen has several sliders. */
+  accessibleName?: string;
+  value: number;
+  valueText: string;
+  min: number;
+  max: number;
+  step: number;
+  onChange(value: number): void;
+  isDisabled?: boolean;
+}
+
+export function Slider({
+  label,
+  accessibleName = label,
+  value,
+  valueText,
+  min,
+  max,
+  step,
+  onChange,
+  isDisabled,
+}: SliderProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row gap="md">
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <NativeSlider
+        aria-label={accessibleName}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.border}
+        thumbTintColor={colors.primary}
+        style={{ flex: 1, height: TOUCH_TARGET }}
+      />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="right"
+        isTabular
+        style={{ minWidth: 40 }}
+      >
+        {valueText}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,83 @@
+import { atom, useAtom, useSetAtom } from 'jotai';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from './Notice';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { createUseStyles, FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from './theme';
+import { Touchable } from './Touchable';
+
+interface Toast {
+  message: string;
+  /** Such as Undo. */
+  action?: Action;
+}
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 8000;
+const TAB_BAR_CLEARANCE = 76;
+
+export const toastAtom = atom<Toast | null>(null);
+
+export function useShowToast(): (toast: Toast) => void {
+  return useSetAtom(toastAtom);
+}
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useAtom(toastAtom);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(
+      () => setToast(null),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [toast, setToast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <Row gap="md" style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+      <Text color="background" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            setToast(null);
+            action.onPress();
+          }}
+        >
+          <Text weight="bold" color="background">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  toast: {
+    ...FLOATING_SHADOW,
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.text,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+  },
+}));

@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+import { App } from '@mining-claims/app/src/App';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { createPreviewServices } from './src/create-preview-services';
+
+const services = createPreviewServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,124 @@
+import type { MapViewProps, Viewport } from '@mining-claims/app/src/platform/map-view';
+import { Asset } from 'expo-asset';
+import * as maplibre from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { toMapLibreStyle } from './to-maplibre-style';
+
+declare global {
+  interface Window {
+    /** Lets a screenshot scene or an end-to-end test inspect and move the map. */
+    map?: maplibre.Map;
+  }
+}
+
+const IMAGE_PIXEL_RATIO = 3;
+
+maplibre.setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
+
+function readViewport(map: maplibre.Map): Viewport {
+  const { lat, lng } = map.getCenter();
+  const bounds = map.getBounds();
+  return {
+    centre: { lat, lon: lng },
+    zoom: map.getZoom(),
+    heading: map.getBearing(),
+    pitch: map.getPitch(),
+    bounds: [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
+  };
+}
+
+/** The preview's `MapView`. A right click stands in for a long press. */
+export function MapLibreMapView({ ref, ...props }: MapViewProps): ReactNode {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [loadedMap, setLoadedMap] = useState<maplibre.Map | null>(null);
+  const getProps = useEffectEvent(() => props);
+
+  useEffect(() => {
+    const { initialCamera, images } = getProps();
+    const map = new maplibre.Map({
+      container: containerRef.current as HTMLElement,
+      style: { version: 8, sources: {}, layers: [] },
+      center: initialCamera.centre,
+      zoom: initialCamera.zoom,
+      attributionControl: false,
+      transformRequest(url) {
+        const { tileAuthorization } = getProps();
+        return tileAuthorization && url.startsWith(tileAuthorization.urlPrefix)
+          ? { url, headers: { authorization: `Bearer ${tileAuthorization.token}` } }
+          : { url };
+      },
+    });
+    map.on('move', (event) =>
+      getProps().onCameraChange(readViewport(map), event.originalEvent !== undefined),
+    );
+    map.on('idle', () => getProps().onIdle(readViewport(map)));
+    map.on('click', ({ lngLat, point }) =>
+      getProps().onPress({ lat: lngLat.lat, lon: lngLat.lng }, point),
+    );
+    map.on('contextmenu', ({ lngLat }) =>
+      getProps().onLongPress({ lat: lngLat.lat, lon: lngLat.lng }),
+    );
+    map.on('error', ({ error }) => {
+      console.warn(error.message);
+      getProps().onLoadError();
+    });
+    map.on('load', async () => {
+      await Promise.all(
+        Object.entries(images).map(async ([name, module]) => {
+          map.addImage(name, (await map.loadImage(Asset.fromModule(module).uri)).data, {
+            pixelRatio: IMAGE_PIXEL_RATIO,
+          });
+        }),
+      );
+      setLoadedMap(map);
+      window.map = map;
+    });
+    return () => {
+      window.map = undefined;
+      map.remove();
+    };
+  }, []);
+
+  useEffect(
+    () => void loadedMap?.setStyle(toMapLibreStyle(props.content)),
+    [loadedMap, props.content],
+  );
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveCamera({ centre, zoom, heading, pitch }, duration) {
+        loadedMap?.easeTo({
+          center: centre ?? loadedMap.getCenter(),
+          zoom: zoom ?? loadedMap.getZoom(),
+          bearing: heading ?? loadedMap.getBearing(),
+          pitch: pitch ?? loadedMap.getPitch(),
+          duration,
+        });
+      },
+      async queryFeatures({ x, y }, radius, layerIds) {
+        const layers = layerIds.filter((layerId) => loadedMap?.getLayer(layerId));
+        const features =
+          loadedMap?.queryRenderedFeatures(
+            [
+              [x - radius, y - radius],
+              [x + radius, y + radius],
+            ],
+            { layers },
+          ) ?? [];
+        return features.map((feature) => feature.properties);
+      },
+    }),
+    [loadedMap],
+  );
+
+  return <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />;
+}

@@ -1,0 +1,17 @@
+import type { SystemService } from '@mining-claims/app/src/platform/system';
+
+export const browserSystem: SystemService = {
+  shareText: (text) => navigator.clipboard.writeText(text),
+  async shareFile({ uri }) {
+    Object.assign(document.createElement('a'), { href: uri, download: '' }).click();
+  },
+  copyText: (text) => navigator.clipboard.writeText(text),
+  async openUrl(url) {
+    window.open(url, '_blank', 'noopener');
+  },
+  async openAppSettings() {
+    alert('On a phone, this opens the app’s page in Settings.');
+  },
+  playSelectionHaptic() {},
+  createUuid: () => crypto.randomUUID(),
+};

@@ -1,0 +1,46 @@
+import type { PlatformServices } from '@mining-claims/app/src/platform/platform-services';
+import { createBaseStandIns, type BaseStandIns } from '../../stand-ins/create-base-stand-ins';
+import { createKeyValueStorage } from '../../stand-ins/key-value-storage';
+import { createBrowserFileStorage } from './browser-file-storage';
+import { createBrowserPackStorage } from './browser-pack-storage';
+import { createBrowserPhotoPicker } from './browser-photo-picker';
+import { createBrowserSqlite } from './browser-sqlite';
+import { browserSystem } from './browser-system';
+import { MapLibreMapView } from './MapLibreMapView';
+
+declare global {
+  interface Window {
+    /** Lets a developer's console or a screenshot scene steer the stand-ins. */
+    standIns: BaseStandIns;
+  }
+}
+
+/** The page's query string may set `api` (the server's origin), `now` (a fixed instant) and `offline`. */
+export function createPreviewServices(): PlatformServices {
+  const query = new URLSearchParams(location.search);
+  const fixedInstant = query.get('now');
+  const clock = { getNow: () => new Date(fixedInstant ?? Date.now()) };
+  const standIns = createBaseStandIns(
+    query.get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? '',
+    clock,
+    (url, init) => fetch(url, init),
+  );
+  standIns.connectivity.update({ isOnline: !query.has('offline') });
+  addEventListener('online', () => standIns.connectivity.update({ isOnline: true }));
+  addEventListener('offline', () => standIns.connectivity.update({ isOnline: false }));
+  window.standIns = standIns;
+
+  const storage = createKeyValueStorage(localStorage);
+  return {
+    ...standIns,
+    MapView: MapLibreMapView,
+    hasMapboxStyles: false,
+    system: browserSystem,
+    settingsStorage: storage,
+    secureStorage: storage,
+    sqlite: createBrowserSqlite(standIns),
+    fileStorage: createBrowserFileStorage(standIns),
+    photoPicker: createBrowserPhotoPicker(standIns),
+    packStorage: createBrowserPackStorage(standIns),
+  };
+}

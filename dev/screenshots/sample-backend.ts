@@ -1,0 +1,5 @@
+import { createTemporaryBackend, type TemporaryBackend } from '../server/create-temporary-backend';
+
+export const createSampleBackend: (options: {
+  isDataReused: boolean;
+}) => Promise<TemporaryBackend> = () => createTemporaryBackend();

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { storeSession } from '@mining-claims/app/src/account/session';
+import { App } from '@mining-claims/app/src/App';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createBaseStandIns } from '../../dev/stand-ins/create-base-stand-ins';
+import { createKeyValueStorage } from '../../dev/stand-ins/key-value-storage';
+import { createFakeMap } from './fake-map';
+import { loadNodeModule } from './load-node-module.cjs';
+import { createTestFileStorage } from './test-file-storage';
+import { createTestPackStorage } from './test-pack-storage';
+import { createTestPhotoPicker } from './test-photo-picker';
+import { createTestSqlite } from './test-sqlite';
+
+export { loadNodeModule };
+export const { insertClaims, insertFeatures, markLayerLoaded } = loadNodeModule(
+  'test/support/insert-records.ts',
+);
+
+const nodeGlobals = loadNodeModule('test/support/node-globals.ts');
+const cleanups = [];
+
+afterEach(async () => {
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+});
+
+/** Starts the real API on an empty database. Load other server modules with `loadNodeModule`. */
+export async function startBackend() {
+  const backend = await loadNodeModule(
+    'dev/server/create-temporary-backend.ts',
+  ).createTemporaryBackend(process.env.TEMPLATE_DATABASE_URL);
+  const server = await loadNodeModule('dev/server/start-loopback-server.ts').startLoopbackServer(
+    backend,
+  );
+  cleanups.push(async () => {
+    server.server.closeAllConnections();
+    await server.close();
+    await backend.dispose();
+  });
+  return backend;
+}
+
+function sendRequest(url, init = {}) {
+  const controller = new nodeGlobals.AbortController();
+  init.signal?.addEventListener('abort', () => controller.abort());
+  return nodeGlobals.fetch(url, { ...init, signal: controller.signal });
+}
+
+/**
+ * Creates a phone: its services, whose storage outlives `launchApp`, and its `map`.
+ * `user` is `'free'`, `'pro'` or a session; `province: null` is a fresh install.
+ */
+export async function createPhone(backend, { user = null, province = 'ON' } = {}) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'mining-claims-phone-'));
+  cleanups.push(() => rmSync(directory, { recursive: true, force: true }));
+  const standIns = createBaseStandIns(backend.settings.publicUrl, backend.clock, sendRequest);
+  const map = createFakeMap();
+  const services = {
+    ...standIns,
+    MapView: map.MapView,
+    hasMapboxStyles: true,
+    system: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      copyText: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
+      openAppSettings: jest.fn(async () => {}),
+      playSelectionHaptic: jest.fn(),
+      createUuid: randomUUID,
+    },
+    settingsStorage: createKeyValueStorage({ 'current-province': JSON.stringify(province) }),
+    secureStorage: createKeyValueStorage(),
+    sqlite: createTestSqlite(standIns, directory),
+    fileStorage: createTestFileStorage(standIns, directory),
+    photoPicker: createTestPhotoPicker(standIns, directory),
+    packStorage: createTestPackStorage(standIns, directory),
+  };
+  const session =
+    typeof user === 'string'
+      ? await loadNodeModule('dev/server/create-user-session.ts').createUserSession(backend, {
+          isPro: user === 'pro',
+        })
+      : user;
+  if (session) await storeSession(services.secureStorage, session, backend.clock.getNow());
+  return {
+    services,
+    map,
+    session,
+    setOnline: (isOnline) => act(async () => services.connectivity.update({ isOnline })),
+  };
+}
+
+/** Starts the app on `phone`. For a restart, call `screen.unmount()` and then this again. */
+export async function launchApp(phone) {
+  render(<App services={phone.services} />);
+  await screen.findAllByRole(/button|tab/);
+}
+
+/** Waits for the control that has this accessible name, and presses the topmost one. */
+export async function press(name) {
+  const controls = await screen.findAllByRole(/^(button|tab|radio|checkbox|switch|link)$/, {
+    name,
+    disabled: false,
+  });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+/** Waits for the field that has this label, and replaces its text. */
+export async function fill(label, text) {
+  const fields = await screen.findAllByLabelText(label);
+  await act(async () => fireEvent.changeText(fields.at(-1), text));
+}

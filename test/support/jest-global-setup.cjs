@@ -1,0 +1,3 @@
+const { loadNodeModule } = require('./load-node-module.cjs');
+
+module.exports = () => loadNodeModule('test/support/template-database.ts').createTemplateDatabase();
