@@ -7,19 +7,25 @@ import type { Generated } from 'kysely';
 /** Every title that an import has seen. A title holds its cells while `removedAt` is null. */
 export interface ClaimTable extends Omit<ClaimRecord, 'geometry' | 'lastSeenImport'> {
   layerId: string;
+  /** The source that last listed the title. */
+  sourceId: string | null;
   firstSeenDate: CalendarDate;
-  /** Set with `removedAt`. A listed title was last seen on its layer's `importDate`. */
+  /** Null while the layer's last import lists the title, which was then seen on its `importDate`. */
   lastSeenDate: CalendarDate | null;
   geometry: string;
 }
 
-/** A cell that one complete tenure import found unheld after the previous one found it held. */
-export interface OpenedCellTable {
-  id: Generated<number>;
+/** A cell that a title gave up, until a complete tenure import decides whether it has opened. */
+export interface VacatedCellTable {
   province: ProvinceCode;
   tenureRight: TenureRight;
   cellKey: CellKey;
   formerTenureId: string;
+}
+
+/** A cell that one complete tenure import found unheld after the previous one found it held. */
+export interface OpenedCellTable extends VacatedCellTable {
+  id: Generated<number>;
   lapsedAt: CalendarDate;
   centre: string;
 }
@@ -42,6 +48,7 @@ export interface TitleRecordTable {
 
 export interface ClaimTables {
   claims: ClaimTable;
+  vacatedCells: VacatedCellTable;
   openedCells: OpenedCellTable;
   titleRecords: TitleRecordTable;
 }

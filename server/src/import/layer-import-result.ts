@@ -8,7 +8,7 @@ export interface LayerImportResult {
   rowCount: number;
   /** Rows that could not be read. */
   brokenRowCount?: number;
-  /** The reason for `skipped`, `rejected` or `failed`. */
+  /** The reason for `skipped`, `rejected` or `failed`, or for a postponed comparison. */
   message?: string;
   addedClaimCount?: number;
   removedClaimCount?: number;

@@ -1,3 +1,4 @@
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { LayerVersionTable } from './tables';
@@ -17,4 +18,17 @@ export async function recordLayerImport(
       }),
     )
     .execute();
+}
+
+export function findLayerVersion(
+  database: Database,
+  province: ProvinceCode,
+  layerId: string,
+): Promise<LayerVersionTable | undefined> {
+  return database
+    .selectFrom('layerVersions')
+    .selectAll()
+    .where('province', '=', province)
+    .where('layerId', '=', layerId)
+    .executeTakeFirst();
 }

@@ -13,6 +13,14 @@ export interface LayerVersionTable {
   updatedAt: Date;
 }
 
+/** The last successful import of a source that is not read every night. */
+export interface SourceReadTable {
+  sourceId: string;
+  fingerprint: string | null;
+  importDate: CalendarDate;
+}
+
 export interface ImportTables {
+  sourceReads: SourceReadTable;
   layerVersions: LayerVersionTable;
 }

@@ -8,4 +8,19 @@ export const importsMigration = `
     updated_at timestamptz not null,
     primary key (province, layer_id)
   );
+
+  create table source_reads (
+    source_id text primary key,
+    fingerprint text,
+    import_date date not null
+  );
+
+  -- The structure method joins overlapping parts, where the default would cut the overlap out.
+  -- A polygon without area becomes empty.
+  create function repair_geometry(geometry) returns geometry
+    language sql immutable parallel safe
+    return case
+      when ST_IsValid($1, 0) then $1
+      else ST_MakeValid($1, 'method=structure keepcollapsed=false')
+    end;
 `;

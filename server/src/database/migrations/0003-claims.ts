@@ -3,6 +3,7 @@ export const claimsMigration = `
     province text not null,
     tenure_id text collate "C" not null,
     layer_id text not null,
+    source_id text,
     kind text not null,
     tenure_right text not null,
     type_label text not null,
@@ -22,6 +23,14 @@ export const claimsMigration = `
     primary key (province, tenure_id)
   );
   create index claims_geometry_index on claims using gist (geometry);
+
+  create table vacated_cells (
+    province text not null,
+    tenure_right text not null,
+    cell_key integer not null,
+    former_tenure_id text collate "C" not null,
+    primary key (province, tenure_right, cell_key)
+  );
 
   create table opened_cells (
     id bigint generated always as identity primary key,

@@ -1,0 +1,64 @@
+import PgBoss from 'pg-boss';
+import type { Dependencies } from './dependencies';
+import { DELIVERY_JOB, SCHEDULED_JOBS, type ScheduledJob } from './jobs/job-definitions';
+import { isJobOverdue, isWorthRetrying } from './jobs/job-policy';
+import { runUnattendedJob } from './jobs/run-job';
+
+export interface Worker {
+  /** Registers the schedule, and queues each daily job that was missed while no worker ran. */
+  start(): Promise<void>;
+  /** Interrupts imports between steps, and waits for the running jobs to end. */
+  stop(): Promise<void>;
+}
+
+const POOL_SIZE = 3;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const DAILY_JOB_OPTIONS = { retryLimit: 2, retryDelay: 30 * 60, expireInHours: 12 };
+/** The next scheduled run is the retry. */
+const FREQUENT_JOB_OPTIONS = { retryLimit: 0, expireInHours: 1 };
+
+/** Any number of workers may share a database: pg-boss gives each scheduled run to one of them. */
+export function createWorker(
+  dependencies: Dependencies,
+  jobs: ScheduledJob[] = SCHEDULED_JOBS,
+): Worker {
+  const { settings, logger } = dependencies;
+  const shutdown = new AbortController();
+  const boss = new PgBoss({ connectionString: settings.databaseUrl, max: POOL_SIZE });
+  boss.on('error', (error) => logger.error(error));
+
+  async function handleJob(job: ScheduledJob): Promise<void> {
+    const outcome = await runUnattendedJob(dependencies, job, shutdown.signal);
+    if (job.recordsAlerts) await boss.send(DELIVERY_JOB.name, {});
+    // pg-boss retries a job whose handler throws.
+    if (isWorthRetrying(outcome)) throw new Error(outcome.error ?? outcome.status);
+  }
+
+  async function registerQueue(job: ScheduledJob): Promise<void> {
+    const { name, cron, timeZone = 'UTC' } = job;
+    const options = job.isFrequent ? FREQUENT_JOB_OPTIONS : DAILY_JOB_OPTIONS;
+    // A `short` queue holds one waiting job. The lock in `runJob` keeps runs from overlapping, and
+    // unlike the `singleton` policy it is released as soon as a worker is killed.
+    const queue = { name, policy: 'short', ...options } as const;
+    await boss.createQueue(name, queue);
+    await boss.updateQueue(name, queue);
+    await boss.schedule(name, cron, {}, { tz: timeZone });
+  }
+
+  return {
+    async start() {
+      await boss.start();
+      for (const job of jobs) await registerQueue(job);
+      for (const job of jobs) {
+        if (await isJobOverdue(dependencies, job)) await boss.send(job.name, {});
+        await boss.work(job.name, () => handleJob(job));
+      }
+      logger.info({ jobNames: jobs.map((job) => job.name) }, 'The worker has started');
+    },
+
+    async stop() {
+      shutdown.abort();
+      await boss.stop({ graceful: true, wait: true, timeout: SHUTDOWN_TIMEOUT_MS });
+    },
+  };
+}

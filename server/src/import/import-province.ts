@@ -1,0 +1,95 @@
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
+import type { Dependencies } from '../dependencies';
+import { deriveLayers } from '../features/derive-layers';
+import { importFeatureLayer } from '../features/import-feature-layer';
+import { buildPacks } from '../packs/build-packs';
+import { buildTargets } from '../prospecting/build-targets';
+import { buildSearchIndex } from '../search/build-search-index';
+import { listImportedLayerIds } from '../sources/layers/feature-sources';
+import { listTitleHistorySources } from '../sources/tenure/tenure-sources';
+import { buildTiles } from '../tiles/build-tiles';
+import { describeFailure } from './import-guard';
+import type { ImportOptions, ImportRequest } from './import-request';
+import { isFailure, type LayerImportResult } from './layer-import-result';
+import { importTenure, listTenureLayerIds } from './tenure/import-tenure';
+import { CLAIMS_LAYER_ID } from './tenure/stage-layer';
+import { importTitleHistory } from './title-history/import-title-history';
+
+/** In the order in which they run. Each does only what is behind the layers' data versions. */
+const BUILD_STEPS = {
+  'derived-layers': deriveLayers,
+  targets: buildTargets,
+  tiles: buildTiles,
+  'search-index': buildSearchIndex,
+  packs: buildPacks,
+};
+
+/** Returns the IDs that `ImportOptions.layerId` accepts, in import order. */
+export function listImportableLayerIds(province: ProvinceCode): string[] {
+  return [
+    ...listTenureLayerIds(province),
+    ...listTitleHistorySources(province).map((source) => source.layerId),
+    ...listImportedLayerIds(province),
+  ];
+}
+
+async function* importLayers(
+  dependencies: Dependencies,
+  request: ImportRequest,
+): AsyncGenerator<LayerImportResult> {
+  const { province, file } = request;
+  const isRequested = (layerId: string): boolean => !request.layerId || request.layerId === layerId;
+  if (listTenureLayerIds(province).some(isRequested))
+    yield* await importTenure(dependencies, request);
+  for (const source of listTitleHistorySources(province))
+    if (isRequested(source.layerId)) yield importTitleHistory(dependencies, request, source);
+  for (const layerId of listImportedLayerIds(province).filter(isRequested))
+    yield importFeatureLayer(dependencies, { ...request, layerId, filePath: file }).catch(
+      (error: unknown) => ({ province, layerId, ...describeFailure(error) }),
+    );
+}
+
+/** Yields a result only for a step that fails, with the step's name as its layer ID. */
+async function* runBuildSteps(
+  dependencies: Dependencies,
+  { province, signal }: ImportRequest,
+): AsyncGenerator<LayerImportResult> {
+  for (const [stepName, build] of Object.entries(BUILD_STEPS)) {
+    signal?.throwIfAborted();
+    dependencies.logger.info({ province, stepName }, 'Building');
+    try {
+      await build(dependencies, province);
+    } catch (error) {
+      dependencies.logger.error({ err: error, province, stepName }, 'A build step failed');
+      yield { province, layerId: stepName, ...describeFailure(error) };
+    }
+  }
+}
+
+/**
+ * Imports the province's layers, then builds everything that is made from them. A failure of one
+ * layer or step is reported in the results and does not stop the others.
+ */
+export async function importProvince(
+  dependencies: Dependencies,
+  province: ProvinceCode,
+  options: ImportOptions = {},
+): Promise<LayerImportResult[]> {
+  const layerId = options.layerId ?? (options.file ? CLAIMS_LAYER_ID : undefined);
+  const layerIds = listImportableLayerIds(province);
+  if (layerId !== undefined && !layerIds.includes(layerId))
+    throw new RangeError(`layerId must be one of ${layerIds.join(', ')}, received ${layerId}`);
+  const importDate = options.importDate ?? getProvinceDate(province, dependencies.clock.getNow());
+  const request = { ...options, province, layerId, importDate };
+
+  const results: LayerImportResult[] = [];
+  for (const runPhase of [importLayers, runBuildSteps]) {
+    for await (const result of runPhase(dependencies, request)) {
+      options.signal?.throwIfAborted();
+      dependencies.logger[isFailure(result) ? 'error' : 'info'](result, 'Import result');
+      results.push(result);
+    }
+  }
+  return results;
+}

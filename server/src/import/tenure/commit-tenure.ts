@@ -1,0 +1,81 @@
+import { recordTenureAlerts } from '../../alerts/record-tenure-alerts';
+import type { Database } from '../../database/database';
+import type { ImportRequest } from '../import-request';
+import type { LayerImportResult } from '../layer-import-result';
+import { recordLayerImport } from '../layer-versions';
+import {
+  applyChanges,
+  countChanges,
+  findChangedTitles,
+  findMissingTitles,
+  postponeReleases,
+  type ChangeScope,
+} from './change-repository';
+import { recordEndedPeriods } from './history-repository';
+import { recordOpenedCells, recordVacatedCells } from './open-ground-repository';
+import type { StagedLayer } from './stage-layer';
+
+/**
+ * How much of the province's tenure is current. Ground that one layer gives up may be held in
+ * another, so only `complete` opens cells.
+ * - `partial`: a source was not read. Titles are removed, and their cells wait as vacated.
+ * - `failed`: a source should have been read and was not. No title gives up ground.
+ */
+export type TenureCoverage = 'complete' | 'partial' | 'failed';
+
+const COVERAGE_MESSAGES: Record<TenureCoverage, string | undefined> = {
+  complete: undefined,
+  partial: 'Open ground waits for an import that reads every tenure source',
+  failed: 'Removals and open ground wait for an import in which no tenure source fails',
+};
+
+export interface TenureCommit {
+  layers: StagedLayer[];
+  coverage: TenureCoverage;
+  now: Date;
+}
+
+/** Applies the staged layers, with their history and alerts. `transaction` owns the staging table. */
+export async function commitTenure(
+  transaction: Database,
+  { province, importDate }: ImportRequest,
+  { layers, coverage, now }: TenureCommit,
+): Promise<LayerImportResult[]> {
+  const scope: ChangeScope = {
+    province,
+    importDate,
+    layerIds: layers.map((layer) => layer.layerId),
+    unreadSourceIds: layers.flatMap((layer) => layer.unreadSourceIds),
+  };
+  const collapsedTitleLayerIds = await findChangedTitles(transaction, scope);
+  await findMissingTitles(transaction, scope);
+  if (coverage === 'failed') await postponeReleases(transaction, scope);
+  await recordVacatedCells(transaction, scope);
+  await recordEndedPeriods(transaction, scope);
+  await applyChanges(transaction, scope);
+  const openedCellCount = coverage === 'complete' ? await recordOpenedCells(transaction, scope) : 0;
+
+  const results: LayerImportResult[] = [];
+  for (const { layerId, rowCount, brokenRowCount } of layers) {
+    const counts = {
+      ...(await countChanges(transaction, layerId)),
+      // The comparison is the province's, so its count is reported once.
+      openedCellCount: results.length === 0 ? openedCellCount : 0,
+    };
+    const hasChanged = Object.values(counts).some((count) => count > 0);
+    const version = { province, layerId, rowCount, importDate, updatedAt: now };
+    await recordLayerImport(transaction, { ...version, hasChanged });
+    results.push({
+      province,
+      layerId,
+      status: hasChanged ? 'succeeded' : 'unchanged',
+      rowCount,
+      ...counts,
+      brokenRowCount: brokenRowCount + collapsedTitleLayerIds.filter((id) => id === layerId).length,
+      message: COVERAGE_MESSAGES[coverage],
+    });
+  }
+
+  if (coverage === 'complete') await recordTenureAlerts(transaction, { province, importDate, now });
+  return results;
+}

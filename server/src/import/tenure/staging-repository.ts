@@ -1,0 +1,129 @@
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/database';
+import type { TenureSource } from '../../sources/source-definition';
+import type { CopyRow } from '../copy-format';
+import type { StagedTitle } from './read-staged-title';
+
+export const STAGING_TABLE = 'staged_titles';
+
+/** The columns that `staged_titles` shares with `claims`, apart from the key and the location. */
+const FIELD_COLUMNS = [
+  'layer_id',
+  'source_id',
+  'kind',
+  'tenure_right',
+  'type_label',
+  'name',
+  'holder',
+  'holder_names',
+  'registry_status',
+  'is_legacy',
+  'issued_at',
+  'expires_at',
+];
+
+/** Lists the field columns, qualified by `tableName` when it is given. */
+export function listFieldColumns(tableName?: string): RawBuilder<unknown> {
+  return sql.join(
+    FIELD_COLUMNS.map((column) => (tableName ? sql.id(tableName, column) : sql.id(column))),
+  );
+}
+
+/** The table takes its types from `claims`, without the constraints. */
+export async function createStagingTable(database: Database): Promise<void> {
+  await sql`
+    create temporary table staged_titles as
+    select tenure_id, ${listFieldColumns()}, cell_keys, geometry, true as is_readable
+    from claims with no data
+  `.execute(database);
+}
+
+export function toStagingRow(
+  source: TenureSource,
+  { tenureId, fields, location, error }: StagedTitle,
+): CopyRow {
+  return [
+    tenureId,
+    source.layerId,
+    source.id,
+    fields?.kind ?? null,
+    fields?.tenureRight ?? null,
+    fields?.typeLabel ?? null,
+    fields?.name ?? null,
+    fields?.holder ?? null,
+    fields?.holderNames ?? null,
+    fields?.registryStatus ?? null,
+    fields?.isLegacy ?? null,
+    fields?.issuedAt ?? null,
+    fields?.expiresAt ?? null,
+    location?.cellKeys ?? null,
+    location?.geometry ?? null,
+    error === null,
+  ];
+}
+
+export async function discardStagedLayer(database: Database, layerId: string): Promise<void> {
+  await sql`delete from staged_titles where layer_id = ${layerId}`.execute(database);
+}
+
+/** Joins the rows of one tenure ID into one title, with the fields of the latest to expire. */
+export async function mergeDuplicateTitles(database: Database, layerId: string): Promise<void> {
+  await sql`analyze staged_titles (tenure_id, layer_id, kind, is_readable)`.execute(database);
+  await sql`
+    with duplicates as (
+      delete from staged_titles
+      where layer_id = ${layerId} and tenure_id in (
+        select tenure_id from staged_titles where layer_id = ${layerId}
+        group by tenure_id having count(*) > 1
+      )
+      returning *
+    ),
+    merged as (
+      select tenure_id, bool_and(is_readable) as is_readable,
+        ST_Union(distinct repair_geometry(geometry)) as geometry
+      from duplicates group by tenure_id
+    ),
+    merged_cells as (
+      select tenure_id, array_agg(distinct cell_key order by cell_key) as cell_keys
+      from duplicates, unnest(cell_keys) as cell_key group by tenure_id
+    )
+    insert into staged_titles
+    select distinct on (tenure_id) tenure_id, ${listFieldColumns()},
+      merged_cells.cell_keys, merged.geometry, merged.is_readable
+    from duplicates join merged using (tenure_id) left join merged_cells using (tenure_id)
+    order by tenure_id, kind is null, expires_at desc nulls last, ${listFieldColumns()}
+  `.execute(database);
+}
+
+export interface SourceRowCount {
+  sourceId: string | null;
+  rowCount: number;
+}
+
+export async function countStagedTitles(
+  database: Database,
+  layerId: string,
+): Promise<SourceRowCount[]> {
+  const { rows } = await sql<SourceRowCount>`
+    select source_id, count(tenure_id) as row_count from staged_titles
+    where layer_id = ${layerId} group by source_id
+  `.execute(database);
+  return rows;
+}
+
+/** Counts the titles that the last import of the layer listed. */
+export function countListedTitles(
+  database: Database,
+  province: ProvinceCode,
+  layerId: string,
+): Promise<SourceRowCount[]> {
+  return database
+    .selectFrom('claims')
+    .select(({ fn }) => ['sourceId', fn.countAll<number>().as('rowCount')])
+    .where('province', '=', province)
+    .where('layerId', '=', layerId)
+    .where('lastSeenDate', 'is', null)
+    .groupBy('sourceId')
+    .execute();
+}

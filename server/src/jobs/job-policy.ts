@@ -1,0 +1,26 @@
+import type { Dependencies } from '../dependencies';
+import { listImportedLayerIds } from '../sources/layers/feature-sources';
+import { TITLE_HISTORY_LAYER_ID } from '../sources/tenure/title-history-source';
+import { listJobRuns, type JobOutcome } from './job-repository';
+import type { Job } from './run-job';
+import { subtractHours } from './subtract-hours';
+
+/** True when the job has not run to its end in the last day. */
+export async function isJobOverdue(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  job: Job,
+): Promise<boolean> {
+  const [lastRun] = await listJobRuns(database, { limit: 1, jobName: job.name });
+  if (!lastRun || lastRun.status === 'running' || lastRun.status === 'interrupted') return true;
+  return lastRun.startedAt <= subtractHours(clock.getNow(), 24);
+}
+
+/** A rejected import needs the operator, and layers other than tenure can wait for the next night. */
+export function isWorthRetrying({ status, results }: JobOutcome): boolean {
+  if (results.length === 0) return status !== 'succeeded';
+  return results.some(
+    ({ province, layerId, status: layerStatus }) =>
+      layerStatus === 'failed' &&
+      ![TITLE_HISTORY_LAYER_ID, ...listImportedLayerIds(province)].includes(layerId),
+  );
+}
