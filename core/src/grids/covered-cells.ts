@@ -14,19 +14,11 @@ import {
 /** About 20,000 km². No title is near this size, so a larger polygon is a fault in the data. */
 export const MAX_SPANNED_CELL_COUNT = 100_000;
 
-/** How far an edge may lie from a grid line and still follow it, in cell widths. */
-const GRID_LINE_TOLERANCE = 0.1;
+/** How far a vertex may lie from a cell corner and still be on the grid, in cell widths. */
+const CORNER_TOLERANCE = 0.1;
 
-function isSameGridLine(a: number, b: number): boolean {
-  const line = Math.round(a);
-  return Math.abs(a - line) < GRID_LINE_TOLERANCE && Math.abs(b - line) < GRID_LINE_TOLERANCE;
-}
-
-function followsGridLines(ring: GridPosition[]): boolean {
-  return ring.every(([column, row], index) => {
-    const [nextColumn, nextRow] = ring[index + 1] ?? [column, row];
-    return isSameGridLine(column, nextColumn) || isSameGridLine(row, nextRow);
-  });
+function isCellCorner(position: GridPosition): boolean {
+  return position.every((value) => Math.abs(value - Math.round(value)) < CORNER_TOLERANCE);
 }
 
 /** Returns the cells that the bounding box of `ring` reaches into by more than `margin`. */
@@ -53,7 +45,7 @@ function listSpannedCells(ring: GridPosition[], margin: number): Cell[] {
 
 function listCellsByCentre(gridRings: GridPosition[][]): CellKey[] {
   const polygon: Polygon = { type: 'Polygon', coordinates: gridRings };
-  return listSpannedCells(gridRings[0] ?? [], GRID_LINE_TOLERANCE)
+  return listSpannedCells(gridRings[0] ?? [], CORNER_TOLERANCE)
     .filter(({ column, row }) => booleanPointInPolygon([column + 0.5, row + 0.5], polygon))
     .map(toCellKey);
 }
@@ -74,9 +66,9 @@ function listCellsByOverlap(grid: StakingGrid, polygons: Position[][][]): CellKe
 }
 
 /**
- * Returns the cells that a title covers, in ascending order, and always at least one. A title that
- * follows the grid covers the cells whose centres it contains. A clipped or legacy title covers
- * those that it overlaps by more than a sliver. The rings of `geometry` must be closed.
+ * Returns the cells that a title covers, in ascending order, and always at least one. A title whose
+ * vertices are all cell corners covers the cells whose centres it contains. A clipped or legacy
+ * title covers those that it overlaps by more than a sliver. Each ring must be closed.
  */
 export function listCoveredCellKeys(
   grid: StakingGrid,
@@ -86,7 +78,8 @@ export function listCoveredCellKeys(
   const gridPolygons = polygons.map((rings) =>
     rings.map((ring) => ring.map((position) => toGridPosition(grid, position))),
   );
-  const isOnGrid = !isLegacy && gridPolygons.every((rings) => rings.every(followsGridLines));
+  const isOnGrid =
+    !isLegacy && gridPolygons.every((rings) => rings.every((ring) => ring.every(isCellCorner)));
   const centreKeys = isOnGrid ? gridPolygons.flatMap(listCellsByCentre) : [];
   const cellKeys = centreKeys.length > 0 ? centreKeys : listCellsByOverlap(grid, polygons);
   return cellKeys.length === 1 ? cellKeys : [...new Set(cellKeys)].sort((a, b) => a - b);
