@@ -1,8 +1,9 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Polygon } from 'geojson';
-import { listPolygons, type AreaGeometry, type Position } from '../geometry/types';
+import { listPolygons, type AreaGeometry } from '../geometry/types';
 import { measureCellOverlap, SLIVER_FRACTION } from './cell-overlap';
 import {
+  fromGridPosition,
   toCellKey,
   toGridPosition,
   type Cell,
@@ -16,6 +17,12 @@ export const MAX_SPANNED_CELL_COUNT = 100_000;
 
 /** How far a vertex may lie from a cell corner and still be on the grid, in cell widths. */
 const CORNER_TOLERANCE = 0.1;
+
+/** One polygon of a title, and its rings in grid coordinates. */
+interface Part {
+  polygon: Polygon;
+  gridRings: GridPosition[][];
+}
 
 function isCellCorner(position: GridPosition): boolean {
   return position.every((value) => Math.abs(value - Math.round(value)) < CORNER_TOLERANCE);
@@ -43,19 +50,19 @@ function listSpannedCells(ring: GridPosition[], margin: number): Cell[] {
   return cells;
 }
 
-function listCellsByCentre(gridRings: GridPosition[][]): CellKey[] {
-  const polygon: Polygon = { type: 'Polygon', coordinates: gridRings };
+function listCellsByCentre(grid: StakingGrid, { polygon, gridRings }: Part): CellKey[] {
   return listSpannedCells(gridRings[0] ?? [], CORNER_TOLERANCE)
-    .filter(({ column, row }) => booleanPointInPolygon([column + 0.5, row + 0.5], polygon))
+    .filter(({ column, row }) =>
+      booleanPointInPolygon(fromGridPosition(grid, [column + 0.5, row + 0.5]), polygon),
+    )
     .map(toCellKey);
 }
 
-function listCellsByOverlap(grid: StakingGrid, polygons: Position[][][]): CellKey[] {
+function listCellsByOverlap(grid: StakingGrid, parts: Part[]): CellKey[] {
   const overlaps = new Map<CellKey, number>();
-  for (const rings of polygons) {
-    const outerRing = (rings[0] ?? []).map((position) => toGridPosition(grid, position));
-    for (const cellKey of listSpannedCells(outerRing, 0).map(toCellKey)) {
-      const overlap = measureCellOverlap(grid, cellKey, { type: 'Polygon', coordinates: rings });
+  for (const { polygon, gridRings } of parts) {
+    for (const cellKey of listSpannedCells(gridRings[0] ?? [], 0).map(toCellKey)) {
+      const overlap = measureCellOverlap(grid, cellKey, polygon);
       overlaps.set(cellKey, (overlaps.get(cellKey) ?? 0) + overlap);
     }
   }
@@ -74,13 +81,13 @@ export function listCoveredCellKeys(
   grid: StakingGrid,
   { geometry, isLegacy }: { geometry: AreaGeometry; isLegacy: boolean },
 ): CellKey[] {
-  const polygons = listPolygons(geometry);
-  const gridPolygons = polygons.map((rings) =>
-    rings.map((ring) => ring.map((position) => toGridPosition(grid, position))),
-  );
+  const parts = listPolygons(geometry).map((rings): Part => ({
+    polygon: { type: 'Polygon', coordinates: rings },
+    gridRings: rings.map((ring) => ring.map((position) => toGridPosition(grid, position))),
+  }));
   const isOnGrid =
-    !isLegacy && gridPolygons.every((rings) => rings.every((ring) => ring.every(isCellCorner)));
-  const centreKeys = isOnGrid ? gridPolygons.flatMap(listCellsByCentre) : [];
-  const cellKeys = centreKeys.length > 0 ? centreKeys : listCellsByOverlap(grid, polygons);
+    !isLegacy && parts.every((part) => part.gridRings.every((ring) => ring.every(isCellCorner)));
+  const centreKeys = isOnGrid ? parts.flatMap((part) => listCellsByCentre(grid, part)) : [];
+  const cellKeys = centreKeys.length > 0 ? centreKeys : listCellsByOverlap(grid, parts);
   return cellKeys.length === 1 ? cellKeys : [...new Set(cellKeys)].sort((a, b) => a - b);
 }
