@@ -1,5 +1,9 @@
-import { createReadStream } from 'node:fs';
-import { readGeoJson } from './files/geojson';
+import { createHash } from 'node:crypto';
+import { openFile } from './files/open-file';
+import { openArcGis } from './services/arcgis';
+import { openSocrata } from './services/socrata';
+import { openStac } from './services/stac';
+import { openWfs } from './services/wfs';
 import type { SourceLocation, SourceRow } from './source-definition';
 import { RowCountMismatchError, SourceError } from './source-error';
 import type { ReadSourceOptions, SourceMetadata, SourceReader } from './source-reader';
@@ -12,15 +16,37 @@ export interface SourceContents extends SourceMetadata {
   rows: AsyncIterable<SourceRow>;
 }
 
-async function openReader(location: SourceLocation): Promise<SourceReader> {
-  if (location.protocol !== 'file')
-    throw new SourceError(`No reader for protocol ${location.protocol}`);
-  return {
-    rowCount: null,
-    fields: null,
-    fingerprint: null,
-    readBatches: () => readGeoJson(createReadStream(location.url)),
-  };
+function openReader(location: SourceLocation, options: ReadSourceOptions): Promise<SourceReader> {
+  switch (location.protocol) {
+    case 'arcgis':
+      return openArcGis(location, options);
+    case 'wfs':
+      return openWfs(location, options);
+    case 'socrata':
+      return openSocrata(location.resourceUrl, options);
+    case 'stac':
+      return openStac(location.searchUrl, options);
+    case 'file':
+      return openFile(location, options);
+    case 'operator':
+      throw new SourceError('The source has no service: the operator must give a URL or a file');
+  }
+}
+
+/** Includes `location`, so that another URL, filter or archive member counts as a change. */
+function hashFingerprint(location: SourceLocation, fingerprint: string): string {
+  const settings = Object.values(location).map(String);
+  return createHash('sha256')
+    .update([...settings, fingerprint].join('\n'))
+    .digest('hex');
+}
+
+async function assertRowCount(reader: SourceReader, receivedCount: number): Promise<void> {
+  if (reader.rowCount === null) return;
+  const expectedCount =
+    receivedCount === reader.rowCount ? await reader.recountRows?.() : reader.rowCount;
+  if (typeof expectedCount === 'number' && receivedCount !== expectedCount)
+    throw new RowCountMismatchError(receivedCount, expectedCount);
 }
 
 function assertFields(fields: string[], requiredFields: readonly string[]): void {
@@ -48,8 +74,7 @@ async function* readRows(
     for (const row of rows) yield row;
   }
 
-  if (reader.rowCount !== null && rowCount !== reader.rowCount)
-    throw new RowCountMismatchError(rowCount, reader.rowCount);
+  await assertRowCount(reader, rowCount);
   if (rowCount === 0) return;
   assertFields([...seenFields], requiredFields);
   if (!hasGeometry && !isTable)
@@ -63,8 +88,13 @@ export async function readSource(
   location: SourceLocation,
   options: ReadSourceOptions,
 ): Promise<SourceContents> {
-  const reader = await openReader(location);
+  const reader = await openReader(location, options);
   const { rowCount, fields, fingerprint } = reader;
   if (fields) assertFields(fields, options.requiredFields ?? []);
-  return { rowCount, fields, fingerprint, rows: readRows(reader, options) };
+  return {
+    rowCount,
+    fields,
+    fingerprint: fingerprint && hashFingerprint(location, fingerprint),
+    rows: readRows(reader, options),
+  };
 }

@@ -5,6 +5,8 @@ const ARCGIS_URL = /^(https?:\/\/.+\/(?:Map|Feature)Server)(?:\/(\d+))?\/?$/i;
 const SOCRATA_URL = /^https?:\/\/[^/]+\/resource\/\w{4}-\w{4}(\.(geo)?json)?$/;
 const WFS_URL = /^https?:\/\/[^?]+\/(wfs|ows)\/?$/i;
 const STAC_URL = /^https?:\/\/[^?]+\/search\?/;
+/** `#NAME` chooses one member of an archive, or one table of a GeoPackage. */
+const FILE_LAYER_URL = /^(.+\.(?:zip|gpkg))#(.+)$/i;
 
 /** Recognises the protocol of `url` by its form, and keeps the settings of `location` that apply. */
 export function relocateSource(location: SourceLocation, url: string): SourceLocation {
@@ -17,7 +19,13 @@ export function relocateSource(location: SourceLocation, url: string): SourceLoc
   if (WFS_URL.test(url) && location.protocol === 'wfs') return { ...location, serviceUrl: url };
   if (STAC_URL.test(url) && location.protocol === 'stac') return { ...location, searchUrl: url };
   if (SOCRATA_URL.test(url)) return { protocol: 'socrata', resourceUrl: url };
-  return location.protocol === 'file' ? { ...location, url } : { protocol: 'file', url };
+
+  const fileLocation = location.protocol === 'file' ? location : { protocol: 'file' as const };
+  const [, fileUrl, layerName] = FILE_LAYER_URL.exec(url) ?? [];
+  if (!fileUrl || !layerName) return { ...fileLocation, url };
+  const escapedName = layerName.replace(/\W/g, '\\$&');
+  const memberPattern = new RegExp(`(^|/)${escapedName}(\\.\\w+)?$`, 'i');
+  return { ...fileLocation, url: fileUrl, memberPattern };
 }
 
 /** Returns the location to read: the operator's if there is one, or else the publisher's. */

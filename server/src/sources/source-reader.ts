@@ -22,4 +22,6 @@ export interface SourceMetadata {
 /** What the reader of one protocol returns. It holds no resource until `readBatches` is iterated. */
 export interface SourceReader extends SourceMetadata {
   readBatches(): AsyncIterable<SourceRow[]>;
+  /** Asks the service again after the last row, since it may have been reloaded meanwhile. */
+  recountRows?(): Promise<number | null>;
 }

@@ -23,12 +23,12 @@ export function toFieldName(name: string): string {
 }
 
 function toAttributeValue(value: unknown): SourceRow['attributes'][string] {
-  if (value === null || value === undefined || value instanceof Uint8Array) return null;
+  if (value === null || value === undefined) return null;
   // PostgreSQL text cannot hold NUL, with which some DBF writers pad their fields.
   if (typeof value === 'string') return value.replaceAll('\0', '').trim() || null;
   if (typeof value === 'number') return Number.isFinite(value) ? value : null;
   if (typeof value === 'boolean') return value;
-  return JSON.stringify(value);
+  return value instanceof ArrayBuffer || value instanceof Uint8Array ? null : JSON.stringify(value);
 }
 
 function toPosition(value: unknown[], project?: Projection): Position | null {

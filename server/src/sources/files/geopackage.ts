@@ -1,0 +1,68 @@
+import Database from 'libsql';
+import wkx from 'wkx';
+import type { SourceRow } from '../source-definition';
+import { SourceError } from '../source-error';
+import { createRowConverter } from '../source-row';
+import { getWktProjection } from './projection';
+import { selectParts } from './select-parts';
+
+const BATCH_SIZE = 1_000;
+const HEADER_LENGTH = 8;
+/** In bytes, by the envelope indicator in bits 1 to 3 of the header's flags. */
+const ENVELOPE_LENGTHS = [0, 32, 48, 48, 64];
+
+interface FeatureTable {
+  name: string;
+  geometryColumn: string;
+  /** WKT, or `undefined` as text. */
+  crsDefinition: string;
+}
+
+const LIST_TABLES_SQL = `
+  select table_name as name, column_name as geometryColumn, definition as crsDefinition
+  from gpkg_geometry_columns join gpkg_spatial_ref_sys using (srs_id)
+  order by table_name`;
+
+/** Returns GeoJSON, or null for a blob that is missing or malformed. */
+function parseGeometryBlob(blob: unknown): unknown {
+  try {
+    const bytes = Buffer.from(blob as ArrayBuffer);
+    const envelopeLength = ENVELOPE_LENGTHS[(bytes.readUInt8(3) >> 1) & 0b111] ?? 0;
+    return wkx.Geometry.parse(bytes.subarray(HEADER_LENGTH + envelopeLength)).toGeoJSON();
+  } catch {
+    return null;
+  }
+}
+
+function* readTable(database: Database.Database, table: FeatureTable): Generator<SourceRow[]> {
+  const { name, geometryColumn, crsDefinition } = table;
+  const convertRow = createRowConverter(
+    crsDefinition === 'undefined' ? undefined : getWktProjection(crsDefinition),
+  );
+  const quotedName = `"${name.replaceAll('"', '""')}"`;
+  const [{ rowCount }] = database
+    .prepare(`select count(*) as rowCount from ${quotedName}`)
+    .all() as [{ rowCount: number }];
+  let readCount = 0;
+  let rows: SourceRow[] = [];
+  for (const record of database.prepare(`select * from ${quotedName}`).iterate()) {
+    const { [geometryColumn]: blob, ...properties } = record as Record<string, unknown>;
+    readCount++;
+    if (rows.push(convertRow(properties, parseGeometryBlob(blob))) < BATCH_SIZE) continue;
+    yield rows;
+    rows = [];
+  }
+  if (readCount !== rowCount)
+    throw new SourceError(`Table ${name} is damaged: ${readCount} of ${rowCount} rows can be read`);
+  yield rows;
+}
+
+export function* readGeoPackage(filePath: string, tablePattern?: RegExp): Generator<SourceRow[]> {
+  const database = new Database(filePath, { readonly: true });
+  try {
+    const tables = database.prepare(LIST_TABLES_SQL).all() as FeatureTable[];
+    for (const table of selectParts(tables, tablePattern)) yield* readTable(database, table);
+  } finally {
+    database.close();
+  }
+}

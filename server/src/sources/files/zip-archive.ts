@@ -1,0 +1,59 @@
+import type { Readable } from 'node:stream';
+import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
+import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { getErrorMessage, SourceError } from '../source-error';
+import type { ByteStream } from './decode-text';
+
+export interface ZipMember {
+  /** The path inside the archive. */
+  name: string;
+  readBytes(): ByteStream;
+}
+
+export interface ZipArchive {
+  members: ZipMember[];
+  close(): void;
+}
+
+const openZipFile = promisify<string, Options, ZipFile>(yauzl.open);
+
+/** yauzl checks a member's length but not its checksum. */
+async function* readEntry(zipFile: ZipFile, entry: Entry): ByteStream {
+  const stream = await promisify<Entry, Readable>(zipFile.openReadStream.bind(zipFile))(entry);
+  let checksum = 0;
+  for await (const chunk of stream as AsyncIterable<Buffer>) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32)
+    throw new SourceError(`${entry.fileName} is damaged: its CRC-32 does not match`);
+}
+
+function listEntries(zipFile: ZipFile): Promise<Entry[]> {
+  return new Promise((resolve, reject) => {
+    const entries: Entry[] = [];
+    zipFile.on('entry', (entry: Entry) => {
+      entries.push(entry);
+      zipFile.readEntry();
+    });
+    zipFile.on('end', () => resolve(entries)).on('error', reject);
+    zipFile.readEntry();
+  });
+}
+
+/** Leaves out the resource forks that macOS adds, which have the names of real members. */
+export async function openZipArchive(filePath: string): Promise<ZipArchive> {
+  let zipFile: ZipFile | undefined;
+  try {
+    const openFile = await openZipFile(filePath, { lazyEntries: true, autoClose: false });
+    zipFile = openFile;
+    const members = (await listEntries(openFile))
+      .filter(({ fileName }) => !fileName.startsWith('__MACOSX/'))
+      .map((entry) => ({ name: entry.fileName, readBytes: () => readEntry(openFile, entry) }));
+    return { members, close: () => openFile.close() };
+  } catch (error) {
+    zipFile?.close();
+    throw new SourceError(`The ZIP archive is truncated or damaged: ${getErrorMessage(error)}`);
+  }
+}
