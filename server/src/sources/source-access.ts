@@ -1,4 +1,9 @@
+import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import type { Logger } from 'pino';
+import { SettingsError } from '../settings';
+import { listSources } from './list-sources';
+
+const URL_VARIABLE_PREFIX = 'SOURCE_URL_';
 
 export interface RequestPolicy {
   /** The longest wait for a reply's headers, or for the next part of its body. */
@@ -18,7 +23,43 @@ export interface SourceAccess {
   requestPolicy?: Partial<RequestPolicy>;
 }
 
-export const readSourceAccess: (
-  environment: NodeJS.ProcessEnv,
-  logger: Logger,
-) => SourceAccess = () => ({ resolveUrl: (url) => url, isPermitted: () => false });
+/** `on-claims` is set by `SOURCE_URL_ON_CLAIMS`. */
+export function getUrlVariableName(sourceId: string): string {
+  return URL_VARIABLE_PREFIX + sourceId.toUpperCase().replaceAll('-', '_');
+}
+
+/** A misspelt ID would otherwise be ignored, and its source skipped or read from the wrong place. */
+function assertKnownNames(names: string[], knownNames: string[], description: string): void {
+  const unknownNames = names.filter((name) => !knownNames.includes(name));
+  if (unknownNames.length > 0)
+    throw new SettingsError(
+      `${description} names no source: ${unknownNames.join(', ')}. The IDs are in docs/data-sources.md`,
+    );
+}
+
+export function readSourceAccess(environment: NodeJS.ProcessEnv, logger: Logger): SourceAccess {
+  const sources = PROVINCE_CODES.flatMap(listSources);
+  const sourceIds = sources.map(({ id }) => id);
+  const permittedIds = (environment.PERMITTED_SOURCE_IDS ?? '').split(/[\s,]+/).filter(Boolean);
+  assertKnownNames(permittedIds, sourceIds, 'PERMITTED_SOURCE_IDS');
+  assertKnownNames(
+    Object.keys(environment).filter((name) => name.startsWith(URL_VARIABLE_PREFIX)),
+    sourceIds.map(getUrlVariableName),
+    'This variable',
+  );
+
+  const unpermittedSourceIds = sources
+    .filter(({ id, needsPermission }) => needsPermission && !permittedIds.includes(id))
+    .map(({ id }) => id);
+  if (unpermittedSourceIds.length > 0)
+    logger.warn(
+      { unpermittedSourceIds },
+      "These sources need the publisher's permission, and are skipped until they are in PERMITTED_SOURCE_IDS",
+    );
+
+  return {
+    resolveUrl: (publisherUrl) => publisherUrl,
+    isPermitted: (sourceId) => permittedIds.includes(sourceId),
+    getOperatorUrl: (sourceId) => environment[getUrlVariableName(sourceId)]?.trim() || undefined,
+  };
+}

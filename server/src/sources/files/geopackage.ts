@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import Database from 'libsql';
 import wkx from 'wkx';
 import type { SourceRow } from '../source-definition';
@@ -22,6 +23,9 @@ const LIST_TABLES_SQL = `
   select table_name as name, column_name as geometryColumn, definition as crsDefinition
   from gpkg_geometry_columns join gpkg_spatial_ref_sys using (srs_id)
   order by table_name`;
+
+const MEASURE_SIZE_SQL =
+  'select page_count * page_size as size from pragma_page_count, pragma_page_size';
 
 /** Returns GeoJSON, or null for a blob that is missing or malformed. */
 function parseGeometryBlob(blob: unknown): unknown {
@@ -60,6 +64,9 @@ function* readTable(database: Database.Database, table: FeatureTable): Generator
 export function* readGeoPackage(filePath: string, tablePattern?: RegExp): Generator<SourceRow[]> {
   const database = new Database(filePath, { readonly: true });
   try {
+    // SQLite reads the missing end of a page as zeros.
+    const [{ size }] = database.prepare(MEASURE_SIZE_SQL).all() as [{ size: number }];
+    if (statSync(filePath).size < size) throw new SourceError('The GeoPackage is truncated');
     const tables = database.prepare(LIST_TABLES_SQL).all() as FeatureTable[];
     for (const table of selectParts(tables, tablePattern)) yield* readTable(database, table);
   } finally {

@@ -1,5 +1,5 @@
+import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { ReadableStream } from 'node:stream/web';
 import { listPolygons } from '@mining-claims/core/geometry/types';
 import type { GeometryObject } from 'geojson';
 import { openShp } from 'shapefile';
@@ -8,6 +8,7 @@ import type { SourceRow } from '../source-definition';
 import { SourceError } from '../source-error';
 import { createRowConverter } from '../source-row';
 import { readDbf } from './dbf';
+import type { ByteStream } from './decode-text';
 import { getWktProjection } from './projection';
 import type { ZipMember } from './zip-archive';
 
@@ -45,8 +46,19 @@ export async function* readShapefile(
   );
   const declaredEncoding = cpgMember && toEncodingLabel(await text(cpgMember.readBytes()));
 
-  const shapes = await openShp(ReadableStream.from(shpMember.readBytes()));
+  // The package turns a stream error into a rejection that is unhandled between two reads, so the
+  // error ends the stream instead and is thrown here.
+  let shpError: unknown;
+  async function* streamShp(): ByteStream {
+    try {
+      yield* shpMember.readBytes();
+    } catch (error) {
+      shpError = error;
+    }
+  }
+  const shpStream = Readable.from(streamShp(), { objectMode: false });
   try {
+    const shapes = await openShp(shpStream);
     for await (const records of readDbf(dbfMember.readBytes(), declaredEncoding || encoding)) {
       const rows: SourceRow[] = [];
       for (const record of records) {
@@ -58,7 +70,8 @@ export async function* readShapefile(
     }
     if (!(await shapes.read()).done)
       throw new SourceError(`${shpMember.name} has more records than its .dbf`);
+    if (shpError) throw shpError;
   } finally {
-    await shapes.cancel();
+    shpStream.destroy();
   }
 }

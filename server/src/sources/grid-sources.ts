@@ -1,0 +1,64 @@
+import { getNovaScotiaCellLabel } from '@mining-claims/core/grids/nova-scotia-grid';
+import type { Cell } from '@mining-claims/core/grids/staking-grid';
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { PROVINCES } from '@mining-claims/core/provinces/provinces';
+import { locateNovaScotiaGeoscience } from './layers/service-locations';
+import type { SourceLocation } from './source-definition';
+
+/** A registry's own cell labels. Only `check-sources` reads them. */
+export interface GridSource {
+  id: string;
+  location: SourceLocation;
+  needsPermission: boolean;
+  /** Returns our label for the part of the grid that a row at `cell` describes. */
+  formatLabel(cell: Cell): string;
+  /** True for a table without geometry, whose rows are located by their claim. */
+  isClaimTable?: boolean;
+}
+
+const NOVA_SCOTIA_INDEX_SERVICE = 'index/Grids_and_Map_Sheet_Index';
+
+const GRID_SOURCES: Record<ProvinceCode, GridSource[]> = {
+  NS: [
+    {
+      id: 'ns-grid-tracts',
+      location: locateNovaScotiaGeoscience(NOVA_SCOTIA_INDEX_SERVICE, 3),
+      needsPermission: false,
+      formatLabel: (cell) => String(getNovaScotiaCellLabel(cell).tract),
+    },
+    {
+      id: 'ns-grid-claims',
+      location: locateNovaScotiaGeoscience(NOVA_SCOTIA_INDEX_SERVICE, 4),
+      needsPermission: false,
+      formatLabel: (cell) => getNovaScotiaCellLabel(cell).claimLetter,
+    },
+  ],
+  ON: [
+    {
+      id: 'on-grid',
+      location: {
+        protocol: 'file',
+        url: 'https://www.geologyontario.mines.gov.on.ca/mmd/mines/documents/claimaps/mlas_operational_gis_data.zip',
+        memberPattern: /Operational_Cell_Claims_GRID_ID_\d+\.csv$/i,
+        // Unconfirmed, and only the ASCII columns are used. Every byte is valid in this encoding.
+        encoding: 'windows-1252',
+      },
+      needsPermission: true,
+      isClaimTable: true,
+      formatLabel: PROVINCES.ON.grid.formatCellId,
+    },
+  ],
+  BC: [
+    {
+      id: 'bc-grid',
+      // The province publishes its grid only as a file geodatabase, of which the operator exports a part.
+      location: { protocol: 'operator' },
+      needsPermission: false,
+      formatLabel: PROVINCES.BC.grid.formatCellId,
+    },
+  ],
+};
+
+export function listGridSources(province: ProvinceCode): readonly GridSource[] {
+  return GRID_SOURCES[province];
+}

@@ -1,0 +1,18 @@
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { listGridSources, type GridSource } from './grid-sources';
+import { listFeatureSources } from './layers/feature-sources';
+import { listRasterSources } from './layers/raster-sources';
+import type { RasterSource, SourceDefinition } from './source-definition';
+import { listTenureSources, listTitleHistorySources } from './tenure/tenure-sources';
+
+export type AnySource = SourceDefinition | RasterSource | GridSource;
+
+export function listSources(province: ProvinceCode): AnySource[] {
+  return [
+    ...listTenureSources(province),
+    ...listTitleHistorySources(province),
+    ...listFeatureSources(province),
+    ...listRasterSources(province),
+    ...listGridSources(province),
+  ];
+}
