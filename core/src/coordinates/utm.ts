@@ -1,0 +1,40 @@
+import proj4, { type Converter } from 'proj4';
+import { toLatLon, toPosition, type LatLon } from '../geometry/types';
+
+/** NAD83 Universal Transverse Mercator, in metres and not rounded. */
+export interface UtmCoordinate {
+  zone: number;
+  /** The latitude band, from `C` to `X`. Bands before `N` are in the southern hemisphere. */
+  band: string;
+  easting: number;
+  northing: number;
+}
+
+export const UTM_BANDS = 'CDEFGHJKLMNPQRSTUVWX';
+export const UTM_ZONE_COUNT = 60;
+
+const SOUTHERN_LIMIT_DEGREES = -80;
+const BAND_HEIGHT_DEGREES = 8;
+const ZONE_WIDTH_DEGREES = 6;
+
+function createConverter(zone: number, band: string): Converter {
+  const hemisphere = band < 'N' ? ' +south' : '';
+  return proj4(`+proj=utm +zone=${zone}${hemisphere} +datum=NAD83 +units=m`);
+}
+
+/** Latitudes beyond 80°S and 84°N take the outermost band. */
+export function getUtmBand(lat: number): string {
+  const bandIndex = Math.floor((lat - SOUTHERN_LIMIT_DEGREES) / BAND_HEIGHT_DEGREES);
+  return UTM_BANDS.charAt(Math.min(UTM_BANDS.length - 1, Math.max(0, bandIndex)));
+}
+
+export function toUtm(point: LatLon): UtmCoordinate {
+  const zone = Math.min(UTM_ZONE_COUNT, Math.floor((point.lon + 180) / ZONE_WIDTH_DEGREES) + 1);
+  const band = getUtmBand(point.lat);
+  const [easting, northing] = createConverter(zone, band).forward(toPosition(point));
+  return { zone, band, easting, northing };
+}
+
+export function fromUtm({ zone, band, easting, northing }: UtmCoordinate): LatLon {
+  return toLatLon(createConverter(zone, band).inverse([easting, northing]));
+}
