@@ -60,7 +60,7 @@ export const AVAILABLE_GROUND: LayerTemplate = {
   featureLabel: 'Available ground',
   group: 'tenure',
   presets: ['staking'],
-  minZoom: 8,
+  minZoom: 9,
   symbol: {
     kind: 'area',
     fill: 'tint',

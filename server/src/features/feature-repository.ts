@@ -1,14 +1,22 @@
 import type { FeatureRecord } from '@mining-claims/core/features/feature';
+import type { Bounds, Geometry } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
-import { selectGeoJson } from '../database/geometry-sql';
+import { matchBounds, selectGeoJson } from '../database/geometry-sql';
 import type { Tables } from '../database/tables';
+import type { LayerVersionTable } from '../import/tables';
+
+/** A stored geometry above this size, about 1,000 positions, is clipped to the query's bounds. */
+const MAX_UNCLIPPED_BYTES = 16_000;
+/** About 100 m, so that no edge made by clipping lies within the query's bounds. */
+const CLIP_MARGIN_DEGREES = 0.001;
 
 /** Starts a query for whole feature records. */
 export function selectFeatureRecords(
   database: Database,
   province: ProvinceCode,
+  geometry: RawBuilder<Geometry> = selectGeoJson('geometry'),
 ): SelectQueryBuilder<Tables, 'features', FeatureRecord> {
   return database
     .selectFrom('features')
@@ -23,7 +31,56 @@ export function selectFeatureRecords(
       'value',
       'attributes',
       'recordUrl',
-      selectGeoJson('geometry').as('geometry'),
+      geometry.as('geometry'),
     ])
     .where('province', '=', province);
+}
+
+export async function findFeatureRecord(
+  database: Database,
+  province: ProvinceCode,
+  layerId: string,
+  featureId: string,
+): Promise<FeatureRecord | null> {
+  const record = await selectFeatureRecords(database, province)
+    .where('layerId', '=', layerId)
+    .where('id', '=', featureId)
+    .executeTakeFirst();
+  return record ?? null;
+}
+
+/** A large line or polygon is returned only as far as it lies in `bounds`, or not at all. */
+export async function listFeatureRecords(
+  database: Database,
+  province: ProvinceCode,
+  layerIds: string[],
+  bounds: Bounds,
+): Promise<FeatureRecord[]> {
+  const clipBox = sql`ST_Expand(ST_MakeEnvelope(${sql.join(bounds)}, 4326), ${sql.lit(CLIP_MARGIN_DEGREES)})`;
+  const geometry = sql<Geometry>`ST_AsGeoJSON(
+    case when pg_column_size(geometry) > ${sql.lit(MAX_UNCLIPPED_BYTES)}
+      then ST_CollectionExtract(ST_ClipByBox2D(geometry, ${clipBox}))
+      else geometry
+    end, 7)::json`;
+  const records = await selectFeatureRecords(database, province, geometry)
+    .where('layerId', '=', sql<string>`any(${layerIds})`)
+    .where(matchBounds('geometry', bounds))
+    .execute();
+  // An empty result of clipping is a collection without `coordinates`, or has none in the list.
+  return records.filter((record) => record.geometry?.coordinates?.length);
+}
+
+/** Returns a row for each of `layerIds` that has been imported or derived. */
+export function listLayerVersions(
+  database: Database,
+  province: ProvinceCode,
+  layerIds: string[],
+): Promise<LayerVersionTable[]> {
+  return database
+    .selectFrom('layerVersions')
+    .selectAll()
+    .where('province', '=', province)
+    .where('layerId', '=', sql<string>`any(${layerIds})`)
+    .orderBy('layerId')
+    .execute();
 }

@@ -1,10 +1,9 @@
 import type { GeodataStore } from '@mining-claims/core/geodata/geodata-store';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import { sql } from 'kysely';
 import { findClaimRecord, selectClaimRecords } from '../claims/claim-repository';
 import type { Database } from '../database/database';
 import { matchBounds } from '../database/geometry-sql';
-import { selectFeatureRecords } from './feature-repository';
+import { findFeatureRecord, listFeatureRecords } from './feature-repository';
 
 export function createPostgisGeodataStore(
   database: Database,
@@ -36,19 +35,8 @@ export function createPostgisGeodataStore(
         .where(matchBounds('geometry', bounds))
         .execute(),
 
-    async findFeature(layerId, featureId) {
-      return (
-        (await selectFeatureRecords(database, province)
-          .where('layerId', '=', layerId)
-          .where('id', '=', featureId)
-          .executeTakeFirst()) ?? null
-      );
-    },
+    findFeature: (layerId, featureId) => findFeatureRecord(database, province, layerId, featureId),
 
-    listFeatures: (layerIds, bounds) =>
-      selectFeatureRecords(database, province)
-        .where('layerId', '=', sql<string>`any(${layerIds})`)
-        .where(matchBounds('geometry', bounds))
-        .execute(),
+    listFeatures: (layerIds, bounds) => listFeatureRecords(database, province, layerIds, bounds),
   };
 }

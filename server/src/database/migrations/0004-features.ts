@@ -13,5 +13,7 @@ export const featuresMigration = `
     geometry geometry(Geometry, 4326) not null,
     primary key (province, layer_id, id)
   );
+  -- Coordinates barely compress, and decompressing them slows every read of a large polygon.
+  alter table features alter column geometry set storage external;
   create index features_geometry_index on features using gist (geometry);
 `;
