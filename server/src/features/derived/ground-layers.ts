@@ -73,7 +73,7 @@ export const AVAILABLE_GROUND: Derivation = {
     for await (const { geometry } of streamOffGridTitles(context))
       raster.markArea(geometry, CONDITIONAL, TOUCH_MARGIN_CELLS);
     await markRestrictions(raster, context);
-    await markOutsideProvince(raster, context.province, UNAVAILABLE);
+    markOutsideProvince(raster, context.province, UNAVAILABLE);
     yield* generateBlockFeatures(raster, AVAILABLE, 'available');
     yield* generateBlockFeatures(raster, CONDITIONAL, 'conditional');
   },
