@@ -67,8 +67,7 @@ export async function stageFeatures(
 /** Repairs invalid geometries. Returns the number of rows dropped because nothing of them remained. */
 export async function repairStagedGeometries(database: Database): Promise<number> {
   await sql`
-    update staged_features
-    set geometry = ST_CollectionExtract(ST_MakeValid(geometry), ST_Dimension(geometry) + 1)
+    update staged_features set geometry = repair_geometry(geometry)
     where not ST_IsValid(geometry, 0)`.execute(database);
   const { numAffectedRows } = await sql`
     delete from staged_features where ST_IsEmpty(geometry)`.execute(database);
