@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 import type { Dependencies } from './dependencies';
 import { DELIVERY_JOB, SCHEDULED_JOBS, type ScheduledJob } from './jobs/job-definitions';
 import { isJobOverdue, isWorthRetrying } from './jobs/job-policy';
+import { withImportSession } from './import/import-session';
 import { runUnattendedJob } from './jobs/run-job';
 
 export interface Worker {
@@ -10,6 +11,8 @@ export interface Worker {
   /** Interrupts imports between steps, and waits for the running jobs to end. */
   stop(): Promise<void>;
 }
+
+type QueuedJob = PgBoss.JobWithMetadata<{ isCatchUp?: boolean } | null>;
 
 const POOL_SIZE = 3;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -27,7 +30,10 @@ export function createWorker(
   const boss = new PgBoss({ connectionString: settings.databaseUrl, max: POOL_SIZE });
   boss.on('error', (error) => logger.error(error));
 
-  async function handleJob(job: ScheduledJob): Promise<void> {
+  async function handleJob(job: ScheduledJob, [queuedJob]: QueuedJob[]): Promise<void> {
+    // Each worker that starts queues the missed jobs, and another may have run this one since.
+    const isCatchUp = queuedJob?.data?.isCatchUp && queuedJob.retryCount === 0;
+    if (isCatchUp && !(await isJobOverdue(dependencies, job))) return;
     const outcome = await runUnattendedJob(dependencies, job, shutdown.signal);
     if (job.recordsAlerts) await boss.send(DELIVERY_JOB.name, {});
     // pg-boss retries a job whose handler throws.
@@ -37,22 +43,26 @@ export function createWorker(
   async function registerQueue(job: ScheduledJob): Promise<void> {
     const { name, cron, timeZone = 'UTC' } = job;
     const options = job.isFrequent ? FREQUENT_JOB_OPTIONS : DAILY_JOB_OPTIONS;
-    // A `short` queue holds one waiting job. The lock in `runJob` keeps runs from overlapping, and
+    // A `short` queue holds one waiting job. An advisory lock keeps runs from overlapping, and
     // unlike the `singleton` policy it is released as soon as a worker is killed.
     const queue = { name, policy: 'short', ...options } as const;
     await boss.createQueue(name, queue);
     await boss.updateQueue(name, queue);
     await boss.schedule(name, cron, {}, { tz: timeZone });
+    if (await isJobOverdue(dependencies, job)) await boss.send(name, { isCatchUp: true });
   }
 
   return {
     async start() {
-      await boss.start();
-      for (const job of jobs) await registerQueue(job);
-      for (const job of jobs) {
-        if (await isJobOverdue(dependencies, job)) await boss.send(job.name, {});
-        await boss.work(job.name, () => handleJob(job));
-      }
+      // Workers that start together take turns, because creating a queue changes pg-boss's schema.
+      await withImportSession(dependencies, 'worker-start', async () => {
+        await boss.start();
+        for (const job of jobs) await registerQueue(job);
+      });
+      for (const job of jobs)
+        await boss.work(job.name, { includeMetadata: true }, (queuedJobs: QueuedJob[]) =>
+          withImportSession(dependencies, `queue:${job.name}`, () => handleJob(job, queuedJobs)),
+        );
       logger.info({ jobNames: jobs.map((job) => job.name) }, 'The worker has started');
     },
 

@@ -2,6 +2,7 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
 import type { Dependencies } from '../dependencies';
 import { deriveLayers } from '../features/derive-layers';
+import { importFeatureLayer } from '../features/import-feature-layer';
 import { buildPacks } from '../packs/build-packs';
 import { buildTargets } from '../prospecting/build-targets';
 import { buildSearchIndex } from '../search/build-search-index';
@@ -37,12 +38,16 @@ async function* importLayers(
   dependencies: Dependencies,
   request: ImportRequest,
 ): AsyncGenerator<LayerImportResult> {
-  const { province } = request;
+  const { province, file } = request;
   const isRequested = (layerId: string): boolean => !request.layerId || request.layerId === layerId;
   if (listTenureLayerIds(province).some(isRequested))
     yield* await importTenure(dependencies, request);
   for (const source of listTitleHistorySources(province))
     if (isRequested(source.layerId)) yield importTitleHistory(dependencies, request, source);
+  for (const layerId of listImportedLayerIds(province).filter(isRequested))
+    yield importFeatureLayer(dependencies, { ...request, layerId, filePath: file }).catch(
+      (error: unknown) => ({ province, layerId, ...describeFailure(error) }),
+    );
 }
 
 /** Yields a result only for a step that fails, with the step's name as its layer ID. */
