@@ -1,7 +1,33 @@
-import type { Command } from 'commander';
+import { PROVINCE_CODES, type ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { Option, type Command } from 'commander';
 import type { Dependencies } from '../dependencies';
+import { checkSource } from './check-source';
+import { listSources } from './list-sources';
 
-export const registerSourceCommands: (
+interface CheckSourcesOptions {
+  province?: ProvinceCode;
+  source?: string;
+}
+
+export function registerSourceCommands(
   program: Command,
-  dependencies: Dependencies,
-) => void = () => {};
+  { sourceAccess }: Pick<Dependencies, 'sourceAccess'>,
+): void {
+  program
+    .command('check-sources')
+    .description("compare each source with its expected fields, and cell labels with the registry's")
+    .addOption(new Option('--province <code>', 'check one province').choices(PROVINCE_CODES))
+    .option('--source <id>', 'check one source')
+    .action(async (options: CheckSourcesOptions) => {
+      const selection = (options.province ? [options.province] : PROVINCE_CODES)
+        .flatMap((province) => listSources(province).map((source) => ({ province, source })))
+        .filter(({ source }) => source.id === (options.source ?? source.id));
+      if (selection.length === 0) throw new Error(`--source names no source: ${options.source}`);
+
+      for (const { province, source } of selection) {
+        const check = await checkSource(province, source, sourceAccess);
+        console.log(JSON.stringify(check));
+        if (check.status === 'mismatch' || check.status === 'failed') process.exitCode = 1;
+      }
+    });
+}

@@ -2,10 +2,15 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import { listGridSources, type GridSource } from './grid-sources';
 import { listFeatureSources } from './layers/feature-sources';
 import { listRasterSources } from './layers/raster-sources';
-import type { RasterSource, SourceDefinition } from './source-definition';
+import type { RasterSource, SourceDefinition, SourceRow } from './source-definition';
 import { listTenureSources, listTitleHistorySources } from './tenure/tenure-sources';
 
-export type AnySource = SourceDefinition | RasterSource | GridSource;
+export interface RowSource extends SourceDefinition {
+  /** Throws for a row that cannot be read. */
+  parseRow(row: SourceRow): unknown;
+}
+
+export type AnySource = RowSource | RasterSource | GridSource;
 
 export function listSources(province: ProvinceCode): AnySource[] {
   return [

@@ -5,7 +5,7 @@ import { openSocrata } from './services/socrata';
 import { openStac } from './services/stac';
 import { openWfs } from './services/wfs';
 import type { SourceLocation, SourceRow } from './source-definition';
-import { RowCountMismatchError, SourceError } from './source-error';
+import { RowCountMismatchError, SourceError, SourceMismatchError } from './source-error';
 import type { ReadSourceOptions, SourceMetadata, SourceReader } from './source-reader';
 
 export interface SourceContents extends SourceMetadata {
@@ -49,10 +49,10 @@ async function assertRowCount(reader: SourceReader, receivedCount: number): Prom
     throw new RowCountMismatchError(receivedCount, expectedCount);
 }
 
-function assertFields(fields: string[], requiredFields: readonly string[]): void {
+export function assertFields(fields: string[], requiredFields: readonly string[]): void {
   const missingFields = requiredFields.filter((field) => !fields.includes(field));
   if (missingFields.length > 0)
-    throw new SourceError(
+    throw new SourceMismatchError(
       `The source lacks the fields ${missingFields.join(', ')}. It has: ${fields.join(', ')}`,
     );
 }

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import type { Logger } from 'pino';
 import { SettingsError } from '../settings';
@@ -21,6 +22,8 @@ export interface SourceAccess {
   /** The URL or path that the operator gave for a source, in place of the publisher's. */
   getOperatorUrl?(sourceId: string): string | undefined;
   requestPolicy?: Partial<RequestPolicy>;
+  /** Keeps the latest edition of each archive that several sources share. */
+  downloadDirectory?: string;
 }
 
 /** `on-claims` is set by `SOURCE_URL_ON_CLAIMS`. */
@@ -58,6 +61,7 @@ export function readSourceAccess(environment: NodeJS.ProcessEnv, logger: Logger)
     );
 
   return {
+    downloadDirectory: environment.DATA_DIRECTORY && path.resolve(environment.DATA_DIRECTORY, 'downloads'),
     resolveUrl: (publisherUrl) => publisherUrl,
     isPermitted: (sourceId) => permittedIds.includes(sourceId),
     getOperatorUrl: (sourceId) => environment[getUrlVariableName(sourceId)]?.trim() || undefined,

@@ -19,3 +19,6 @@ export class RowCountMismatchError extends SourceError {
     super(`Received ${receivedCount} rows, but the service counts ${expectedCount}`);
   }
 }
+
+/** The source can be read, but its fields or values are not the expected ones. */
+export class SourceMismatchError extends SourceError {}

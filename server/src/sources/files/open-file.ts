@@ -5,11 +5,12 @@ import { describeUrl, requestSource, retryRequest } from '../request-source';
 import type { SourceLocation, SourceRow } from '../source-definition';
 import { getErrorMessage, SourceError, TransientSourceError } from '../source-error';
 import type { ReadSourceOptions, SourceReader } from '../source-reader';
+import { openDownloadCache } from './download-cache';
 import { detectFormat, readFileRows } from './read-file';
 
 type FileLocation = Extract<SourceLocation, { protocol: 'file' }>;
 
-export function isHttpUrl(url: string): boolean {
+function isHttpUrl(url: string): boolean {
   return /^https?:\/\//i.test(url);
 }
 
@@ -55,18 +56,27 @@ async function downloadFile(
 
 async function* readBatches(
   { url, memberPattern, encoding }: FileLocation,
+  fingerprint: string | null,
   options: ReadSourceOptions,
 ): AsyncGenerator<SourceRow[]> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'mining-claims-source-'));
   const fileOptions = { memberPattern, encoding, isTable: options.isTable, temporaryDirectory };
+  const { downloadDirectory } = options.sourceAccess;
+  // Several sources are members of one large archive, which is downloaded once for all of them.
+  const cache =
+    isHttpUrl(url) && memberPattern && downloadDirectory && fingerprint
+      ? openDownloadCache(downloadDirectory, url, fingerprint)
+      : null;
   try {
-    const filePath = isHttpUrl(url) ? await downloadFile(url, temporaryDirectory, options) : url;
+    const download = (): Promise<string> => downloadFile(url, temporaryDirectory, options);
+    const filePath = isHttpUrl(url) ? await (cache?.getFile(download) ?? download()) : url;
     yield* readFileRows(filePath, fileOptions);
   } catch (error) {
+    await cache?.clear();
     options.signal?.throwIfAborted();
     if (error instanceof SourceError) throw error;
     throw new SourceError(
-      `${describeUrl(url)} is truncated or damaged: ${getErrorMessage(error)}`,
+      `${describeUrl(url)} cannot be read, and may be truncated or damaged: ${getErrorMessage(error)}`,
       { cause: error },
     );
   } finally {
@@ -79,12 +89,13 @@ export async function openFile(
   options: ReadSourceOptions,
 ): Promise<SourceReader> {
   const { url } = location;
+  const fingerprint = isHttpUrl(url)
+    ? await getRemoteFingerprint(url, options)
+    : await getLocalFingerprint(url);
   return {
     rowCount: null,
     fields: null,
-    fingerprint: await (isHttpUrl(url)
-      ? getRemoteFingerprint(url, options)
-      : getLocalFingerprint(url)),
-    readBatches: () => readBatches(location, options),
+    fingerprint,
+    readBatches: () => readBatches(location, fingerprint, options),
   };
 }

@@ -1,0 +1,93 @@
+import { Command } from 'commander';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { startFakeRegistries, type FakeRegistries } from '../../../dev/registries/fake-registries';
+import { createSquare } from '../../../test/support/source-rows';
+import { registerSourceCommands } from './commands';
+import { listSources } from './list-sources';
+
+const ONTARIO_CELL = createSquare(-81.3625, 48.4709, 0.004);
+const NOVA_SCOTIA_CELL = createSquare(-62.7171, 45.0649, 0.0002);
+const LICENCE = { TENURE_NUMBER_ID: '05927', MINERAL_TENURE_STATUS_CODE: 'GOOD_STAND' };
+
+let registries: FakeRegistries;
+beforeEach(async () => {
+  registries = await startFakeRegistries();
+});
+afterEach(async () => {
+  process.exitCode = undefined;
+  vi.restoreAllMocks();
+  await registries.close();
+});
+
+function findSource(sourceId: string) {
+  return [...listSources('NS'), ...listSources('ON')].find(({ id }) => id === sourceId);
+}
+
+function publish(sourceId: string, attributes, geometry = null) {
+  registries.publish(findSource(sourceId), [{ attributes, geometry }]);
+}
+
+async function runCheck(sourceId: string) {
+  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+  const program = new Command();
+  registerSourceCommands(program, registries);
+  await program.parseAsync(['check-sources', '--source', sourceId], { from: 'user' });
+  return { ...JSON.parse(log.mock.calls[0][0]), exitCode: process.exitCode ?? 0 };
+}
+
+it('passes a source with the expected fields', async () => {
+  publish('ns-claims', { ...LICENCE, EXPIRY_DATE: null }, NOVA_SCOTIA_CELL);
+  expect(await runCheck('ns-claims')).toMatchObject({ status: 'ok', exitCode: 0 });
+});
+
+it('names a missing field', async () => {
+  publish('ns-claims', LICENCE, NOVA_SCOTIA_CELL);
+  expect(await runCheck('ns-claims')).toMatchObject({
+    status: 'mismatch',
+    message: expect.stringContaining('lacks the fields EXPIRY_DATE'),
+    exitCode: 1,
+  });
+});
+
+it('reports rows that the import could not parse', async () => {
+  publish('on-claims', { RENAMED_ID: '1', ISSUE_DATE: null, HOLDER: null }, ONTARIO_CELL);
+  expect(await runCheck('on-claims')).toMatchObject({ status: 'mismatch', exitCode: 1 });
+});
+
+it('fails for a service that is gone', async () => {
+  expect(await runCheck('ns-claims')).toMatchObject({ status: 'failed', exitCode: 1 });
+});
+
+it('does not request a source that is not permitted', async () => {
+  registries.sourceAccess.isPermitted = () => false;
+  expect(await runCheck('on-claims')).toMatchObject({ status: 'skipped', exitCode: 0 });
+  expect(registries.requestUrls).toEqual([]);
+});
+
+it('passes a raster source that returns an image', async () => {
+  expect(await runCheck('ns-gravity')).toMatchObject({ message: 'Received image/png' });
+});
+
+it('fails a raster source that returns an error under HTTP 200', async () => {
+  registries.injectFault(findSource('ns-gravity'), { kind: 'error-body' });
+  expect(await runCheck('ns-gravity')).toMatchObject({ status: 'failed', exitCode: 1 });
+});
+
+it.each([
+  ['42A06K123', 'ok'],
+  ['42A06K124', 'mismatch'],
+])("compares Ontario's GRID_ID %s with the cell of its claim: %s", async (gridId, status) => {
+  publish('on-claims', { TENURE_NUM: '612847' }, ONTARIO_CELL);
+  publish('on-grid', { TENURE_NUM: '612847', GRID_ID: gridId });
+  expect(await runCheck('on-grid')).toMatchObject({ status });
+});
+
+it.each([
+  ['ns-grid-tracts', '059', 'ok'],
+  ['ns-grid-tracts', '60', 'mismatch'],
+  ['ns-grid-claims', 'K', 'ok'],
+  ['ns-grid-claims', 'L', 'mismatch'],
+])('compares the label of %s with %s: %s', async (sourceId, label, status) => {
+  publish(sourceId, { MAP: '11E02A', LABEL: label }, NOVA_SCOTIA_CELL);
+  expect(await runCheck(sourceId)).toMatchObject({ status });
+});
