@@ -2,7 +2,11 @@ import { getBounds, getBoundsCentre } from '@mining-claims/core/geometry/bounds'
 import { measureCourse } from '@mining-claims/core/geometry/geodesy';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import { addDays, countDaysBetween, type CalendarDate } from '@mining-claims/core/time/calendar-date';
+import {
+  addDays,
+  countDaysBetween,
+  type CalendarDate,
+} from '@mining-claims/core/time/calendar-date';
 import { getShowcaseDistrict } from '../districts';
 import { canStack, listCellKeys, toPolygon } from './cell-shape';
 import type { EndedTitle, SampleTenure, SampleTitle } from './sample-title';
@@ -17,7 +21,10 @@ function listCandidates(province: ProvinceCode, titles: SampleTitle[]): SampleTi
   return titles
     .filter((title) => title.kind === 'claim' && title.shape.length > 0)
     .filter((title) => !title.isFeatured && !title.isPlacer)
-    .map((title) => ({ title, ...measureCourse(centre, getBoundsCentre(getBounds(title.geometry))) }))
+    .map((title) => ({
+      title,
+      ...measureCourse(centre, getBoundsCentre(getBounds(title.geometry))),
+    }))
     .sort((a, b) => a.distanceMetres - b.distanceMetres)
     .map(({ title }) => title);
 }
@@ -53,7 +60,9 @@ export function advanceNight(
   const countDaysLeft = (title: SampleTitle): number => countDaysBetween(date, title.dueDate);
   const lapsed = selectFirstBlock(candidates.filter((title) => countDaysLeft(title) < 0));
   const current = candidates.filter((title) => countDaysLeft(title) >= 0);
-  const renewed = selectFirstBlock(current.filter((title) => countDaysLeft(title) <= RENEWAL_WINDOW_DAYS));
+  const renewed = selectFirstBlock(
+    current.filter((title) => countDaysLeft(title) <= RENEWAL_WINDOW_DAYS),
+  );
   const secure = current.filter((title) => countDaysLeft(title) > RENEWAL_WINDOW_DAYS);
   const abandoned = secure.slice(0, 1);
   const regrouped = findStackedPair(secure.slice(1), TENURE_PROFILES[province].maxRegroupCellCount);
@@ -70,17 +79,17 @@ export function advanceNight(
     titles: titles
       .filter((title) => !removed.includes(title))
       .map((title) =>
-        renewed.includes(title) ? { ...title, dueDate: addDays(title.dueDate, RENEWAL_DAYS) } : title,
+        renewed.includes(title)
+          ? { ...title, dueDate: addDays(title.dueDate, RENEWAL_DAYS) }
+          : title,
       )
       .concat(regroupedTitles),
     endedTitles: endedTitles.concat(
-      removed.map(
-        (title): EndedTitle => ({
-          ...title,
-          endDate: date,
-          endReason: regrouped.includes(title) ? 'Amalgamated' : 'Cancelled',
-        }),
-      ),
+      removed.map((title): EndedTitle => ({
+        ...title,
+        endDate: date,
+        endReason: regrouped.includes(title) ? 'Amalgamated' : 'Cancelled',
+      })),
     ),
   };
 }

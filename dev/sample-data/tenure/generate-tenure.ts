@@ -6,7 +6,13 @@ import type { Polygon } from 'geojson';
 import { DISTRICTS, toDistrictPosition, type District } from '../districts';
 import { createRandom, type Random } from '../random';
 import { generateRivers } from '../water/rivers';
-import { listCellKeys, splitIntoBands, splitIntoCells, toPolygon, type CellShape } from './cell-shape';
+import {
+  listCellKeys,
+  splitIntoBands,
+  splitIntoCells,
+  toPolygon,
+  type CellShape,
+} from './cell-shape';
 import { placeBlock, type Ground } from './place-block';
 import type { BlockTerms, EndedTitle, SampleTenure, SampleTitle } from './sample-title';
 import { createShowcase } from './showcase';
@@ -115,7 +121,9 @@ function generateBlocks(province: ProvinceCode, random: Random): Block[] {
 
 function divideBlock(block: Block, profile: TenureProfile, random: Random): CellShape[] {
   if (block.isFeatured || block.kind !== 'claim') return [block.shape];
-  const isSingleCell = block.isShowcase ? profile.singleCellShare > 0 : random.getBoolean(profile.singleCellShare);
+  const isSingleCell = block.isShowcase
+    ? profile.singleCellShare > 0
+    : random.getBoolean(profile.singleCellShare);
   return isSingleCell
     ? splitIntoCells(block.shape)
     : splitIntoBands(block.shape, profile.maxClaimCellCount);
@@ -144,7 +152,9 @@ function generateTitles(province: ProvinceCode, startDate: CalendarDate): Sample
 
   const cellTitles = generateBlocks(province, random).flatMap((block, blockIndex) => {
     const { kind, holder, daysUntilDue, isPlacer = false, isFeatured = false } = block;
-    const termCount = isFeatured ? 1 : Math.ceil(Math.max(daysUntilDue, 1) / TERM_DAYS) + random.getInteger(0, 1);
+    const termCount = isFeatured
+      ? 1
+      : Math.ceil(Math.max(daysUntilDue, 1) / TERM_DAYS) + random.getInteger(0, 1);
     const ageDays = kind === 'application' ? 365 : termCount * TERM_DAYS;
     return divideBlock(block, profile, random).map((shape) => ({
       number: isFeatured ? profile.featuredNumber : nextNumber++,
@@ -162,20 +172,18 @@ function generateTitles(province: ProvinceCode, startDate: CalendarDate): Sample
 
   const legacyTitles = DISTRICTS[province]
     .flatMap((district) => Array<District>(profile.legacyClaimCountPerDistrict).fill(district))
-    .map(
-      (district, index): SampleTitle => ({
-        number: FIRST_LEGACY_NUMBER + index,
-        blockIndex: -1 - index,
-        kind: 'claim',
-        holder: random.pickItem(HOLDERS),
-        isPlacer: false,
-        isFeatured: false,
-        issueDate: addDays('1978-01-01', random.getInteger(0, 9_000)),
-        dueDate: addDays(startDate, drawDaysUntilDue(random)),
-        shape: [],
-        geometry: drawLegacyPolygon(district, random),
-      }),
-    );
+    .map((district, index): SampleTitle => ({
+      number: FIRST_LEGACY_NUMBER + index,
+      blockIndex: -1 - index,
+      kind: 'claim',
+      holder: random.pickItem(HOLDERS),
+      isPlacer: false,
+      isFeatured: false,
+      issueDate: addDays('1978-01-01', random.getInteger(0, 9_000)),
+      dueDate: addDays(startDate, drawDaysUntilDue(random)),
+      shape: [],
+      geometry: drawLegacyPolygon(district, random),
+    }));
   return [...cellTitles, ...legacyTitles];
 }
 
@@ -187,13 +195,19 @@ function generateEndedTitles(
 ): EndedTitle[] {
   const random = createRandom(`${province} history`);
   const profile = TENURE_PROFILES[province];
-  const ground = createGround(province, random, titles.flatMap(({ shape }) => shape));
+  const ground = createGround(
+    province,
+    random,
+    titles.flatMap(({ shape }) => shape),
+  );
   const featuredShape = titles.find(({ isFeatured }) => isFeatured)?.shape ?? [];
   const formerClaims = [
     { shape: featuredShape, daysSinceEnd: 2_150 },
     { shape: featuredShape, daysSinceEnd: 930 },
     ...DISTRICTS[province]
-      .flatMap((district) => placeAlongTrend(ground, district, FORMER_BLOCK_SHARE * profile.blockDensity))
+      .flatMap((district) =>
+        placeAlongTrend(ground, district, FORMER_BLOCK_SHARE * profile.blockDensity),
+      )
       .flatMap((blockShape) => {
         const daysSinceEnd = Math.round(4 + 2_000 * random.getNumber() ** 3);
         const bands = splitIntoBands(blockShape, profile.maxClaimCellCount);

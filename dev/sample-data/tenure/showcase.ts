@@ -66,7 +66,9 @@ export interface Showcase {
 
 /** Lays the plan on the grid at the centre of the province's showcase district. */
 export function createShowcase(province: ProvinceCode): Showcase {
-  const centre = toCell(getCellKeyAt(PROVINCES[province].grid, getShowcaseDistrict(province).centre));
+  const centre = toCell(
+    getCellKeyAt(PROVINCES[province].grid, getShowcaseDistrict(province).centre),
+  );
   const centreLineIndex = PLAN.findIndex((line) => line.includes('+'));
   const centreIndex = PLAN[centreLineIndex]?.indexOf('+') ?? 0;
   const lastIndex = (PLAN[0]?.length ?? 0) - 1;
@@ -80,7 +82,9 @@ export function createShowcase(province: ProvinceCode): Showcase {
   }
   function findShape(letter: string): CellShape {
     return PLAN.flatMap((line, lineIndex) =>
-      line.includes(letter) ? toSpan(lineIndex, line.indexOf(letter), line.lastIndexOf(letter)) : [],
+      line.includes(letter)
+        ? toSpan(lineIndex, line.indexOf(letter), line.lastIndexOf(letter))
+        : [],
     ).reverse();
   }
 

@@ -22,7 +22,8 @@ function measureHectares(title: SampleTitle): number {
 
 function toNovaScotiaTitle(title: SampleTitle): Attributes {
   const isPending = title.kind === 'application';
-  const toEpochMilliseconds = (date: CalendarDate): number | null => isPending ? null : Date.parse(date);
+  const toEpochMilliseconds = (date: CalendarDate): number | null =>
+    isPending ? null : Date.parse(date);
   return {
     TENURE_NUMBER_ID: String(title.number),
     MINERAL_TENURE_STATUS_CODE: isPending ? 'PENDING' : 'GOOD_STAND',
@@ -83,11 +84,15 @@ function toBritishColumbiaTitle(title: SampleTitle): Attributes {
   const type = title.isPlacer ? 'Placer' : 'Mineral';
   return {
     TENURE_NUMBER_ID: title.number,
-    CLAIM_NAME: title.number % 4 === 0 ? null : `${title.holder.split(' ')[1]?.toUpperCase()} ${1 + (title.number % 30)}`,
+    CLAIM_NAME:
+      title.number % 4 === 0
+        ? null
+        : `${title.holder.split(' ')[1]?.toUpperCase()} ${1 + (title.number % 30)}`,
     TENURE_TYPE_CODE: type.charAt(0),
     TENURE_TYPE_DESCRIPTION: type,
     TENURE_SUB_TYPE_DESCRIPTION: title.kind.toUpperCase(),
-    TITLE_TYPE_DESCRIPTION: title.shape.length > 0 ? `${type} Cell Title Submission` : 'Four Post Claim',
+    TITLE_TYPE_DESCRIPTION:
+      title.shape.length > 0 ? `${type} Cell Title Submission` : 'Four Post Claim',
     ISSUE_DATE: `${title.issueDate}Z`,
     GOOD_TO_DATE: `${title.dueDate}Z`,
     TERMINATION_DATE: null,

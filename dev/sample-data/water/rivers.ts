@@ -17,7 +17,12 @@ export interface River {
 }
 
 /** The heading swings slowly for the valley's course, and quickly for the meanders. */
-function traceCourse(seed: string, start: TrendOffset, heading: number, lengthKm: number): TrendOffset[] {
+function traceCourse(
+  seed: string,
+  start: TrendOffset,
+  heading: number,
+  lengthKm: number,
+): TrendOffset[] {
   const noise = createNoise(seed, 1);
   let [along, across] = start;
   const course = [start];
@@ -42,7 +47,10 @@ export function generateRivers(district: District): River[] {
   ];
 
   function toRiver(course: TrendOffset[], isMainStem: boolean): River {
-    return { positions: course.map((offset) => toDistrictPosition(district, ...offset)), isMainStem };
+    return {
+      positions: course.map((offset) => toDistrictPosition(district, ...offset)),
+      isMainStem,
+    };
   }
   return mainStems.flatMap(({ start, heading, spanKm }, stemIndex) => {
     const seed = `${district.name} river ${stemIndex}`;

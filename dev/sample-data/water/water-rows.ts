@@ -47,7 +47,13 @@ function getName(index: number, genericTerm: string): string {
 
 /** Returns the rows of each water source by its ID. */
 export function generateWaterRows(province: ProvinceCode): Record<string, SourceRow[]> {
-  const { riverSourceId, lakeSourceId, emptySourceIds = [], toRiver, toLake } = WATER_FIELDS[province];
+  const {
+    riverSourceId,
+    lakeSourceId,
+    emptySourceIds = [],
+    toRiver,
+    toLake,
+  } = WATER_FIELDS[province];
   const rivers = DISTRICTS[province].flatMap(generateRivers);
   const lakes = DISTRICTS[province].flatMap(generateLakes);
   return {

@@ -59,7 +59,10 @@ async function createRowLocator(
 
 /** Ignores case, punctuation and leading zeros. */
 function normalizeLabel(value: unknown): string {
-  return String(value).toUpperCase().replace(/[^A-Z0-9]/g, '').replace(/^0+/, '');
+  return String(value)
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '')
+    .replace(/^0+/, '');
 }
 
 /** The registries' field names are not known, so the field that agrees most often is taken. */

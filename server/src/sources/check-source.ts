@@ -43,7 +43,9 @@ async function checkRows(source: RowSource, sourceAccess: SourceAccess): Promise
   for await (const row of contents.rows) if (rows.push(row) === SAMPLE_ROW_COUNT) break;
   if (rows.length === 0) return 'The source has no rows';
 
-  const fields = contents.fields ?? [...new Set(rows.flatMap((row) => Object.keys(row.attributes)))];
+  const fields = contents.fields ?? [
+    ...new Set(rows.flatMap((row) => Object.keys(row.attributes))),
+  ];
   assertFields(fields, requiredFields);
   const errors = listParseErrors(source, rows);
   const summary = `${rows.length - errors.length} of the first ${rows.length} rows can be read`;

@@ -15,7 +15,9 @@ export function registerSourceCommands(
 ): void {
   program
     .command('check-sources')
-    .description("compare each source with its expected fields, and cell labels with the registry's")
+    .description(
+      "compare each source with its expected fields, and cell labels with the registry's",
+    )
     .addOption(new Option('--province <code>', 'check one province').choices(PROVINCE_CODES))
     .option('--source <id>', 'check one source')
     .action(async (options: CheckSourcesOptions) => {

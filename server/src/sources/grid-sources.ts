@@ -40,8 +40,6 @@ const GRID_SOURCES: Record<ProvinceCode, GridSource[]> = {
         protocol: 'file',
         url: 'https://www.geologyontario.mines.gov.on.ca/mmd/mines/documents/claimaps/mlas_operational_gis_data.zip',
         memberPattern: /Operational_Cell_Claims_GRID_ID_\d+\.csv$/i,
-        // Unconfirmed, and only the ASCII columns are used. Every byte is valid in this encoding.
-        encoding: 'windows-1252',
       },
       needsPermission: true,
       isClaimTable: true,

@@ -3,8 +3,18 @@ import { relocateSource, resolveLocation } from './resolve-location';
 import { readSourceAccess } from './source-access';
 
 const SERVICE_URL = 'https://new.example/arcgis/rest/services/Tenure/MapServer';
-const ARCGIS = { protocol: 'arcgis', serviceUrl: 'https://old.example', layerId: 1, layerName: 'Licences' } as const;
-const WFS = { protocol: 'wfs', serviceUrl: 'https://old.example', typeName: 'T', sortBy: 'ID' } as const;
+const ARCGIS = {
+  protocol: 'arcgis',
+  serviceUrl: 'https://old.example',
+  layerId: 1,
+  layerName: 'Licences',
+} as const;
+const WFS = {
+  protocol: 'wfs',
+  serviceUrl: 'https://old.example',
+  typeName: 'T',
+  sortBy: 'ID',
+} as const;
 const OPERATOR = { protocol: 'operator' } as const;
 
 function readAccess(environment, warn = vi.fn()) {
@@ -13,7 +23,11 @@ function readAccess(environment, warn = vi.fn()) {
 
 it('permits only the listed sources', () => {
   const { isPermitted } = readAccess({ PERMITTED_SOURCE_IDS: 'on-claims, on-grid' });
-  expect(['on-claims', 'on-grid', 'on-patents-leases'].map(isPermitted)).toEqual([true, true, false]);
+  expect(['on-claims', 'on-grid', 'on-patents-leases'].map(isPermitted)).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });
 
 it('logs the sources that still need permission', () => {

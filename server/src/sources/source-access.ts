@@ -61,7 +61,8 @@ export function readSourceAccess(environment: NodeJS.ProcessEnv, logger: Logger)
     );
 
   return {
-    downloadDirectory: environment.DATA_DIRECTORY && path.resolve(environment.DATA_DIRECTORY, 'downloads'),
+    downloadDirectory:
+      environment.DATA_DIRECTORY && path.resolve(environment.DATA_DIRECTORY, 'downloads'),
     resolveUrl: (publisherUrl) => publisherUrl,
     isPermitted: (sourceId) => permittedIds.includes(sourceId),
     getOperatorUrl: (sourceId) => environment[getUrlVariableName(sourceId)]?.trim() || undefined,

@@ -123,7 +123,8 @@ export async function* readCsv(
   bytes: ByteStream,
   { encoding, isTable = false }: CsvOptions = {},
 ): AsyncGenerator<SourceRow[]> {
-  const records = readRecords(decodeText(bytes, encoding), isTable);
+  // A table is read only for its ASCII identifiers, so its encoding need not be known.
+  const records = readRecords(decodeText(bytes, encoding, !isTable), isTable);
   const header = await records.next();
   if (header.done) return;
   const names = header.value;

@@ -2,7 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { startFakeRegistries, type FakeRegistries } from '../../../../dev/registries/fake-registries';
+import {
+  startFakeRegistries,
+  type FakeRegistries,
+} from '../../../../dev/registries/fake-registries';
 import { collectRows, createSquare } from '../../../../test/support/source-rows';
 import { readSource } from '../read-source';
 
