@@ -3,6 +3,7 @@ import type { Cell } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { locateNovaScotiaGeoscience } from './layers/service-locations';
+import { OPERATIONAL_ARCHIVE_URL } from './ontario-archive';
 import type { SourceLocation } from './source-definition';
 
 /** A registry's own cell labels. Only `check-sources` reads them. */
@@ -38,7 +39,7 @@ const GRID_SOURCES: Record<ProvinceCode, GridSource[]> = {
       id: 'on-grid',
       location: {
         protocol: 'file',
-        url: 'https://www.geologyontario.mines.gov.on.ca/mmd/mines/documents/claimaps/mlas_operational_gis_data.zip',
+        url: OPERATIONAL_ARCHIVE_URL,
         memberPattern: /Operational_Cell_Claims_GRID_ID_\d+\.csv$/i,
       },
       needsPermission: true,
