@@ -2,7 +2,6 @@ import { ApiError } from '@mining-claims/core/api/api-error';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { getTileMercatorBounds, type Tile } from '@mining-claims/core/tiles/tile-coordinates';
 import { listRasterSources } from '../sources/layers/raster-sources';
-import { listRasterSources } from '../sources/layers/raster-sources';
 import type { SourceAccess } from '../sources/source-access';
 import type { RasterSource } from '../sources/source-definition';
 
