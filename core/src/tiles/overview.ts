@@ -6,6 +6,8 @@ import { traceRegions } from './trace-regions';
 export interface OverviewArea<Properties> extends ProjectedArea {
   /** Areas merge where they share this object, compared by identity. */
   overviewProperties: Properties;
+  /** See `Paint.priority`. */
+  priority: number;
   /** True paints every pixel that the area touches; false, those whose centres it contains. */
   isAlwaysDrawn: boolean;
 }
@@ -22,7 +24,7 @@ export interface OverviewOptions {
   hasMargin: boolean;
 }
 
-/** Rasterises `areas` and outlines the pixels of equal properties. A later area wins a pixel. */
+/** Rasterises `areas` and outlines the pixels of equal properties. */
 export function buildOverview<Properties>(
   areas: OverviewArea<Properties>[],
   tile: Tile,
@@ -44,8 +46,9 @@ export function buildOverview<Properties>(
       value = pixelValues.size + 1;
       pixelValues.set(area.overviewProperties, value);
     }
-    if (area.isAlwaysDrawn) paintTouchedPixels(grid, area, value);
-    else paintPixelCentres(grid, area, value);
+    const paint = { value, priority: area.priority };
+    if (area.isAlwaysDrawn) paintTouchedPixels(grid, area, paint);
+    else paintPixelCentres(grid, area, paint);
   }
 
   const polygonsByValue = traceRegions(grid);

@@ -41,20 +41,38 @@ export function projectArea(geometry: AreaGeometry): ProjectedArea {
   return { polygons, box: measureBox(polygons) };
 }
 
+export interface TileAreas<Area> {
+  tile: Tile;
+  areas: Area[];
+}
+
+function* splitAmongTiles<Area extends ProjectedArea>(
+  candidates: Area[],
+  tiles: Tile[],
+  maxZoom: number,
+): Generator<TileAreas<Area>> {
+  const groups = tiles.map((tile) => ({
+    tile,
+    box: getTileBox(tile, TILE_MARGIN),
+    areas: [] as Area[],
+  }));
+  candidates.forEach((area) => {
+    for (const group of groups) if (intersectsBounds(area.box, group.box)) group.areas.push(area);
+  });
+  for (const { tile, areas } of groups) {
+    if (areas.length === 0) continue;
+    yield { tile, areas };
+    if (tile.z < maxZoom) yield* splitAmongTiles(areas, listChildTiles(tile), maxZoom);
+  }
+}
+
 /**
- * Yields, depth first, each tile down to `maxZoom` that the box of an area reaches, margin
+ * Yields, depth first, each tile from zoom 0 to `maxZoom` that the box of an area reaches, margin
  * included. The areas of a tile keep their order.
  */
-export function* groupAreasByTile<Area extends ProjectedArea>(
-  candidates: Area[],
+export function groupAreasByTile<Area extends ProjectedArea>(
+  areas: Area[],
   maxZoom: number,
-  tile: Tile = { z: 0, x: 0, y: 0 },
-): Generator<{ tile: Tile; areas: Area[] }> {
-  const tileBox = getTileBox(tile, TILE_MARGIN);
-  const areas = candidates.filter((area) => intersectsBounds(area.box, tileBox));
-  if (areas.length === 0) return;
-  yield { tile, areas };
-  if (tile.z < maxZoom)
-    for (const childTile of listChildTiles(tile))
-      yield* groupAreasByTile(areas, maxZoom, childTile);
+): Generator<TileAreas<Area>> {
+  return splitAmongTiles(areas, [{ z: 0, x: 0, y: 0 }], maxZoom);
 }

@@ -1,5 +1,5 @@
 import type { Feature, MultiPolygon } from 'geojson';
-import type { ClaimRecord } from '../claims/claim';
+import type { ClaimRecord, TenureRight } from '../claims/claim';
 import { toEpochDay, type CalendarDate } from '../time/calendar-date';
 import {
   buildOverview,
@@ -21,8 +21,6 @@ export type TenureTitle = Pick<
 
 export interface TenureArea extends OverviewArea<TenureTileProperties> {
   tenureId: string;
-  /** The highest priority wins an overview pixel. */
-  priority: number;
 }
 
 /** More days than separate any two calendar dates. */
@@ -30,9 +28,9 @@ const MAX_DAY_COUNT = 10_000_000;
 
 /** From the highest: future dates, soonest first; titles not coloured by date; past dates. */
 function getPriority({ kind, expiryDay }: TenureTileProperties, todayDay: number): number {
-  if (kind !== 'claim' || expiryDay === undefined) return 0;
+  if (kind !== 'claim' || expiryDay === undefined) return MAX_DAY_COUNT;
   const daysLeft = expiryDay - todayDay;
-  return daysLeft < 0 ? daysLeft : MAX_DAY_COUNT - daysLeft;
+  return daysLeft < 0 ? MAX_DAY_COUNT + daysLeft : 2 * MAX_DAY_COUNT - daysLeft;
 }
 
 /** Returns a function that projects one title, so that a caller can stream its titles. */
@@ -53,23 +51,17 @@ export function createTenureProjector(today: CalendarDate): (title: TenureTitle)
   };
 }
 
-/** Sorts `areas` in place into painting order: by rising priority, then by tenure ID. */
-export function sortTenureAreas(areas: TenureArea[]): TenureArea[] {
-  return areas.sort((a, b) => a.priority - b.priority || (a.tenureId < b.tenureId ? -1 : 1));
-}
-
 /** Rasterises each tenure right apart, so that hiding one leaves no gap in another. */
 export function buildTenureOverview(
-  sortedAreas: TenureArea[],
+  areas: TenureArea[],
   tile: Tile,
   options: OverviewOptions,
 ): OverviewRegion<TenureTileProperties>[] {
-  const rights = new Set<string>();
-  for (const area of sortedAreas) rights.add(area.overviewProperties.right);
-  return [...rights].flatMap((right) => {
-    const areas = sortedAreas.filter((area) => area.overviewProperties.right === right);
-    return buildOverview(areas, tile, options);
-  });
+  const areasByRight: Record<TenureRight, TenureArea[]> = { mineral: [], placer: [], coal: [] };
+  for (const area of areas) areasByRight[area.overviewProperties.right].push(area);
+  return Object.values(areasByRight)
+    .filter((areasOfRight) => areasOfRight.length > 0)
+    .flatMap((areasOfRight) => buildOverview(areasOfRight, tile, options));
 }
 
 export interface TenureOverviewTile {
@@ -86,7 +78,7 @@ export function* listTenureOverviewTiles(
   areas: TenureArea[],
   { maxZoom, maxFeaturesPerTile }: { maxZoom: number; maxFeaturesPerTile: number },
 ): Generator<TenureOverviewTile> {
-  for (const { tile, areas: tileAreas } of groupAreasByTile(sortTenureAreas(areas), maxZoom)) {
+  for (const { tile, areas: tileAreas } of groupAreasByTile(areas, maxZoom)) {
     let pixelsPerSide = OVERVIEW_PIXELS_PER_SIDE;
     let regions = buildTenureOverview(tileAreas, tile, { pixelsPerSide, hasMargin: false });
     while (regions.length > maxFeaturesPerTile && pixelsPerSide > 1) {

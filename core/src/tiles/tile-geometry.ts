@@ -12,13 +12,19 @@ import {
 } from './tile-coordinates';
 import { traceRegions } from './trace-regions';
 
-/** A tile whose side is `extent` integer units long. */
 export interface TileFrame extends Tile {
+  /** The length of the tile's side in integer units. */
   extent: number;
+  /** The tile and its margin, in world coordinates. */
+  clipBox: Box;
 }
 
 /** The side of the smallest square that stands for a polygon too small or too thin to round. */
 const MIN_POLYGON_SIDE_UNITS = 4;
+
+export function createTileFrame(tile: Tile, extent: number): TileFrame {
+  return { z: tile.z, x: tile.x, y: tile.y, extent, clipBox: getTileBox(tile, TILE_MARGIN) };
+}
 
 function toUnits({ z, x, y, extent }: TileFrame, point: Point): Point {
   const tileCount = 1 << z;
@@ -57,8 +63,7 @@ function containsBox(outer: Box, inner: Box): boolean {
   );
 }
 
-function clipArea({ polygons, box }: ProjectedArea, tile: Tile): PlanarPolygon[] {
-  const clipBox = getTileBox(tile, TILE_MARGIN);
+function clipArea({ polygons, box }: ProjectedArea, clipBox: Box): PlanarPolygon[] {
   if (containsBox(clipBox, box)) return polygons;
   const clipped = bboxClip({ type: 'MultiPolygon', coordinates: polygons }, clipBox);
   return (clipped.geometry.coordinates as PlanarPolygon[]).filter((rings) => rings.length > 0);
@@ -78,7 +83,7 @@ function coverWithSquares(frame: TileFrame, polygon: PlanarPolygon): Point[][] {
     width: right - left + 1,
     height: bottom - top + 1,
   });
-  paintTouchedPixels(grid, { polygons, box }, 1);
+  paintTouchedPixels(grid, { polygons, box }, { value: 1, priority: 0 });
   return [...traceRegions(grid).values()]
     .flat(2)
     .map((ring) =>
@@ -108,7 +113,7 @@ function roundPolygon(frame: TileFrame, polygon: PlanarPolygon): Point[][] {
  */
 export function toTileRings(frame: TileFrame, area: ProjectedArea): Point[][] {
   const rings: Point[][] = [];
-  for (const polygon of clipArea(area, frame))
+  for (const polygon of clipArea(area, frame.clipBox))
     for (const ring of roundPolygon(frame, polygon)) rings.push(ring);
   return rings;
 }

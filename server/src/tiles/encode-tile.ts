@@ -2,28 +2,21 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { LayerDefinition } from '@mining-claims/core/layers/layer-definition';
 import type { OverviewRegion } from '@mining-claims/core/tiles/overview';
-import type { Point, Tile } from '@mining-claims/core/tiles/tile-coordinates';
-import type { TileFrame } from '@mining-claims/core/tiles/tile-geometry';
-import vtPbf from 'vt-pbf';
-
-/** The geometry types of the vector tile specification. */
-export const POINT_TYPE = 1;
-export const LINE_TYPE = 2;
-export const POLYGON_TYPE = 3;
-
-/** A feature in tile units, as vt-pbf reads it. A null tag is left out. */
-export type TileFeature =
-  | { type: typeof POINT_TYPE; geometry: Point[]; tags: object }
-  | { type: typeof LINE_TYPE | typeof POLYGON_TYPE; geometry: Point[][]; tags: object };
+import type { Tile } from '@mining-claims/core/tiles/tile-coordinates';
+import { createTileFrame, type TileFrame } from '@mining-claims/core/tiles/tile-geometry';
+import { GEOMETRY_TYPE, writeVectorTile, type TileFeature } from './write-vector-tile';
 
 /** The map magnifies tiles of `maxZoom` without limit, and the others at most twice. */
 const MAX_ZOOM_EXTENT = 4096;
 const LOWER_ZOOM_EXTENT = 2048;
 
+/** Each chunk of output is a round trip to the thread pool, so one chunk holds a usual tile. */
+const GZIP_CHUNK_BYTES = 64 * 1024;
+
 const gzipAsync = promisify(gzip);
 
-export function getTileFrame(layer: LayerDefinition, { z, x, y }: Tile): TileFrame {
-  return { z, x, y, extent: z === layer.maxZoom ? MAX_ZOOM_EXTENT : LOWER_ZOOM_EXTENT };
+export function getTileFrame(layer: LayerDefinition, tile: Tile): TileFrame {
+  return createTileFrame(tile, tile.z === layer.maxZoom ? MAX_ZOOM_EXTENT : LOWER_ZOOM_EXTENT);
 }
 
 export function toOverviewFeatures(
@@ -31,7 +24,7 @@ export function toOverviewFeatures(
   unitsPerPixel: number,
 ): TileFeature[] {
   return regions.map(({ properties, polygons }) => ({
-    type: POLYGON_TYPE,
+    type: GEOMETRY_TYPE.polygon,
     geometry: polygons
       .flat()
       .map((ring) => ring.map(([x, y]) => [x * unitsPerPixel, y * unitsPerPixel])),
@@ -46,11 +39,7 @@ export async function encodeTile(
   features: TileFeature[],
 ): Promise<Buffer | null> {
   if (features.length === 0) return null;
-  // @types/vt-pbf declares a layer as a geojson-vt index, but vt-pbf reads only its `features`.
-  const layers = { [layerId]: { features } } as unknown as Parameters<
-    typeof vtPbf.fromGeojsonVt
-  >[0];
-  return gzipAsync(vtPbf.fromGeojsonVt(layers, { version: 2, extent }));
+  return gzipAsync(writeVectorTile(layerId, extent, features), { chunkSize: GZIP_CHUNK_BYTES });
 }
 
 export function isWithinSize(data: Buffer | null, maxBytes: number): boolean {

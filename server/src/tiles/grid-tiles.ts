@@ -4,7 +4,8 @@ import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { buildGridLines } from '@mining-claims/core/tiles/grid-lines';
 import { getTileBounds, type Tile } from '@mining-claims/core/tiles/tile-coordinates';
 import { toTileLines } from '@mining-claims/core/tiles/tile-geometry';
-import { encodeTile, getTileFrame, LINE_TYPE } from './encode-tile';
+import { encodeTile, getTileFrame } from './encode-tile';
+import { GEOMETRY_TYPE } from './write-vector-tile';
 
 /** Returns the gzipped tile of the staking grid: one feature with every cell boundary. */
 export function renderGridTile(
@@ -15,6 +16,6 @@ export function renderGridTile(
   const frame = getTileFrame(layer, tile);
   const lines = buildGridLines(PROVINCES[province].grid, getTileBounds(tile));
   return encodeTile(layer.id, frame.extent, [
-    { type: LINE_TYPE, geometry: toTileLines(frame, lines), tags: {} },
+    { type: GEOMETRY_TYPE.line, geometry: toTileLines(frame, lines), tags: {} },
   ]);
 }

@@ -1,4 +1,5 @@
 import type { Position } from '@mining-claims/core/geometry/types';
+import { listLegendClasses } from '@mining-claims/core/layers/catalog';
 import type { LayerDefinition } from '@mining-claims/core/layers/layer-definition';
 import { buildOverview, type OverviewArea } from '@mining-claims/core/tiles/overview';
 import { projectArea } from '@mining-claims/core/tiles/projected-area';
@@ -10,16 +11,7 @@ import {
   type TileFrame,
 } from '@mining-claims/core/tiles/tile-geometry';
 import type { FeatureTileProperties } from '@mining-claims/core/tiles/tile-properties';
-import {
-  encodeTile,
-  getTileFrame,
-  isWithinSize,
-  LINE_TYPE,
-  POINT_TYPE,
-  POLYGON_TYPE,
-  toOverviewFeatures,
-  type TileFeature,
-} from './encode-tile';
+import { encodeTile, getTileFrame, isWithinSize, toOverviewFeatures } from './encode-tile';
 import {
   listOverviewAreas,
   listTileAreas,
@@ -27,6 +19,7 @@ import {
   listTilePoints,
   type FeatureTileQuery,
 } from './feature-tile-repository';
+import { GEOMETRY_TYPE, type TileFeature } from './write-vector-tile';
 
 export const MAX_FEATURE_TILE_BYTES = 128_000;
 
@@ -55,8 +48,8 @@ async function listPointFeatures(
   const binsPerSide = frame.z < layer.maxZoom ? TILE_SCREEN_PIXELS / spacingPixels : null;
   const rows = await listTilePoints(query, binsPerSide, MAX_FEATURE_COUNT);
   return rows.map(({ lon, lat, ...tags }) => ({
-    type: POINT_TYPE,
-    geometry: [toTilePoint(frame, [lon, lat])],
+    type: GEOMETRY_TYPE.point,
+    geometry: [[toTilePoint(frame, [lon, lat])]],
     tags,
   }));
 }
@@ -65,35 +58,33 @@ async function listLineFeatures({ frame, query }: RenderContext): Promise<TileFe
   const rows = await listTileLines(query, MAX_FEATURE_COUNT);
   return rows.flatMap(({ geometry, ...tags }) => {
     const lines = toTileLines(frame, (geometry?.coordinates ?? []) as Position[][]);
-    return lines.length > 0 ? [{ type: LINE_TYPE, geometry: lines, tags }] : [];
+    return lines.length > 0 ? [{ type: GEOMETRY_TYPE.line, geometry: lines, tags }] : [];
   });
 }
 
 /** Returns the categories that restrict staking, with those that close the ground last. */
-function listRestrictedCategories({ symbol }: LayerDefinition): string[] {
-  const classes = 'classes' in symbol ? symbol.classes : [];
+function listRestrictedCategories(layer: LayerDefinition): string[] {
+  const classes = listLegendClasses(layer);
   return [
     ...classes.filter(({ restriction }) => restriction && restriction.effect !== 'closed'),
     ...classes.filter(({ restriction }) => restriction?.effect === 'closed'),
   ].map(({ category }) => category);
 }
 
-/** Returns the tile's areas in painting order: restricted ground last, so that it wins a pixel. */
+/** Restricted ground is always drawn, and wins a pixel from the other areas. */
 async function loadOverviewAreas({
   layer,
   query,
 }: RenderContext): Promise<OverviewArea<FeatureTileProperties>[]> {
   const restrictedCategories = listRestrictedCategories(layer);
   const rows = await listOverviewAreas(query, restrictedCategories);
-  rows.sort(
-    (a, b) => restrictedCategories.indexOf(a.category) - restrictedCategories.indexOf(b.category),
-  );
   const propertiesByCategory = new Map<string, FeatureTileProperties>();
   return rows.map(({ category, geometry }) => {
     const overviewProperties = propertiesByCategory.get(category) ?? { category, importance: 1 };
     propertiesByCategory.set(category, overviewProperties);
-    const isAlwaysDrawn = restrictedCategories.includes(category);
-    return { ...projectArea(geometry), overviewProperties, isAlwaysDrawn };
+    const priority = restrictedCategories.indexOf(category) + 1;
+    const { polygons, box } = projectArea(geometry);
+    return { polygons, box, overviewProperties, priority, isAlwaysDrawn: priority > 0 };
   });
 }
 
@@ -107,7 +98,7 @@ async function listAreaFeatures(context: RenderContext, maxBytes: number): Promi
   if (rows.length <= MAX_FEATURE_COUNT) {
     const features = rows.flatMap(({ geometry, ...tags }): TileFeature[] => {
       const rings = geometry ? toTileRings(frame, projectArea(geometry)) : [];
-      return rings.length > 0 ? [{ type: POLYGON_TYPE, geometry: rings, tags }] : [];
+      return rings.length > 0 ? [{ type: GEOMETRY_TYPE.polygon, geometry: rings, tags }] : [];
     });
     if (await isSmallEnough(features)) return features;
   }

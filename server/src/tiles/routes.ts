@@ -13,6 +13,8 @@ const TILE_RATE_LIMIT = { max: 12_000, timeWindow: '1 minute' };
 
 export function registerTileRoutes(server: ApiServer, dependencies: Dependencies): void {
   const handleTile = createTileHandler(dependencies);
+  // A log line for each tile request would outnumber all the others.
+  const logLevel = dependencies.logger.isLevelEnabled('info') ? 'warn' : undefined;
 
   server.get(
     '/provinces/:province/layers',
@@ -37,7 +39,7 @@ export function registerTileRoutes(server: ApiServer, dependencies: Dependencies
     `/tiles/${TILE_PATH}`,
     {
       config: { access: 'public', rateLimit: TILE_RATE_LIMIT },
-      logLevel: 'warn',
+      logLevel,
       schema: {
         summary: 'One tile of a free layer; 204 when it is empty',
         params: tileParamsSchema,
@@ -52,7 +54,7 @@ export function registerTileRoutes(server: ApiServer, dependencies: Dependencies
       // The map sends a tile token, which `access: 'pro'` would refuse.
       config: { access: 'public', rateLimit: TILE_RATE_LIMIT },
       preValidation: (request) => authorizeProTileRequest(dependencies, request),
-      logLevel: 'warn',
+      logLevel,
       schema: {
         summary: 'One tile of a Pro layer; 204 when it is empty',
         params: tileParamsSchema,

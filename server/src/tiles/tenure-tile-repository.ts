@@ -6,6 +6,7 @@ import { selectGeoJson } from '../database/geometry-sql';
 
 const CURSOR_ROW_COUNT = 5000;
 
+/** In ID order, neighbours tend to follow each other, and their tiles compress better. */
 export function streamHeldTitles(
   database: Database,
   province: ProvinceCode,
@@ -18,5 +19,6 @@ export function streamHeldTitles(
     .where('province', '=', province)
     .where('layerId', '=', layerId)
     .where('removedAt', 'is', null)
+    .orderBy('tenureId')
     .stream(CURSOR_ROW_COUNT);
 }

@@ -3,7 +3,6 @@ import { groupAreasByTile } from '@mining-claims/core/tiles/projected-area';
 import {
   buildTenureOverview,
   OVERVIEW_PIXELS_PER_SIDE,
-  sortTenureAreas,
   type TenureArea,
 } from '@mining-claims/core/tiles/tenure-overview';
 import type { Tile } from '@mining-claims/core/tiles/tile-coordinates';
@@ -12,15 +11,9 @@ import {
   MAX_OVERVIEW_ZOOM,
   type TenureTileProperties,
 } from '@mining-claims/core/tiles/tile-properties';
-import {
-  encodeTile,
-  getTileFrame,
-  isWithinSize,
-  POLYGON_TYPE,
-  toOverviewFeatures,
-  type TileFeature,
-} from './encode-tile';
+import { encodeTile, getTileFrame, isWithinSize, toOverviewFeatures } from './encode-tile';
 import { writeTileFile } from './tile-files';
+import { GEOMETRY_TYPE, type TileFeature } from './write-vector-tile';
 
 export const MAX_TENURE_TILE_BYTES = 64_000;
 
@@ -36,8 +29,9 @@ function renderTitles(
   const features: TileFeature[] = [];
   for (const area of areas) {
     const geometry = toTileRings(frame, area);
-    const tags: TenureTileProperties = { id: area.tenureId, ...area.overviewProperties };
-    if (geometry.length > 0) features.push({ type: POLYGON_TYPE, geometry, tags });
+    const { kind, right, expiryDay } = area.overviewProperties;
+    const tags: TenureTileProperties = { id: area.tenureId, kind, right, expiryDay };
+    if (geometry.length > 0) features.push({ type: GEOMETRY_TYPE.polygon, geometry, tags });
   }
   return encodeTile(layer.id, frame.extent, features);
 }
@@ -74,7 +68,7 @@ export async function writeTenureTiles(
   layer: LayerDefinition,
   areas: TenureArea[],
 ): Promise<void> {
-  const pendingTiles = groupAreasByTile(sortTenureAreas(areas), layer.maxZoom);
+  const pendingTiles = groupAreasByTile(areas, layer.maxZoom);
   const writePendingTiles = async (): Promise<void> => {
     for (const { tile, areas: tileAreas } of pendingTiles) {
       const data = await renderTenureTile(layer, tile, tileAreas);
