@@ -17,7 +17,7 @@ import { CLAIMS_LAYER_ID } from './tenure/stage-layer';
 import { importTitleHistory } from './title-history/import-title-history';
 
 /** In the order in which they run. Each does only what is behind the layers' data versions. */
-const BUILD_STEPS = {
+export const BUILD_STEPS = {
   'derived-layers': deriveLayers,
   targets: buildTargets,
   tiles: buildTiles,

@@ -1,4 +1,5 @@
 import type { TenureKind } from '@mining-claims/core/claims/claim';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { SourceLocation, SourceRow, TenureSource } from '../source-definition';
 import { parseCurrentHolders, parseFormerHolders } from './ontario-holders';
 import {
@@ -19,9 +20,17 @@ const OPERATIONAL_ARCHIVE_URL =
 
 // Each list of field names has the REST service's name, then the shapefile's.
 const ID_FIELDS = ['TENURE_NUMBER_ID', 'TENURE_NUM'];
+const DUE_DATE_FIELDS = ['CLAIM_DUE_DATE', 'CLAIM_DUE_'];
 
 function locateMember(memberPattern: RegExp): SourceLocation {
   return { protocol: 'file', url: OPERATIONAL_ARCHIVE_URL, memberPattern };
+}
+
+/** Forfeiture follows the due date, which extensions move past the anniversary. */
+function readDueDate(row: SourceRow): CalendarDate | null {
+  if (!DUE_DATE_FIELDS.some((fieldName) => fieldName in row.attributes))
+    throw new Error(`The row has no field ${DUE_DATE_FIELDS.join(' or ')}`);
+  return readDate(row, ...DUE_DATE_FIELDS);
 }
 
 const claimSource: TenureSource = {
@@ -43,8 +52,7 @@ const claimSource: TenureSource = {
     registryStatus: readText(row, 'TENURE_STATUS_DESC', 'TENURE_S_1'),
     isLegacy: false,
     issuedAt: readDate(row, 'ISSUE_DATE'),
-    // Forfeiture follows the due date, which extensions move past the anniversary.
-    expiresAt: readDate(row, 'CLAIM_DUE_DATE', 'CLAIM_DUE_'),
+    expiresAt: readDueDate(row),
     geometry: requireAreaGeometry(row),
   }),
 };

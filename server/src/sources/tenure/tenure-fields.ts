@@ -14,7 +14,8 @@ export class UnreadableFieldError extends Error {
 
 /** Registries write these for a missing date. The first is a DBF date of zeros. */
 const PLACEHOLDER_DATES = new Set(['1899-11-30', '1899-12-30', '1900-01-01']);
-const EPOCH_MILLISECONDS = /^-?\d{9,}$/;
+/** Shorter numbers could be epoch seconds, unless they are whole days in milliseconds. */
+const EPOCH_MILLISECONDS = /^(-?\d{11,}|-?\d{3,5}00000|0)$/;
 const YEAR_MONTH_DAY = /^(\d{4})[-/]?(\d{2})[-/]?(\d{2})(?:$|[TZ ])/;
 
 function findFieldName({ attributes }: SourceRow, fieldNames: string[]): string | undefined {
@@ -40,7 +41,7 @@ function formatUtcDate(epochMilliseconds: number): CalendarDate | null {
 }
 
 function parseDate(text: string): CalendarDate | null {
-  if (text === '0' || EPOCH_MILLISECONDS.test(text)) return formatUtcDate(Number(text));
+  if (EPOCH_MILLISECONDS.test(text)) return formatUtcDate(Number(text));
   const date = YEAR_MONTH_DAY.exec(text)?.slice(1).join('-');
   // Date.parse turns 30 February into a day of March, which then differs from `date`.
   return date && formatUtcDate(Date.parse(date)) === date ? date : null;
