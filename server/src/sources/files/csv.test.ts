@@ -42,6 +42,11 @@ it.each([
   await expect(readRows(content)).rejects.toThrow(expectedMessage);
 });
 
+it.each(['1.340,25', '1\u00a0340,25'])('reads %s beside decimal commas', async (value) => {
+  const [row] = await readRows(`Au;Lat;Lon\n${value};48,51;-81,33`);
+  expect(row.attributes.AU).toBe('1340.25');
+});
+
 it('reads the encoding that the source names', async () => {
   const content = Buffer.from('Name,Au,Lat,Lon\nDorée,1.5,48.51,-81.33', 'latin1');
   expect(await readRows(content, { encoding: 'windows-1252' })).toMatchObject([EXPECTED_ROW]);

@@ -18,7 +18,8 @@ const LATITUDE_NAME =
 const LONGITUDE_NAME =
   /^(DEC(IMAL)?|DD|GPS)?(LON(G|GITUDE)?|LNG)(DD|DEC(IMAL)?|DEG(REES)?|[EW]|(NAD|WGS|WM)?8[34])*$/;
 const DEGREES = /^([-+−]?)(\d+(?:[.,]\d+)?)\s*°?\s*([NW]?)$/i;
-const DECIMAL_COMMA_NUMBER = /^\s*[-<>]?\d+,\d+\s*$/;
+/** Such as `12,5`, `<0,5`, `1.340,25` or `1 340`. */
+const DECIMAL_COMMA_NUMBER = /^[-<>]?(\d+|[1-9]\d{0,2}([.\s]\d{3})+)(,\d+)?$/;
 
 export interface CsvOptions {
   encoding?: string;
@@ -70,6 +71,10 @@ function parseDegrees(text = ''): number {
 function parsePoint(lonText?: string, latText?: string): Point | null {
   const [lon, lat] = [parseDegrees(lonText), parseDegrees(latText)];
   return lon < 0 && lat > 0 ? { type: 'Point', coordinates: [lon, lat] } : null;
+}
+
+function toDecimalPoint(value: string): string {
+  return DECIMAL_COMMA_NUMBER.test(value) ? value.replace(/[.\s]/g, '').replace(',', '.') : value;
 }
 
 function assertUniqueNames(names: string[]): void {
@@ -132,18 +137,18 @@ export async function* readCsv(
   const convertRow = createRowConverter();
   let firstRecord: string[] | undefined;
   let hasPosition = false;
+  let hasDecimalCommas = false;
   let rows: SourceRow[] = [];
 
   try {
     assertUniqueNames(names);
     for await (const record of records) {
-      const hasDecimalCommas = [lonIndex, latIndex].some((index) => record[index]?.includes(','));
+      hasDecimalCommas ||= [lonIndex, latIndex].some((index) => record[index]?.includes(','));
       const properties: Record<string, string> = {};
       record.forEach((value, index) => {
         const name = names[index];
         if (!name) return;
-        properties[name] =
-          hasDecimalCommas && DECIMAL_COMMA_NUMBER.test(value) ? value.replace(',', '.') : value;
+        properties[name] = hasDecimalCommas ? toDecimalPoint(value) : value;
       });
       const row = convertRow(properties, parsePoint(record[lonIndex], record[latIndex]));
       firstRecord ??= record;
