@@ -7,6 +7,8 @@ type Colour = [red: number, green: number, blue: number];
 
 /** Larger images are enlarged from this size, since the fields are smooth. */
 const RENDER_SIZE = 256;
+const LOT_WIDTH_METRES = 240;
+const LOT_DEPTH_METRES = 1_100;
 /** The customary palette of geophysical grids, from low to high. */
 const PALETTE: Colour[] = [
   [38, 60, 190],
@@ -47,13 +49,17 @@ function countOctaves(featureMetres: number, pixelMetres: number, maxCount: numb
 }
 
 function createTerrain(pixelMetres: number): Surface {
-  const featureMetres = 4_000;
-  const noise = createNoise('terrain', countOctaves(featureMetres, pixelMetres, 8), 0.45);
+  const featureMetres = 5_000;
+  const noise = createNoise('terrain', countOctaves(featureMetres, pixelMetres, 7), 0.4);
   return {
-    // Stretched from north to south, as ice leaves it.
-    getHeight: (x, y) => noise((x + 0.25 * y) / featureMetres, (0.6 * y) / featureMetres),
-    relief: 150,
-    getColour: () => [185, 185, 185],
+    getHeight(x, y) {
+      // Stretched from north to south, as ice leaves it.
+      const height = noise((x + 0.25 * y) / featureMetres, (0.6 * y) / featureMetres);
+      // Folding at zero cuts valleys, and the lowest ground becomes their flat floor.
+      return Math.max(Math.abs(height), 0.04);
+    },
+    relief: 650,
+    getColour: () => [175, 175, 175],
   };
 }
 
@@ -91,13 +97,43 @@ function renderPixels(surface: Surface, [west, south, east, north]: Bounds): Uin
   return pixels;
 }
 
+/** Rows of lots of uneven width, as outlines on a transparent image. */
+function drawParcels([west, south, east, north]: Bounds): Buffer {
+  const noise = createNoise('parcels', 1);
+  const pixelMetres = (east - west) / RENDER_SIZE;
+  const lines: string[] = [];
+  const isVisible = pixelMetres < LOT_WIDTH_METRES / 3;
+  for (
+    let row = Math.floor(south / LOT_DEPTH_METRES);
+    isVisible && row * LOT_DEPTH_METRES < north;
+    row++
+  ) {
+    const y = (north - row * LOT_DEPTH_METRES) / pixelMetres;
+    lines.push(`M0 ${y}H${RENDER_SIZE}`);
+    for (
+      let column = Math.floor(west / LOT_WIDTH_METRES);
+      column * LOT_WIDTH_METRES < east;
+      column++
+    ) {
+      const x = (column * LOT_WIDTH_METRES - west) / pixelMetres;
+      if (noise(column, row) > 0) lines.push(`M${x} ${y}v${-LOT_DEPTH_METRES / pixelMetres}`);
+    }
+  }
+  return Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${RENDER_SIZE}" height="${RENDER_SIZE}"><path d="${lines.join('')}" stroke="#8a6d4b" fill="none"/></svg>`,
+  );
+}
+
 async function renderImage(layerName: string, bounds: Bounds, size: number): Promise<Reply> {
   const pixelMetres = (bounds[2] - bounds[0]) / RENDER_SIZE;
   const surface = /hillshade|elevation|lidar/i.test(layerName)
     ? createTerrain(pixelMetres)
     : createGeophysics(layerName, pixelMetres);
   const raw = { width: RENDER_SIZE, height: RENDER_SIZE, channels: 3 } as const;
-  const body = await sharp(renderPixels(surface, bounds), { raw }).resize(size).png().toBuffer();
+  const image = layerName.includes('NSPRD')
+    ? sharp(drawParcels(bounds))
+    : sharp(renderPixels(surface, bounds), { raw });
+  const body = await image.resize(size).png().toBuffer();
   return { headers: { 'content-type': 'image/png' }, body };
 }
 
