@@ -1,0 +1,8 @@
+/** Returns a function that calls `compute` once for each key. */
+export function cacheByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, compute(key));
+    return values.get(key) as Value;
+  };
+}
