@@ -1,7 +1,5 @@
-import type { FileStorage } from '@mining-claims/app/src/platform/file-storage';
-import type { BaseStandIns } from '../../dev/stand-ins/create-base-stand-ins';
+import { loadNodeModule } from './load-node-module.cjs';
 
-export const createTestFileStorage: (
-  standIns: BaseStandIns,
-  directory: string,
-) => FileStorage = () => ({});
+export function createTestFileStorage(_standIns, directory) {
+  return loadNodeModule('dev/node/node-file-storage.ts').createNodeFileStorage(directory);
+}

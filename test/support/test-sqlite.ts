@@ -1,4 +1,5 @@
-import type { Sqlite } from '@mining-claims/app/src/platform/sqlite';
-import type { BaseStandIns } from '../../dev/stand-ins/create-base-stand-ins';
+import { loadNodeModule } from './load-node-module.cjs';
 
-export const createTestSqlite: (standIns: BaseStandIns, directory: string) => Sqlite = () => ({});
+export function createTestSqlite(_standIns, directory) {
+  return loadNodeModule('dev/node/node-sqlite.ts').createNodeSqlite(directory);
+}
