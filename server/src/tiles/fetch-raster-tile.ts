@@ -11,22 +11,21 @@ export interface RasterTile {
 }
 
 export const MAX_RASTER_TILE_BYTES = 2 * 1024 * 1024;
+const BBOX_PLACEHOLDER = '{bbox-epsg-3857}';
 const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_REDIRECT_COUNT = 3;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const IMAGE_CONTENT_TYPES = ['image/png', 'image/jpeg'];
 
-/** Returns the layer's source, unless it needs a permission that the operator does not have. */
+/** Returns the layer's source, with the operator's URL if any, unless it lacks its permission. */
 export function findPermittedRasterSource(
   sourceAccess: SourceAccess,
   province: ProvinceCode,
   layerId: string,
 ): RasterSource | undefined {
-  return listRasterSources(province).find(
-    (source) =>
-      source.layerId === layerId &&
-      (!source.needsPermission || sourceAccess.isPermitted(source.id)),
-  );
+  const source = listRasterSources(province).find((candidate) => candidate.layerId === layerId);
+  if (!source || (source.needsPermission && !sourceAccess.isPermitted(source.id))) return undefined;
+  return { ...source, urlTemplate: sourceAccess.getOperatorUrl?.(source.id) ?? source.urlTemplate };
 }
 
 /** Follows redirects on the host of `url` only: to the same origin, or from HTTP to HTTPS. */
@@ -71,10 +70,12 @@ export async function fetchRasterTile(
   tile: Tile,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Promise<RasterTile> {
+  if (!source.urlTemplate.includes(BBOX_PLACEHOLDER)) {
+    const message = `The URL of raster source ${source.id} has no ${BBOX_PLACEHOLDER}`;
+    throw new ApiError(502, 'raster_unavailable', message);
+  }
   const bbox = getTileMercatorBounds(tile).join(',');
-  const url = new URL(
-    sourceAccess.resolveUrl(source.urlTemplate.replace('{bbox-epsg-3857}', bbox)),
-  );
+  const url = new URL(sourceAccess.resolveUrl(source.urlTemplate.replace(BBOX_PLACEHOLDER, bbox)));
   const signal = AbortSignal.timeout(timeoutMs);
   try {
     return await readImage(await fetchOnSameHost(url, signal));

@@ -144,7 +144,7 @@ describe('the raster route', () => {
     backend.sourceAccess = sourceAccess;
     const { tileUrl } = await getLayerStatus(server, 'gravity', 'NS');
     const requestAt = (position) => server.inject(formatTilePath(tileUrl, getTileAt(position, 9)));
-    return { server, requestedUrls, requestAt };
+    return { server, sourceAccess, requestedUrls, requestAt };
   }
 
   test('streams an image, and serves the second request from its cache', async () => {
@@ -155,6 +155,26 @@ describe('the raster route', () => {
 
     expect([response.headers['content-type'], response.body]).toEqual(['image/png', 'image']);
     expect(requestedUrls).toHaveLength(1);
+  });
+
+  test("requests the operator's URL in place of the publisher's", async () => {
+    const { sourceAccess, requestAt, requestedUrls } = await createFixture();
+    sourceAccess.getOperatorUrl = () => 'https://example.com/mirror?bbox={bbox-epsg-3857}';
+
+    await requestAt(NOVA_SCOTIA_POSITION);
+
+    expect(requestedUrls).toEqual([expect.stringContaining('/mirror?bbox=-')]);
+  });
+
+  test('refuses a URL without the bounds placeholder', async () => {
+    const { sourceAccess, requestAt } = await createFixture();
+    sourceAccess.getOperatorUrl = () => 'https://example.com/mirror';
+
+    const response = await requestAt(NOVA_SCOTIA_POSITION);
+
+    expect(response.json().message).toBe(
+      'The URL of raster source ns-gravity has no {bbox-epsg-3857}',
+    );
   });
 
   test('requests nothing for a tile outside the province', async () => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { getBounds } from '@mining-claims/core/geometry/bounds';
 import { getTileAt, getTileBounds } from '@mining-claims/core/tiles/tile-coordinates';
 import fc from 'fast-check';
@@ -137,4 +138,16 @@ test('draws every generated triangle at its centroid at every zoom', async () =>
   for (const centre of centres)
     for (const zoom of ZOOMS)
       expect(await readAt(centre, zoom), `${centre} at zoom ${zoom}`).not.toEqual([]);
+});
+
+test('replaces a tile that would pass 64 KB with an overview, except at zoom 12', async () => {
+  const claims = Array.from({ length: 2400 }, (_, index) =>
+    buildClaim({ tenureId: createHash('sha256').update(String(index)).digest('base64') }),
+  );
+  const { readAt } = await serveClaims(claims);
+
+  expect(await readAt(CLAIM_CENTRE, 11)).toEqual([
+    { kind: 'claim', right: 'mineral', expiryDay: 21619 },
+  ]);
+  expect(await readAt(CLAIM_CENTRE, 12)).toHaveLength(2400);
 });

@@ -1,4 +1,4 @@
-import { rm, truncate } from 'node:fs/promises';
+import { rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getTileAt } from '@mining-claims/core/tiles/tile-coordinates';
 import { expect, test } from 'vitest';
@@ -79,6 +79,17 @@ test('does not publish the set of a killed build', async () => {
   await addSecondClaim();
 
   await startBuild(backend);
+
+  expect(await getTileUrl()).toBe(claimsUrl);
+});
+
+test('reports each layer whose build failed, and publishes none of them', async () => {
+  const { backend, getTileUrl, claimsUrl } = await createFixture();
+  const tilesDirectory = path.join(backend.settings.dataDirectory, 'tiles');
+  await rm(tilesDirectory, { recursive: true });
+  await writeFile(tilesDirectory, 'not a directory');
+
+  await expect(buildTiles(backend, 'ON')).rejects.toThrow(/claims: ENOTDIR.*occurrences: ENOTDIR/);
 
   expect(await getTileUrl()).toBe(claimsUrl);
 });
