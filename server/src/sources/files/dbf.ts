@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { SourceError } from '../source-error';
 import type { ByteStream } from './decode-text';
 
@@ -58,12 +59,12 @@ function parseValue(type: string, text: string): DbfRecord[string] {
 }
 
 function parseRecord(bytes: Buffer, fields: DbfField[], decoder: Decoder): DbfRecord {
+  // Most records are ASCII, and decoding one whole is several times faster than field by field.
+  const asciiText = isAscii(bytes) ? bytes.toString('ascii') : null;
   const record: DbfRecord = {};
   for (const { name, type, offset, length } of fields) {
-    const text =
-      type === 'C'
-        ? decoder.decode(bytes.subarray(offset, offset + length))
-        : bytes.toString('latin1', offset, offset + length);
+    const end = offset + length;
+    const text = asciiText?.slice(offset, end) ?? decoder.decode(bytes.subarray(offset, end));
     record[name] = parseValue(type, text);
   }
   return record;
