@@ -6,6 +6,7 @@ import {
   listTitleHistorySources,
 } from '@mining-claims/server/sources/tenure/tenure-sources';
 import { startFakeRegistries, type FakeRegistries } from '../registries/fake-registries';
+import { generateLayerRows } from './layers/generate-layer-rows';
 import { advanceNight } from './tenure/advance-night';
 import { generateTenure } from './tenure/generate-tenure';
 import { toTenureRows } from './tenure/tenure-rows';
@@ -37,7 +38,7 @@ export function publishSampleTenure(
 function publishSampleLayers(registries: FakeRegistries, province: ProvinceCode): void {
   const waterRows = generateWaterRows(province);
   for (const source of listFeatureSources(province)) {
-    const rows = waterRows[source.id];
+    const rows = waterRows[source.id] ?? generateLayerRows(source, province);
     if (rows) registries.publish(source, rows);
   }
 }

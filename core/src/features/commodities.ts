@@ -1,10 +1,10 @@
-/** The name of each element, by its symbol. */
-const ELEMENT_NAMES: Record<string, string> = {
+/** The commodity that each chemical symbol stands for. */
+const NAMES_BY_SYMBOL: Record<string, string> = {
   Ag: 'Silver',
   Al: 'Aluminum',
   As: 'Arsenic',
   Au: 'Gold',
-  Ba: 'Barium',
+  Ba: 'Barite',
   Be: 'Beryllium',
   Bi: 'Bismuth',
   C: 'Carbon',
@@ -13,7 +13,7 @@ const ELEMENT_NAMES: Record<string, string> = {
   Cr: 'Chromium',
   Cs: 'Cesium',
   Cu: 'Copper',
-  F: 'Fluorine',
+  F: 'Fluorite',
   Fe: 'Iron',
   Ga: 'Gallium',
   Ge: 'Germanium',
@@ -52,11 +52,12 @@ const PLATINUM_GROUP = 'Platinum group';
 
 const SYNONYMS: Record<string, string[]> = {
   Aluminum: ['aluminium'],
-  Barite: ['baryte'],
+  Barite: ['baryte', 'barium'],
   Cesium: ['caesium'],
   Clay: ['fireclay'],
   Diamond: ['diamonds'],
   Dolomite: ['dolostone'],
+  Fluorite: ['fluorine', 'fluorspar'],
   Jade: ['jade/nephrite', 'nephrite'],
   [PLATINUM_GROUP]: ['pge', 'pgm', 'platinum group elements', 'platinum metals'],
   Potash: ['potash salts'],
@@ -83,7 +84,7 @@ const SYNONYMS: Record<string, string[]> = {
 };
 
 const NAMES_BY_ALIAS = new Map([
-  ...Object.entries(ELEMENT_NAMES).map(([symbol, name]) => [symbol.toLowerCase(), name] as const),
+  ...Object.entries(NAMES_BY_SYMBOL).map(([symbol, name]) => [symbol.toLowerCase(), name] as const),
   ...Object.entries(SYNONYMS).flatMap(([name, aliases]) =>
     aliases.map((alias) => [alias, name] as const),
   ),

@@ -104,6 +104,7 @@ export const DRILL_HOLES: LayerTemplate = {
   role: 'drill-holes',
   presets: ['field'],
   minZoom: 5,
+  maxZoom: 14,
   symbol: { kind: 'point', shape: 'ring', classes: createSingleClass('Drill hole', '#4A78B8') },
 };
 

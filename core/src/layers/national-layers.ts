@@ -65,6 +65,7 @@ export const NATIONAL_LAYERS: LayerDefinition[] = [
       { key: 'GENERIC TERM', label: 'Type' },
       { key: 'LOCATION', label: 'County or district' },
       { key: 'DECISION DATE', label: 'Name approved' },
+      { key: 'CGNDB ID', label: 'Gazetteer ID' },
     ],
     ...CREDITS.naturalResourcesCanada,
   }),

@@ -21,6 +21,7 @@ export const NOVA_SCOTIA_HISTORIC_LAYERS: LayerDefinition[] = [
     group: 'historic',
     role: 'workings',
     presets: ['field'],
+    maxZoom: 14,
     symbol: { kind: 'point', shape: 'triangle', classes: WORKING_CLASSES },
     fields: [
       { key: 'OPENING_TY', label: 'Opening' },

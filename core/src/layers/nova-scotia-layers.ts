@@ -59,6 +59,8 @@ export const NOVA_SCOTIA_LAYERS: LayerDefinition[] = [
     fields: [
       { key: 'UNIT_DESC', label: 'Description' },
       { key: 'AGE_DESC', label: 'Age' },
+      { key: 'AGE_MAX', label: 'Oldest' },
+      { key: 'AGE_MIN', label: 'Youngest' },
       { key: 'FORMATION', label: 'Formation' },
       { key: 'GROUP_', label: 'Group' },
       { key: 'PARENT', label: 'Part of' },

@@ -189,6 +189,7 @@ export const ONTARIO_LAYERS: LayerDefinition[] = [
     role: 'workings',
     presets: ['field'],
     minZoom: 6,
+    maxZoom: 14,
     symbol: { kind: 'point', shape: 'triangle', classes: WORKING_CLASSES },
     ...CREDITS.ontarioSurvey,
   }),

@@ -29,6 +29,14 @@ export interface DistrictModel {
   sites: Site[];
 }
 
+/** Each district's main fault passes this far from its centre, with these gold sites along it. */
+const MAIN_FAULT_ACROSS_KM = -2;
+const CENTRAL_SITES = [
+  { alongKm: -2.2, strength: 0.5 },
+  { alongKm: 0.3, strength: 0.85 },
+  { alongKm: 2.6, strength: 0.3 },
+];
+const MIN_FAULT_SPACING_KM = 3;
 const CROSS_FAULT_SKEW = 0.3;
 const CROSS_FAULT_SLIP_KM = 0.9;
 const SQUARE_KM_PER_SITE = 42;
@@ -114,11 +122,16 @@ function createSite(model: Omit<DistrictModel, 'sites'>, random: Random): Site {
 
 function createDistrictModel(province: ProvinceCode, district: District): DistrictModel {
   const random = createRandom(`geology ${district.name}`);
+  const noise = createNoise(`geology ${district.name}`, 3, 0.4);
+  const mainFaultOffsetKm = MAIN_FAULT_ACROSS_KM - getFoldKm({ district, noise }, 0);
+  const otherOffsetsKm = spreadOffsets(random, 0.75 * district.widthKm, 6).filter(
+    (offsetKm) => Math.abs(offsetKm - mainFaultOffsetKm) > MIN_FAULT_SPACING_KM,
+  );
   const structure = {
     province,
     district,
-    noise: createNoise(`geology ${district.name}`, 3, 0.4),
-    strikeFaultOffsetsKm: spreadOffsets(random, 0.75 * district.widthKm, 6),
+    noise,
+    strikeFaultOffsetsKm: [mainFaultOffsetKm, ...otherOffsetsKm],
     crossFaultOffsetsKm: spreadOffsets(random, district.lengthKm, 14),
   };
   const squareKmPerSite = district.isShowcase ? SHOWCASE_SQUARE_KM_PER_SITE : SQUARE_KM_PER_SITE;
@@ -126,10 +139,14 @@ function createDistrictModel(province: ProvinceCode, district: District): Distri
     8,
     Math.round((district.lengthKm * district.widthKm) / squareKmPerSite),
   );
-  return {
-    ...structure,
-    sites: Array.from({ length: siteCount }, () => createSite(structure, random)),
-  };
+  const centralSites = CENTRAL_SITES.map(({ alongKm, strength }): Site => ({
+    name: createPlaceName(random),
+    point: [alongKm, mainFaultOffsetKm + getFoldKm(structure, alongKm) + random.getGaussian(0.2)],
+    strength,
+    commodities: ['Gold'],
+  }));
+  const otherSites = Array.from({ length: siteCount }, () => createSite(structure, random));
+  return { ...structure, sites: [...centralSites, ...otherSites] };
 }
 
 export const listDistrictModels = cacheByKey((province: ProvinceCode) =>

@@ -80,6 +80,8 @@ export const LAND_GENERATORS: Record<string, RowGenerator> = {
     ...CONDITIONAL_AREA,
     describeArea: (name) => ({ NAME: `${name} Water Supply Area` }),
   }),
+  // These two read the same service layer.
+  'ns-restricted-lands-40': generateReserves('NAME'),
   'ns-first-nation-reserves': generateReserves('NAME'),
   'ns-crown-land': generateCrownLand,
   'ns-coal-workings': generateEdgeAreas({

@@ -105,7 +105,7 @@ const SITE_SOURCE = {
   idField: 'SITE_NUMBER_ID',
   isConfirmed: true,
 };
-const REMOVED_SITE_FIELDS = { SITE_NAME: null, MTA_SITE_ORDER_RESTR_CODE: null };
+const REMOVED_SITE_FIELDS = { MTA_SITE_ORDER_RESTR_CODE: null };
 
 const GEOSCIENCE_SOURCES = [
   defineFeatureSource({
@@ -123,7 +123,7 @@ const GEOSCIENCE_SOURCES = [
     location: {
       protocol: 'file',
       url: DRILL_HOLE_ARCHIVE_URL,
-      memberPattern: /bcgs_ardh|vw_data_collars_location_sp_ll84/i,
+      memberPattern: /vw_data_collars_location_sp_ll84/i,
     },
     requiredFields: ['HOLE_ID'],
     idField: 'HOLE_ID',
@@ -264,7 +264,6 @@ const LAND_SOURCES = [
         ['park', /provincial park|ecological reserve|protected area/i],
       ]),
       attributes: {
-        PROTECTED_LANDS_NAME: null,
         PROTECTED_LANDS_DESIGNATION: toSentenceCase(values.PROTECTED_LANDS_DESIGNATION),
         OFFICIAL_AREA_HA: formatRounded(values.OFFICIAL_AREA_HA),
       },
@@ -281,7 +280,6 @@ const LAND_SOURCES = [
     isConfirmed: true,
     describeFeature: () => ({
       category: 'conservancy',
-      attributes: { CONSERVANCY_AREA_NAME: null },
     }),
   }),
   defineFeatureSource({

@@ -1,6 +1,6 @@
 import { getCommodityCategory, parseCommodities } from '@mining-claims/core/features/commodities';
 import {
-  findName,
+  findNameField,
   matchCategory,
   type DisplayValues,
   type FeatureDescriber,
@@ -72,19 +72,10 @@ export const describeFoldAxis: FeatureDescriber = (values) => ({
   ]),
 });
 
-export const describeWater: FeatureDescriber = (values, { geometry }) => {
-  const name =
-    values.RIVNAME_1 ??
-    values.OFFICIAL_NAME_LABEL ??
-    values.GNIS_NAME ??
-    values.GNIS_NAME_1 ??
-    findName(values);
-  return {
-    name,
-    category: geometry?.type.endsWith('Polygon') ? 'waterbody' : 'stream',
-    importance: name === null ? 0.3 : 0.6,
-  };
-};
+export const describeWater: FeatureDescriber = (values, { geometry }) => ({
+  category: geometry?.type.endsWith('Polygon') ? 'waterbody' : 'stream',
+  importance: findNameField(values) ? 0.6 : 0.3,
+});
 
 /** An indicator without a recognisable azimuth field keeps its position and has no `value`. */
 export function describeIceFlow(values: DisplayValues, indicator?: string): FeatureDescription {

@@ -8,6 +8,7 @@ export type DisplayValues = Partial<Record<string, string>>;
 export interface FeatureDescription extends Partial<
   Pick<FeatureRow, 'category' | 'commodities' | 'importance' | 'value'>
 > {
+  /** When absent, the name comes from the row's name field, which then leaves the attributes. */
   name?: string | null;
   recordUrl?: string | null;
   /** Replaces or adds display values. Null removes one. */
@@ -32,15 +33,17 @@ const DEFAULT_IMPORTANCE = 0.5;
 const HASH_LENGTH = 20;
 /** A longer identifier, once URL-encoded, could exceed the router's limit for a path parameter. */
 const MAX_ID_LENGTH = 80;
-const NAME_FIELD = /(^|_)NAME(_?(1|E|EN|ENG))?$/;
-const NON_FEATURE_NAME_FIELD = /COUNTY|TOWNSHIP|TWP|DISTRICT|OWNER|FILE|SOURCE|FRENCH|AUTHOR/;
+const PREFERRED_NAME_FIELDS = ['OFFICIAL_NAME', 'NAME'];
+const NAME_FIELD = /(^|_|RIV)NAME(_?(1|E|EN|ENG|LABEL))?$/;
+const NON_FEATURE_NAME_FIELD =
+  /COMPANY|COUNTY|TOWNSHIP|TWP|DISTRICT|OWNER|FILE|SOURCE|FRENCH|AUTHOR/;
 
-/** Returns the value that names a feature whose field names are not known. */
-export function findName(values: DisplayValues): string | null {
-  const field = Object.keys(values).find(
-    (key) => NAME_FIELD.test(key) && !NON_FEATURE_NAME_FIELD.test(key),
+/** Returns the field that most likely names the feature. */
+export function findNameField(values: DisplayValues): string | undefined {
+  const fields = Object.keys(values).filter(
+    (field) => NAME_FIELD.test(field) && !NON_FEATURE_NAME_FIELD.test(field),
   );
-  return toTitleCase(values.OFFICIAL_NAME ?? values.NAME ?? (field && values[field]));
+  return PREFERRED_NAME_FIELDS.find((field) => fields.includes(field)) ?? fields[0];
 }
 
 /** Returns the first category whose pattern matches `text`, or else `other`. */
@@ -70,9 +73,8 @@ function getFeatureId(
 
 function applyOverrides(
   values: Record<string, string>,
-  overrides: FeatureDescription['attributes'],
+  overrides: Record<string, string | null>,
 ): Record<string, string> {
-  if (!overrides) return values;
   const entries = Object.entries({ ...values, ...overrides });
   return Object.fromEntries(
     entries.filter((entry): entry is [string, string] => entry[1] !== null),
@@ -93,7 +95,8 @@ export function defineFeatureSource(options: FeatureSourceOptions): FeatureSourc
       const description = describeFeature ? describeFeature(values, row) : {};
       if (description === null) return null;
       if (!row.geometry) throw new Error('The row has no readable geometry');
-      const { name = findName(values), recordUrl } = description;
+      const nameField = description.name === undefined ? findNameField(values) : undefined;
+      const { name = nameField && toTitleCase(values[nameField]), recordUrl } = description;
       return {
         id: getFeatureId(options, values, row),
         name: name?.replace(/\s+/g, ' ') ?? null,
@@ -101,7 +104,10 @@ export function defineFeatureSource(options: FeatureSourceOptions): FeatureSourc
         commodities: description.commodities ?? [],
         importance: description.importance ?? DEFAULT_IMPORTANCE,
         value: description.value ?? null,
-        attributes: applyOverrides(values, description.attributes),
+        attributes: applyOverrides(values, {
+          ...(nameField && { [nameField]: null }),
+          ...description.attributes,
+        }),
         // The app opens this link, and a source's text could name any scheme.
         recordUrl: recordUrl && /^https?:\/\//i.test(recordUrl) ? recordUrl : null,
         geometry: row.geometry,

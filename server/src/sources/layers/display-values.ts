@@ -40,7 +40,9 @@ function toDisplayValue(field: string, value: string | number | boolean): string
   }
   const date = ISO_DATE.exec(value)?.[1];
   if (date) return formatSourceDate(date);
-  return (field.endsWith('_IND') && INDICATOR_WORDS.get(value)) || value;
+  const indicatorWord = field.endsWith('_IND') ? INDICATOR_WORDS.get(value) : undefined;
+  // jsonb refuses an unpaired surrogate, which a text cut at a fixed length can end with.
+  return indicatorWord ?? value.replace(/\p{Surrogate}/gu, '');
 }
 
 /** Formats dates, flags and decimals, and drops empty and internal fields. */

@@ -84,7 +84,6 @@ const describeMineralOccurrence: FeatureDescriber = (values) => {
       OCCURRENCE_TYPE: OCCURRENCE_TYPES[values.OCC_TYPE ?? ''] ?? values.OCC_TYPE ?? null,
       COMM_LIST: null,
       HOTLINK: null,
-      NAME: null,
     },
   };
 };
@@ -100,7 +99,6 @@ const describeOpening: FeatureDescriber = (values) => {
       OPENING_TY: toSentenceCase(values.OPENING_TY),
       DEGREE_HAZ: toSentenceCase(values.DEGREE_HAZ) ?? 'Not rated',
       COMMODITY: null,
-      NAME: null,
     },
   };
 };
@@ -227,7 +225,7 @@ export const NOVA_SCOTIA_GEOSCIENCE_SOURCES: FeatureSource[] = [
     location: locateArcGisLayer(`${ARCGIS_ONLINE_URL}/Coal_Workings_n120ns_ut83/FeatureServer`, 0),
     needsPermission: true,
     isConfirmed: true,
-    describeFeature: () => ({ commodities: ['Coal'], attributes: { NAME: null } }),
+    describeFeature: () => ({ commodities: ['Coal'] }),
   }),
   ...['mine-tailings', 'historic-shafts', 'historic-veins', 'historic-faults'].map((layerId) =>
     defineFeatureSource({ id: `ns-${layerId}`, layerId, location: OPERATOR_LOCATION }),

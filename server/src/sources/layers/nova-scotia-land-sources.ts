@@ -6,6 +6,7 @@ import { listLayerIdRange, locateArcGisLayer, locateNovaScotiaPortal } from './s
 
 const NOVAROC_URL = 'https://novarocmaps.novascotia.ca/arcgis/rest/services/NovaRoc/MapServer';
 
+/** NovaROC's layer IDs by legend category. The reserves stay among them in case the IDs have shifted. */
 const RESTRICTED_LAYER_IDS = {
   closed: listLayerIdRange(23, 33),
   'non-mineral': [12],
@@ -46,7 +47,6 @@ export const NOVA_SCOTIA_LAND_SOURCES: FeatureSource[] = [
       recordUrl: values.WEB_URL,
       attributes: {
         HA_GIS: formatRounded(values.HA_GIS),
-        PRO_NAME: null,
         WEB_URL: null,
         SYMBOL: null,
       },
@@ -77,7 +77,7 @@ export const NOVA_SCOTIA_LAND_SOURCES: FeatureSource[] = [
           ? null
           : {
               ...describeWater(values, row),
-              attributes: { RIVNAME_1: null, FEAT_CODE: null, ZVALUE: null },
+              attributes: { FEAT_CODE: null, ZVALUE: null },
             },
     }),
   ),

@@ -1,5 +1,6 @@
 import { parseCommodities } from '@mining-claims/core/features/commodities';
 import { METRES_PER_FOOT } from '@mining-claims/core/text/format-measure';
+import { OPERATIONAL_ARCHIVE_URL } from '../ontario-archive';
 import type { FeatureSource, SourceLocation } from '../source-definition';
 import {
   classifySurficialUnit,
@@ -16,8 +17,6 @@ import { formatInRange, toNumber, toSentenceCase, toTitleCase } from './display-
 import { classifyOntarioRock } from './rock-classes';
 import { locateOntarioLayer, OPERATOR_LOCATION } from './service-locations';
 
-const OPERATIONAL_ARCHIVE_URL =
-  'https://www.geologyontario.mines.gov.on.ca/mmd/mines/documents/claimaps/mlas_operational_gis_data.zip';
 const INVENTORY_RECORD_URL =
   'https://www.geologyontario.mines.gov.on.ca/persistent-linking?mineral-inventory=';
 
@@ -53,7 +52,6 @@ const describeInventoryRecord: FeatureDescriber = (values) => {
       PRIMARY_COMMODITIES: mainCommodities.join(', ') || null,
       SECONDARY_COMMODITIES: null,
       INFO_LINK: null,
-      NAME: null,
     },
   };
 };
@@ -82,19 +80,24 @@ const describeDrillHole: FeatureDescriber = (values) => {
   };
 };
 
+/** `NEO-TO MESOARCHEAN (2.5 Ga to 3.2 Ga)` becomes `Neo-to Mesoarchean (2.5 Ga to 3.2 Ga)`. */
+function formatCapitalWords(text: string | undefined): string | null {
+  return (
+    text?.replace(/[A-Z]{2,}/g, (word) =>
+      word === 'TO' ? 'to' : word.charAt(0) + word.slice(1).toLowerCase(),
+    ) ?? null
+  );
+}
+
 const describeBedrockUnit: FeatureDescriber = (values) => ({
   name: values.UNITNAME_P ?? toSentenceCase(values.ROCKTYPE_P?.split(/[:;]/, 1)[0]),
   category: classifyOntarioRock(values.UNITNAME_P, values.ROCKTYPE_P),
   attributes: {
     UNITNAME_P: null,
-    ...Object.fromEntries(
-      ['EON_P', 'ERA_P', 'PERIOD_P', 'PROVINCE_P'].map((field) => [
-        field,
-        values[field]?.replace(/[A-Z]{2,}/g, (word) =>
-          word === 'TO' ? 'to' : (toTitleCase(word) ?? word),
-        ) ?? null,
-      ]),
-    ),
+    EON_P: formatCapitalWords(values.EON_P),
+    ERA_P: formatCapitalWords(values.ERA_P),
+    PERIOD_P: formatCapitalWords(values.PERIOD_P),
+    PROVINCE_P: formatCapitalWords(values.PROVINCE_P),
   },
 });
 
@@ -145,7 +148,7 @@ const GEOSCIENCE_SOURCES = [
     isConfirmed: true,
     describeFeature: (values) => ({
       category: classifySurficialUnit(values.UNIT_NAME),
-      attributes: { UNIT_NAME: null, MATERIAL: toSentenceCase(values.MATERIAL) },
+      attributes: { MATERIAL: toSentenceCase(values.MATERIAL) },
     }),
   }),
   ...Object.entries({ faults: 54, 'iron-formations': 55, dikes: 56 }).map(
@@ -189,7 +192,7 @@ const LAND_SOURCES = [
     location: {
       protocol: 'file',
       url: OPERATIONAL_ARCHIVE_URL,
-      memberPattern: /Operational_Alienations/i,
+      memberPattern: /Operational_Alienations\.shp$/i,
     },
     idField: 'ALIENATION',
     idPrefix: 'alienation-',
@@ -203,7 +206,7 @@ const LAND_SOURCES = [
     location: {
       protocol: 'file',
       url: OPERATIONAL_ARCHIVE_URL,
-      memberPattern: /Non_Mining_Land_Tenure/i,
+      memberPattern: /Non_Mining_Land_Tenure\.shp$/i,
     },
     idField: 'NON_MINING',
     idPrefix: 'disposition-',
@@ -224,7 +227,7 @@ const LAND_SOURCES = [
         location: locateOpenData('03', layerId),
         idField: 'OGF_ID',
         isConfirmed: category !== 'federal',
-        describeFeature: () => ({ category, attributes: { PROTECTED_AREA_NAME_ENG: null } }),
+        describeFeature: () => ({ category }),
       }),
   ),
   defineFeatureSource({
@@ -241,7 +244,6 @@ const LAND_SOURCES = [
     isConfirmed: true,
     describeFeature: (values) => ({
       category: matchCategory(values.DESIGNATION_ENG, LAND_USE_RULES),
-      attributes: { NAME_ENG: null },
     }),
   }),
   // The 1:100,000 generalisation. The full network has several million rows.
