@@ -1,0 +1,25 @@
+import type { ParsedCoordinate } from './parsed-coordinate';
+import { parseAngles } from './parse-angles';
+import { parseUtm } from './parse-utm';
+
+/** Replaces the marks that keyboards and word processors substitute with `°`, `'`, `"` and `-`. */
+function normalizeMarks(text: string): string {
+  return text
+    .replace(/[º˚]/g, '°')
+    .replace(/[‘’′´`]/g, "'")
+    .replace(/[“”″]|''/g, '"')
+    .replace(/[‐-―−]/g, '-')
+    .toUpperCase()
+    .replace(/\b(?:NAD ?83|WGS ?84|UTM|ZONE)\b|[()[\]]/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/**
+ * Reads decimal degrees, degrees and minutes, degrees, minutes and seconds, or UTM. Returns null
+ * for text that is not meant as a coordinate, such as a name or a tenure number.
+ */
+export function parseCoordinate(text: string): ParsedCoordinate | null {
+  const normalizedText = normalizeMarks(text);
+  return parseUtm(normalizedText) ?? parseAngles(normalizedText);
+}

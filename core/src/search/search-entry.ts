@@ -1,0 +1,70 @@
+import type { Bounds } from '../geometry/types';
+import { joinWords, normalizeText, splitWords } from './normalize-text';
+
+/** Raise it when the rows that an entry produces change. Every index is then rebuilt. */
+export const SEARCH_INDEX_FORMAT = 1;
+
+/** Something that can be found by name. `(layerId, id)` is its key within a province. */
+export interface SearchEntry {
+  layerId: string;
+  id: string;
+  name: string;
+  category: string;
+  commodities: string[];
+  /** What tells it from others of the same name, such as `Lake · 12 km north of Timmins`. */
+  detail: string | null;
+  /** Its prominence, from 0 to 100. */
+  weight: number;
+  bounds: Bounds;
+}
+
+export interface IndexedEntry extends SearchEntry {
+  /** Identifiers that match like the whole name. */
+  aliases: string[];
+  /** Words that narrow a search, such as a district. They rank last on their own. */
+  context: string;
+}
+
+/** One row of the index. An entry has a row for each word of its name. */
+export interface TermRow extends SearchEntry {
+  /** The normalised name from one of its words to the end. */
+  term: string;
+  /** Results rank by tier, and each tier is truncated on its own. */
+  tier: number;
+  /** Every term of the entry, each after a space. */
+  allTerms: string;
+}
+
+/** The tiers of a term that starts the name and of one that starts at a later word. */
+const TIERS_BY_WEIGHT = [
+  { minWeight: 65, startTier: 0, innerTier: 2 },
+  { minWeight: 25, startTier: 1, innerTier: 3 },
+  { minWeight: 0, startTier: 4, innerTier: 5 },
+] as const;
+const LAST_TIER = 5;
+export const TIERS = [0, 1, 2, 3, 4, LAST_TIER];
+
+/** Later words, as in the description that names a rock unit, start no term. */
+const MAX_TERM_COUNT = 10;
+
+export function isStartTier(tier: number): boolean {
+  return TIERS_BY_WEIGHT.some(({ startTier }) => startTier === tier);
+}
+
+function listSuffixTerms(text: string): string[] {
+  const words = splitWords(text);
+  return words.slice(0, MAX_TERM_COUNT).map((_word, index) => joinWords(words.slice(index)));
+}
+
+export function listTermRows({ aliases, context, ...entry }: IndexedEntry): TermRow[] {
+  const { startTier, innerTier } =
+    TIERS_BY_WEIGHT.find(({ minWeight }) => entry.weight >= minWeight) ?? TIERS_BY_WEIGHT[2];
+  const [nameTerm = '', ...innerTerms] = listSuffixTerms(entry.name);
+  const tiersByTerm = new Map<string, number>();
+  for (const term of listSuffixTerms(context)) tiersByTerm.set(term, LAST_TIER);
+  for (const term of innerTerms) tiersByTerm.set(term, innerTier);
+  for (const term of [nameTerm, ...aliases.map(normalizeText)]) tiersByTerm.set(term, startTier);
+  tiersByTerm.delete('');
+  const allTerms = ` ${[...tiersByTerm.keys()].join(' ')}`;
+  return [...tiersByTerm].map(([term, tier]) => ({ term, tier, allTerms, ...entry }));
+}
