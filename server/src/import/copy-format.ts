@@ -1,10 +1,10 @@
 import type { Geometry } from '@mining-claims/core/geometry/types';
-import wkx from 'wkx';
 
 export type CopyValue = string | number | boolean | null | readonly (string | number)[];
 export type CopyRow = readonly CopyValue[];
 
 const CHUNK_LENGTH = 256 * 1024;
+const SPECIAL_CHARACTERS = /[\\\t\n\r]/g;
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 
 function formatArrayElement(element: string | number): string | number {
@@ -15,12 +15,14 @@ function formatValue(value: CopyValue): string | number | boolean {
   if (value === null) return '\\N';
   if (typeof value === 'number' || typeof value === 'boolean') return value;
   const text = typeof value === 'string' ? value : `{${value.map(formatArrayElement).join()}}`;
-  return text.replace(/[\\\t\n\r]/g, (character) => ESCAPES[character] ?? character);
+  // Almost no value has a special character, and a search is faster than a replacement.
+  if (text.search(SPECIAL_CHARACTERS) < 0) return text;
+  return text.replace(SPECIAL_CHARACTERS, (character) => ESCAPES[character] ?? character);
 }
 
-/** Returns hexadecimal EWKB with SRID 4326. PostGIS refuses a polygon with an unclosed ring. */
+/** PostGIS reads GeoJSON as a geometry with SRID 4326. A polygon's rings must be closed. */
 export function formatGeometry(geometry: Geometry): string {
-  return wkx.Geometry.parseGeoJSON(geometry).toEwkb().toString('hex');
+  return JSON.stringify({ type: geometry.type, coordinates: geometry.coordinates });
 }
 
 /** Yields `rows` in the text format of COPY. */

@@ -62,16 +62,21 @@ export async function findMissingTitles(
   database: Database,
   { province, layerIds, unreadSourceIds }: ChangeScope,
 ): Promise<void> {
-  // An unreadable row may be a known title without its number, or a title that replaces it.
   await sql`
     create temporary table missing_titles as
-    select tenure_id, layer_id from claims
+    select tenure_id, layer_id, cell_keys from claims
     where province = ${province} and removed_at is null and layer_id = any(${layerIds})
       and coalesce(source_id, '') <> all(${unreadSourceIds})
       and not exists (select from staged_titles where tenure_id = claims.tenure_id)
-      and not cell_keys && array(select unnest(cell_keys) from staged_titles where kind is null)
   `.execute(database);
-  await sql`analyze missing_titles`.execute(database);
+  // An unreadable row may be a known title without its number, or a title that replaces it.
+  await sql`
+    delete from missing_titles where tenure_id in (
+      select tenure_id from missing_titles, unnest(cell_keys) as cell_key
+      where cell_key in (select unnest(cell_keys) from staged_titles where kind is null)
+    )
+  `.execute(database);
+  await sql`analyze missing_titles (tenure_id)`.execute(database);
   await sql`
     update claims set last_seen_date = layer_versions.import_date
     from missing_titles, layer_versions
@@ -135,7 +140,6 @@ export async function countChanges(database: Database, layerId: string): Promise
   return rows[0] as ChangeCounts;
 }
 
-/** Refreshes the planner's statistics, which the builds that follow an import depend on. */
 export async function analyzeClaims(database: Database): Promise<void> {
   await sql`analyze claims`.execute(database);
 }

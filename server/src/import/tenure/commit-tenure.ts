@@ -1,6 +1,7 @@
 import { recordTenureAlerts } from '../../alerts/record-tenure-alerts';
 import type { Database } from '../../database/database';
 import type { ImportRequest } from '../import-request';
+import { avoidNestedLoops } from '../import-session';
 import type { LayerImportResult } from '../layer-import-result';
 import { recordLayerImport } from '../layer-versions';
 import {
@@ -35,8 +36,7 @@ export interface TenureCommit {
   now: Date;
 }
 
-/** Applies the staged layers, with their history and alerts. `transaction` owns the staging table. */
-export async function commitTenure(
+async function applyLayers(
   transaction: Database,
   { province, importDate }: ImportRequest,
   { layers, coverage, now }: TenureCommit,
@@ -75,7 +75,20 @@ export async function commitTenure(
       message: COVERAGE_MESSAGES[coverage],
     });
   }
+  return results;
+}
 
-  if (coverage === 'complete') await recordTenureAlerts(transaction, { province, importDate, now });
+/** Applies the staged layers, with their history and alerts. `transaction` owns the staging table. */
+export async function commitTenure(
+  transaction: Database,
+  request: ImportRequest,
+  commit: TenureCommit,
+): Promise<LayerImportResult[]> {
+  const { province, importDate } = request;
+  const results = await avoidNestedLoops(transaction, () =>
+    applyLayers(transaction, request, commit),
+  );
+  if (commit.coverage === 'complete')
+    await recordTenureAlerts(transaction, { province, importDate, now: commit.now });
   return results;
 }

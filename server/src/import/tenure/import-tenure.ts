@@ -98,7 +98,9 @@ async function stageAndCommit(
       commitTenure(transaction, request, { layers, coverage, now: clock.getNow() }),
     );
   results.push(...committedResults);
-  if (committedResults.some(({ status }) => status === 'succeeded')) await analyzeClaims(database);
+  // Autovacuum keeps up with a night's changes, but the builds cannot wait for it after a bulk load.
+  if (committedResults.some(({ addedClaimCount = 0, rowCount }) => addedClaimCount > rowCount / 10))
+    await analyzeClaims(database);
 }
 
 /** Imports the province's tenure layers, or the one of `request.layerId`, in one transaction. */

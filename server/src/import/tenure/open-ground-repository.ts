@@ -37,7 +37,6 @@ async function takeUnheldCells(
   database: Database,
   { province }: ChangeScope,
 ): Promise<Omit<VacatedCellTable, 'province'>[]> {
-  // EXCEPT is never a nested loop, whatever the planner's statistics say about these tables.
   const { rows } = await sql<Omit<VacatedCellTable, 'province'>>`
     with vacated as (delete from vacated_cells where province = ${province} returning *),
     unheld as (
@@ -46,8 +45,8 @@ async function takeUnheldCells(
       select tenure_right, unnest(cell_keys) from claims
       where province = ${province} and removed_at is null and exists (select from vacated)
     )
-    select tenure_right, cell_key, former_tenure_id from vacated
-    where ((tenure_right, cell_key) in (select * from unheld)) is true
+    select tenure_right, cell_key, former_tenure_id
+    from vacated join unheld using (tenure_right, cell_key)
     order by cell_key, tenure_right
   `.execute(database);
   return rows;

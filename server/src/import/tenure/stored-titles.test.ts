@@ -123,12 +123,22 @@ describe('an unreadable row', () => {
     ['a malformed date', buildRow({ GOOD_TO_DATE: 'soon', CLAIM_NAME: 'NEW' })],
     ['no geometry', { ...buildRow({ CLAIM_NAME: 'NEW' }), geometry: null }],
     ['no area', withRing(buildRow({ CLAIM_NAME: 'NEW' }), ([a, b]) => [a, b, b, a])],
-    ['no number', buildRow({ TENURE_NUMBER_ID: null, CLAIM_NAME: 'NEW' })],
   ])('with %s keeps the previous version', async (_, row) => {
     const { claim, result } = await importNights([buildRow()], [row]);
 
     expect(result).toMatchObject({ brokenRowCount: 1, openedCellCount: 0 });
     expect(claim).toMatchObject({ removedAt: null, name: null, expiresAt: '2027-03-11' });
+  });
+
+  test('without a number keeps the titles under it', async () => {
+    const registry = await createTenureRegistry('NS');
+    registry.publishClaims([buildTitleRow('NS', '1')]);
+    await registry.importNight();
+    registry.publishClaims([buildTitleRow('NS', null)]);
+
+    const [result] = await registry.importNight();
+
+    expect(result).toMatchObject({ brokenRowCount: 1, removedClaimCount: 0, openedCellCount: 0 });
   });
 
   test('of a new title with a malformed date holds its ground', async () => {

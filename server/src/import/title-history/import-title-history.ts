@@ -4,7 +4,7 @@ import type { TitleHistorySource } from '../../sources/tenure/title-history-sour
 import type { CopyRow } from '../copy-format';
 import { assertRowCountKept, BrokenRowCounter, describeFailure } from '../import-guard';
 import { openSource, type ImportRequest } from '../import-request';
-import { withImportSession, type ImportSession } from '../import-session';
+import { avoidNestedLoops, withImportSession, type ImportSession } from '../import-session';
 import type { LayerImportResult } from '../layer-import-result';
 import { findLayerVersion, recordLayerImport } from '../layer-versions';
 import { findSkipReason, isSourceDue, recordSourceRead } from '../source-refresh';
@@ -67,7 +67,9 @@ async function refreshHistory(
   const rowCount = await stageLastRevisions(database);
   if (!request.allowRowCountDecrease) assertRowCountKept(layerId, { previousRowCount, rowCount });
   return database.transaction().execute(async (transaction) => {
-    const hasChanged = await replaceRegistryRecords(transaction, province);
+    const hasChanged = await avoidNestedLoops(transaction, () =>
+      replaceRegistryRecords(transaction, province),
+    );
     const version = { province, layerId, rowCount, importDate, updatedAt: clock.getNow() };
     await recordLayerImport(transaction, { ...version, hasChanged });
     await recordSourceRead(transaction, read);

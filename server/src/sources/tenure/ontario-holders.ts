@@ -9,10 +9,10 @@ const PERCENT_SUFFIX = /\s*\(\d+(?:\.\d+)?%\)$/;
 function splitHolders(text: string): { number: string; name: string }[] {
   const [unnumberedName, ...parts] = text.split(NUMBER_PREFIX);
   if (unnumberedName) return [{ number: '', name: text }];
-  return Array.from({ length: parts.length / 2 }, (_, index) => ({
-    number: parts[2 * index] ?? '',
-    name: parts[2 * index + 1]?.trim() ?? '',
-  }));
+  const holders = [];
+  for (let index = 0; index < parts.length; index += 2)
+    holders.push({ number: parts[index] ?? '', name: parts[index + 1]?.trim() ?? '' });
+  return holders;
 }
 
 /** Reads `(49) A CORP., (51) B, INC.`, where each number is a share in percent. */

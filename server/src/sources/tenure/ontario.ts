@@ -1,5 +1,6 @@
 import type { TenureKind } from '@mining-claims/core/claims/claim';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
+import { OPERATIONAL_ARCHIVE_URL } from '../ontario-archive';
 import type { SourceLocation, SourceRow, TenureSource } from '../source-definition';
 import { parseCurrentHolders, parseFormerHolders } from './ontario-holders';
 import {
@@ -14,9 +15,6 @@ import {
   type TitleHistoryRow,
   type TitleHistorySource,
 } from './title-history-source';
-
-const OPERATIONAL_ARCHIVE_URL =
-  'https://www.geologyontario.mines.gov.on.ca/mmd/mines/documents/claimaps/mlas_operational_gis_data.zip';
 
 // Each list of field names has the REST service's name, then the shapefile's.
 const ID_FIELDS = ['TENURE_NUMBER_ID', 'TENURE_NUM'];

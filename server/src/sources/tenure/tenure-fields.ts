@@ -1,4 +1,5 @@
 import { isAreaGeometry, type AreaGeometry } from '@mining-claims/core/geometry/types';
+import { padNumber } from '@mining-claims/core/grids/nts';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { SourceRow } from '../source-definition';
 
@@ -37,7 +38,9 @@ export function requireText(row: SourceRow, ...fieldNames: string[]): string {
 function formatUtcDate(epochMilliseconds: number): CalendarDate | null {
   const date = new Date(epochMilliseconds);
   const year = date.getUTCFullYear();
-  return year >= 1000 && year <= 9999 ? date.toISOString().slice(0, 10) : null;
+  if (!(year >= 1000 && year <= 9999)) return null;
+  // Several times faster than toISOString, which counts with two dates in each of 400,000 rows.
+  return `${year}-${padNumber(date.getUTCMonth() + 1, 2)}-${padNumber(date.getUTCDate(), 2)}`;
 }
 
 function parseDate(text: string): CalendarDate | null {
