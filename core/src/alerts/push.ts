@@ -16,7 +16,7 @@ export type PushPlatform = PushToken['platform'];
 /** What the app opens for an alert. */
 export const alertTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('claim'), province: provinceCodeSchema, tenureId: z.string() }),
-  z.object({ type: z.literal('claims'), province: provinceCodeSchema, alertId: z.uuid() }),
+  z.object({ type: z.literal('claims'), province: provinceCodeSchema, alertId: z.int() }),
   z.object({
     type: z.literal('ledger'),
     province: provinceCodeSchema,

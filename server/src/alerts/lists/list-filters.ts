@@ -1,0 +1,31 @@
+import type { ClaimListQuery } from '@mining-claims/core/alerts/claim-lists';
+import { expandBounds, getPointBounds } from '@mining-claims/core/geometry/bounds';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { matchBounds } from '../../database/geometry-sql';
+
+/** `holderKey` is an expression for the result of `normalize_holder`. */
+export function matchHolder(
+  holderKey: RawBuilder<unknown>,
+  { holder }: ClaimListQuery,
+): RawBuilder<SqlBool> {
+  return holder?.trim()
+    ? sql`${holderKey} like '%' || normalize_holder(${holder}) || '%'`
+    : sql`true`;
+}
+
+/** Returns the metres from the query's point to the geometry in `column`, or null without a point. */
+export function selectDistance(
+  column: string,
+  { lat, lon }: ClaimListQuery,
+): RawBuilder<number | null> {
+  if (lat === undefined || lon === undefined) return sql`null::float8`;
+  return sql`ST_Distance(${sql.ref(column)}::geography, ST_Point(${lon}, ${lat}, 4326)::geography)`;
+}
+
+export function matchDistance(column: string, query: ClaimListQuery): RawBuilder<SqlBool> {
+  const { lat, lon, radiusKm } = query;
+  if (lat === undefined || lon === undefined || radiusKm === undefined) return sql`true`;
+  const radiusMetres = radiusKm * 1000;
+  return sql`${matchBounds(column, expandBounds(getPointBounds({ lat, lon }), radiusMetres))}
+    and ${selectDistance(column, query)} <= ${radiusMetres}`;
+}
