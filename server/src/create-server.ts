@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, type FastifyPluginAsync } from 'fastify';
+import Fastify, { type FastifyPluginAsync } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -21,8 +21,10 @@ import { registerSearchRoutes } from './search/routes';
 import { registerTileRoutes } from './tiles/routes';
 import { registerWorkTrackerRoutes } from './work-tracker/routes';
 import type { Dependencies } from './dependencies';
+import { registerGroundRoutes } from './ground/routes';
 import type { ApiServer } from './http/api-server';
 import { handleError } from './http/handle-error';
+import { createRequestLogger } from './http/request-logger';
 import { registerServiceRoutes } from './http/service-routes';
 
 /** The defaults of every route. A route states its own limit where it needs another. */
@@ -35,7 +37,7 @@ export async function createServer(
   plugins: FastifyPluginAsync[] = [],
 ): Promise<ApiServer> {
   const server = Fastify({
-    loggerInstance: dependencies.logger as FastifyBaseLogger,
+    loggerInstance: createRequestLogger(dependencies.logger),
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.settings.proxyCount,
     routerOptions: { maxParamLength: 300 },
@@ -58,6 +60,7 @@ export async function createServer(
   registerBillingRoutes(server, dependencies);
   registerClaimRoutes(server, dependencies);
   registerFeatureRoutes(server, dependencies);
+  registerGroundRoutes(server, dependencies);
   registerMediaRoutes(server, dependencies);
   registerPackRoutes(server, dependencies);
   registerProspectingRoutes(server, dependencies);

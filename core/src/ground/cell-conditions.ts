@@ -16,6 +16,7 @@ import { getProvinceDate, PROVINCES } from '../provinces/provinces';
 import { addDays, calendarDateSchema } from '../time/calendar-date';
 import { getReopening, reopeningSchema } from './reopening';
 import {
+  compareRestrictions,
   getRestriction,
   hasDesignatedAreas,
   listMissingGroundLayers,
@@ -109,12 +110,11 @@ function createRestrictionFinder(
               restriction,
               geometry,
               bounds: getBounds(geometry),
-              order: `${feature.layerId}/${feature.id}`,
             },
           ]
         : [];
     })
-    .sort((a, b) => (a.order < b.order ? -1 : 1));
+    .sort((a, b) => compareRestrictions(a.restriction, b.restriction));
   return (cellKey) => {
     const cellBounds = getCellBounds(grid, cellKey);
     return areas

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { TenureRight } from '../claims/claim';
 import type { FeatureRecord } from '../features/feature';
-import { findLayer, listLayers } from '../layers/catalog';
+import { findLayer, listLayers, listLegendClasses } from '../layers/catalog';
 import type { LayerDefinition, LegendClass } from '../layers/layer-definition';
 import type { ProvinceCode } from '../provinces/province-config';
 
@@ -17,11 +17,10 @@ export const restrictionSchema = z.object({
 export type Restriction = z.infer<typeof restrictionSchema>;
 
 function listRestrictingClasses(
-  { symbol }: LayerDefinition,
+  layer: LayerDefinition,
   tenureRights: readonly TenureRight[],
 ): LegendClass[] {
-  const classes = 'classes' in symbol ? symbol.classes : [];
-  return classes.filter(({ restriction }) =>
+  return listLegendClasses(layer).filter(({ restriction }) =>
     restriction?.tenureRights.some((right) => tenureRights.includes(right)),
   );
 }
@@ -73,4 +72,9 @@ export function listMissingGroundLayers(
   return [...tenureLayers, ...listRestrictionLayers(province, tenureRights)].filter(
     (layer) => !loadedLayerIds.includes(layer.id),
   );
+}
+
+/** Orders restrictions by key, so that every store gives the same order. */
+export function compareRestrictions(a: Restriction, b: Restriction): number {
+  return `${a.layerId}/${a.featureId}` < `${b.layerId}/${b.featureId}` ? -1 : 1;
 }

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
@@ -10,22 +10,28 @@ export type Database = Kysely<Tables>;
 const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Columns are snake_case in SQL and camelCase in TypeScript. A `date` is read as `YYYY-MM-DD`. */
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.DATE, (date) => date);
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    types,
-  });
-  // A lost connection also emits 'error', which would end the process if it had no listener.
-  pool.on('connect', (client) => client.on('error', (error) => logger.warn(error)));
-  pool.on('error', () => logger.warn('An idle database connection was discarded'));
+/** A `date` is read as `YYYY-MM-DD`, and a `bigint` as a number. */
+export const COLUMN_TYPES = new pg.TypeOverrides();
+COLUMN_TYPES.setTypeParser(pg.types.builtins.DATE, (date) => date);
+COLUMN_TYPES.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Columns are snake_case in SQL and camelCase in TypeScript. */
+export function wrapPool(pool: PostgresPool): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: COLUMN_TYPES,
+  });
+  // A lost connection also emits 'error', which would end the process if it had no listener.
+  pool.on('connect', (client) => client.on('error', (error) => logger.warn(error)));
+  pool.on('error', () => logger.warn('An idle database connection was discarded'));
+  return wrapPool(pool);
 }

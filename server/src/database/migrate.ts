@@ -1,4 +1,5 @@
 import { Migrator, sql, type Migration } from 'kysely';
+import { indexSettlements } from '../search/index-settlements';
 import type { Database } from './database';
 import { extensionsMigration } from './migrations/0001-extensions';
 import { importsMigration } from './migrations/0002-imports';
@@ -39,7 +40,7 @@ function toMigration(script: string): Migration {
   };
 }
 
-/** Applies the pending migrations in one transaction and returns their names. */
+/** Applies the pending migrations in one transaction, loads the bundled gazetteer and returns their names. */
 export async function migrateDatabase(database: Database): Promise<string[]> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, toMigration(script)]),
@@ -50,5 +51,6 @@ export async function migrateDatabase(database: Database): Promise<string[]> {
   });
   const { error, results = [] } = await migrator.migrateToLatest();
   if (error) throw error;
+  await indexSettlements(database);
   return results.map((result) => result.migrationName);
 }
