@@ -142,5 +142,8 @@ export default defineConfig(
       '@typescript-eslint/no-empty-object-type': 'off',
     },
   },
-  { files: [...TEST_FILES, '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: [...TEST_FILES, '**/*.cjs', 'app/assets/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 );

@@ -1,6 +1,7 @@
 import type { LatLon } from '@mining-claims/core/geometry/types';
-import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import type { Page } from 'playwright-core';
+import { getShowcaseDistrict } from '../sample-data/districts';
 import type { TemporaryBackend } from '../server/create-temporary-backend';
 import { createUserSession } from '../server/create-user-session';
 import type { PreviewSite } from './preview-site';
@@ -8,11 +9,9 @@ import type { Scene, SceneContext } from './scene';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 
-export const DISTRICT_CAMERAS: Record<ProvinceCode, { centre: LatLon; zoom: number }> = {
-  NS: { centre: { lat: 45.065, lon: -62.717 }, zoom: 11 },
-  ON: { centre: { lat: 48.51, lon: -81.33 }, zoom: 11 },
-  BC: { centre: { lat: 53.07, lon: -121.52 }, zoom: 11 },
-};
+const DISTRICT_CAMERAS = Object.fromEntries(
+  PROVINCE_CODES.map((code) => [code, { centre: getShowcaseDistrict(code).centre, zoom: 11 }]),
+);
 
 const ACTION_TIMEOUT_MS = 60_000;
 const ANIMATION_MS = 500;
@@ -111,6 +110,6 @@ export async function openScene(
   await page.goto(
     `${site.url}/?${new URLSearchParams({ api: backend.settings.publicUrl, now: backend.clock.getNow().toISOString() })}`,
   );
-  await page.getByRole('button').first().waitFor();
+  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
   return context;
 }

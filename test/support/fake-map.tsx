@@ -34,7 +34,7 @@ export function createFakeMap() {
       map.props = props;
       useImperativeHandle(props.ref, () => ({
         moveCamera: (change) => setCamera(change, false),
-        queryFeatures: async (_point, _radius, layerIds) =>
+        queryFeatures: async (_box, layerIds) =>
           map.props.content.layers
             .filter((layer) => layerIds.includes(layer.id))
             .flatMap((layer) => drawnFeatures[layer.source] ?? []),

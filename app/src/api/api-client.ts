@@ -17,6 +17,8 @@ export interface RequestOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   query?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;
+  /** Sent in place of a JSON `body`. */
+  file?: { bytes: Uint8Array; mimeType: string };
   timeoutMs?: number;
   /** Sends no token and never refreshes one. */
   isAnonymous?: boolean;
@@ -29,6 +31,19 @@ export interface ApiClient {
     responseSchema: z.ZodType<Result>,
     options?: RequestOptions,
   ): Promise<Result>;
+  /** Like `request`, for a response that is a file. */
+  requestBytes(path: string, options?: RequestOptions): Promise<Uint8Array>;
+}
+
+type ContentReader = (response: Response) => Promise<unknown>;
+
+async function readJson(response: Response): Promise<unknown> {
+  const text = await response.text();
+  return text === '' ? null : JSON.parse(text);
+}
+
+async function readBytes(response: Response): Promise<Uint8Array> {
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 function buildQueryString(query: RequestOptions['query'] = {}): string {
@@ -44,45 +59,57 @@ export function createApiClient(
 ): ApiClient {
   async function sendRequest(
     path: string,
-    { method = 'GET', query, body, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions,
+    { method = 'GET', query, body, file, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions,
     token: string | null,
-  ): Promise<{ status: number; json: unknown }> {
+    readContent: ContentReader,
+  ): Promise<{ status: number; content: unknown }> {
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), timeoutMs);
     const headers: Record<string, string> = {};
     if (token !== null) headers.authorization = `Bearer ${token}`;
     if (body !== undefined) headers['content-type'] = 'application/json';
+    if (file) headers['content-type'] = file.mimeType;
     try {
       const response = await fetch(apiUrl + path + buildQueryString(query), {
         method,
         headers,
-        body: JSON.stringify(body),
+        body: file ? (file.bytes as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
         signal: controller.signal,
       });
-      const text = await response.text();
-      return { status: response.status, json: text === '' ? null : JSON.parse(text) };
+      const { status } = response;
+      return { status, content: await (status < 400 ? readContent : readJson)(response) };
     } catch (cause) {
-      throw new NetworkError(`${method} ${path} got no JSON response`, { cause });
+      throw new NetworkError(`${method} ${path} got no readable response`, { cause });
     } finally {
       clearTimeout(timeout);
     }
   }
 
+  async function requestContent(
+    path: string,
+    options: RequestOptions,
+    readContent: ContentReader,
+  ): Promise<unknown> {
+    const token = options.isAnonymous ? null : authenticator.getAccessToken();
+    let response = await sendRequest(path, options, token, readContent);
+    if (response.status === 401 && token !== null) {
+      const refreshedToken = await authenticator.refreshAccessToken(token);
+      if (refreshedToken !== null)
+        response = await sendRequest(path, options, refreshedToken, readContent);
+    }
+    if (response.status >= 400) {
+      const { code, message } = apiErrorBodySchema
+        .catch({ code: 'http_error', message: `${path} answered ${response.status}` })
+        .parse(response.content);
+      throw new ApiError(response.status, code, message);
+    }
+    return response.content;
+  }
+
   return {
-    async request(path, responseSchema, options = {}) {
-      const token = options.isAnonymous ? null : authenticator.getAccessToken();
-      let response = await sendRequest(path, options, token);
-      if (response.status === 401 && token !== null) {
-        const refreshedToken = await authenticator.refreshAccessToken(token);
-        if (refreshedToken !== null) response = await sendRequest(path, options, refreshedToken);
-      }
-      if (response.status >= 400) {
-        const { code, message } = apiErrorBodySchema
-          .catch({ code: 'http_error', message: `${path} answered ${response.status}` })
-          .parse(response.json);
-        throw new ApiError(response.status, code, message);
-      }
-      return responseSchema.parse(response.json);
-    },
+    request: async (path, responseSchema, options = {}) =>
+      responseSchema.parse(await requestContent(path, options, readJson)),
+    requestBytes: async (path, options = {}) =>
+      (await requestContent(path, options, readBytes)) as Uint8Array,
   };
 }

@@ -5,6 +5,8 @@ import {
   cellConditionsSchema,
   type CellConditions,
 } from '@mining-claims/core/ground/cell-conditions';
+import type { LatLon } from '@mining-claims/core/geometry/types';
+import { groundStatusSchema, type GroundStatus } from '@mining-claims/core/ground/ground-status';
 import { layerListSchema, type LayerList } from '@mining-claims/core/layers/layer-status';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { ApiClient } from './api-client';
@@ -19,6 +21,7 @@ export interface MapQueries {
     cellKeys: CellKey[],
     tenureRight: TenureRight,
   ): Promise<CellConditions>;
+  getGroundStatus(province: ProvinceCode, point: LatLon): Promise<GroundStatus>;
 }
 
 export function createHttpMapQueries(api: ApiClient): MapQueries {
@@ -31,6 +34,12 @@ export function createHttpMapQueries(api: ApiClient): MapQueries {
         `/provinces/${province}/layers/${layerId}/features/${encodeURIComponent(featureId)}`,
         featureRecordSchema,
       ),
+    getGroundStatus: (province, { lat, lon }) =>
+      api.request(`/provinces/${province}/ground-status`, groundStatusSchema, {
+        method: 'POST',
+        body: { lat, lon },
+        isAnonymous: true,
+      }),
     getCellConditions: (province, cellKeys, tenureRight) =>
       api.request(`/provinces/${province}/cell-conditions`, cellConditionsSchema, {
         method: 'POST',

@@ -1,4 +1,4 @@
-import type { ClaimRecord, ClaimStatus } from '@mining-claims/core/claims/claim';
+import type { ClaimRecord, ClaimStatus, TenureRight } from '@mining-claims/core/claims/claim';
 import { getClaimStatus } from '@mining-claims/core/claims/claim-status';
 import { formatCount } from '@mining-claims/core/text/format-number';
 import {
@@ -32,3 +32,9 @@ export function describeClaimStatus(
   const daysLeft = countDaysBetween(today, claim.expiresAt);
   return daysLeft === 0 ? 'Expires today' : `Expires in ${formatCount(daysLeft, 'day')}`;
 }
+
+export const TENURE_RIGHT_NAMES: Record<TenureRight, string> = {
+  mineral: 'Mineral',
+  placer: 'Placer',
+  coal: 'Coal',
+};

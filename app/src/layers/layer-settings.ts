@@ -1,4 +1,5 @@
-import type { LayerDefinition } from '@mining-claims/core/layers/layer-definition';
+import { tenureRightSchema } from '@mining-claims/core/claims/claim';
+import type { LayerDefinition, LayerPreset } from '@mining-claims/core/layers/layer-definition';
 import {
   provinceCodeSchema,
   type ProvinceCode,
@@ -7,6 +8,7 @@ import { useSetAtom } from 'jotai';
 import { useCallback } from 'react';
 import { z } from 'zod';
 import { createPersistedAtom } from '../state/persisted-atom';
+import { BASE_MAPS } from './style/base-style';
 
 const layerSettingSchema = z.object({ isVisible: z.boolean(), opacity: z.number().min(0).max(1) });
 export type LayerSetting = z.infer<typeof layerSettingSchema>;
@@ -44,5 +46,28 @@ export function useUpdateLayer(): (
         },
       })),
     [setChoices],
+  );
+}
+
+export const baseMapAtom = createPersistedAtom('base-map', z.enum(BASE_MAPS), 'streets');
+
+/** Narrows the claims to one right, in a province that has several. Null shows them all. */
+export const tenureRightFilterAtom = createPersistedAtom(
+  'tenure-right-filter',
+  tenureRightSchema.nullable(),
+  null,
+);
+
+/** Returns choices that show exactly the layers of `preset`, at the opacities that the user has set. */
+export function applyPreset(
+  layers: readonly LayerDefinition[],
+  choices: LayerChoices | undefined,
+  preset: LayerPreset,
+): LayerChoices {
+  return Object.fromEntries(
+    layers.map((layer) => [
+      layer.id,
+      { ...choices?.[layer.id], isVisible: layer.presets.includes(preset) },
+    ]),
   );
 }

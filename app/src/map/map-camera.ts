@@ -7,6 +7,8 @@ import type { Viewport } from '../platform/map-view';
 /** Follows the camera while it moves. Null until the map has loaded. */
 export const viewportAtom = atom<Viewport | null>(null);
 
+export const isRotatedAtom = atom((get) => Math.abs(get(viewportAtom)?.heading ?? 0) > 1);
+
 /** The height in points of the open sheet, or 0. */
 export const sheetHeightAtom = atom(0);
 

@@ -31,6 +31,7 @@ export interface MapPanels {
   /** From a panel: opens another, which returns to this one when closed. */
   pushPanel<Name extends keyof PanelParams>(name: Name, params: PanelParams[Name]): void;
   closePanel(): void;
+  closeAllPanels(): void;
 }
 
 export function useMapPanels(): MapPanels {
@@ -48,6 +49,7 @@ export function useMapPanels(): MapPanels {
       },
       pushPanel: (name, params) =>
         store.set(allPanelsAtom, [...store.get(panelStackAtom), createPanel(name, params)]),
+      closeAllPanels: () => store.set(allPanelsAtom, []),
       closePanel: () => store.set(allPanelsAtom, store.get(panelStackAtom).slice(0, -1)),
     };
   }, [store, navigation]);

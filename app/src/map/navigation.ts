@@ -1,11 +1,23 @@
+import { ClaimPanel } from '../claims/ClaimPanel';
+import { MeasurePanel } from '../field-tools/MeasurePanel';
+import { LayersPanel } from '../layers/LayersPanel';
 import type { PanelDefinitions } from '../navigation/definitions';
+import { FeaturePanel, type FeaturePanelParams } from '../records/FeaturePanel';
+import { ChoicePanel } from './ChoicePanel';
+import type { MapChoice } from './map-overlays';
 
 export type MapPanelParams = {
   Claim: { tenureId: string };
-  Feature: { layerId: string; featureId: string };
+  Feature: FeaturePanelParams;
+  Choice: { choices: MapChoice[] };
+  Layers: undefined;
+  Measure: undefined;
 };
 
 export const mapPanels: PanelDefinitions<MapPanelParams> = {
-  Claim: { component: () => null },
-  Feature: { component: () => null },
+  Claim: { component: ClaimPanel },
+  Feature: { component: FeaturePanel },
+  Choice: { component: ChoicePanel },
+  Layers: { component: LayersPanel },
+  Measure: { component: MeasurePanel, isTool: true },
 };

@@ -12,7 +12,7 @@ import type { WorkTrackerScreenParams } from '../work-tracker/navigation';
 
 export type TabParams = {
   Map: undefined;
-  Search: undefined;
+  Search: { isFocused?: boolean } | undefined;
   Saved: undefined;
   Alerts: undefined;
   Tools: undefined;

@@ -39,14 +39,12 @@ export interface ScreenPoint {
   y: number;
 }
 
+export type ScreenBox = [left: number, top: number, right: number, bottom: number];
+
 export interface MapViewHandle {
   moveCamera(camera: Partial<Camera>, durationMs: number): void;
-  /** Returns the properties of the features of `layerIds` that are drawn within `radius` points. */
-  queryFeatures(
-    point: ScreenPoint,
-    radius: number,
-    layerIds: string[],
-  ): Promise<Record<string, unknown>[]>;
+  /** Returns the properties of the features of `layerIds` that are drawn in `box`. */
+  queryFeatures(box: ScreenBox, layerIds: string[]): Promise<Record<string, unknown>[]>;
 }
 
 export interface MapViewProps {

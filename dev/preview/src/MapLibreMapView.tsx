@@ -104,13 +104,13 @@ export function MapLibreMapView({ ref, ...props }: MapViewProps): ReactNode {
           duration,
         });
       },
-      async queryFeatures({ x, y }, radius, layerIds) {
+      async queryFeatures([left, top, right, bottom], layerIds) {
         const layers = layerIds.filter((layerId) => loadedMap?.getLayer(layerId));
         const features =
           loadedMap?.queryRenderedFeatures(
             [
-              [x - radius, y - radius],
-              [x + radius, y + radius],
+              [left, top],
+              [right, bottom],
             ],
             { layers },
           ) ?? [];

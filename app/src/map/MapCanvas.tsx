@@ -1,0 +1,85 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useMemo, type ReactNode, type RefObject } from 'react';
+import { MAP_IMAGES } from '../../assets/map-images';
+import { useTileToken } from '../account/use-tile-token';
+import type { MapViewComponent, MapViewHandle, Viewport } from '../platform/map-view';
+import { useServices } from '../state/services';
+import { sheetHeightAtom, viewportAtom } from './map-camera';
+import { overlaysAtom, pressListenerAtom } from './map-overlays';
+import { useMapPanels } from './map-panels';
+import type { CameraControl } from './use-camera-control';
+import type { MapLayers } from './use-map-layers';
+import { useRecordPress } from './use-record-press';
+
+interface MapCanvasProps {
+  MapView: MapViewComponent;
+  mapRef: RefObject<MapViewHandle | null>;
+  layers: MapLayers;
+  camera: CameraControl;
+  isToolOpen: boolean;
+  onGesture(): void;
+  onIdle(viewport: Viewport): void;
+  onLoadError(): void;
+}
+
+/** The map itself: the catalog's layers, the overlays above them, and what a tap does. */
+export function MapCanvas({
+  MapView,
+  mapRef,
+  layers,
+  camera,
+  isToolOpen,
+  onGesture,
+  onIdle,
+  onLoadError,
+}: MapCanvasProps): ReactNode {
+  const store = useStore();
+  const { apiUrl, system } = useServices();
+  const { openPanel } = useMapPanels();
+  const tileToken = useTileToken();
+  const overlaysById = useAtomValue(overlaysAtom);
+  const sheetHeight = useAtomValue(sheetHeightAtom);
+  const openRecordAt = useRecordPress(mapRef, layers, camera.moveCamera);
+
+  const content = useMemo(() => {
+    const parts = [
+      layers.content,
+      ...Object.values(overlaysById).filter((overlay) => overlay !== null),
+    ];
+    return {
+      ...layers.content,
+      sources: Object.fromEntries(parts.flatMap((part) => Object.entries(part.sources))),
+      layers: parts.flatMap((part) => part.layers),
+    };
+  }, [layers.content, overlaysById]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      baseStyleUrl={layers.baseStyleUrl}
+      content={content}
+      images={MAP_IMAGES}
+      initialCamera={camera.initialCamera}
+      tileAuthorization={
+        tileToken === null ? null : { urlPrefix: `${apiUrl}/tiles/pro/`, token: tileToken }
+      }
+      bottomInset={sheetHeight}
+      onCameraChange={(viewport, isGesture) => {
+        store.set(viewportAtom, viewport);
+        if (isGesture) onGesture();
+      }}
+      onIdle={onIdle}
+      onPress={(point, screenPoint) => {
+        const listener = store.get(pressListenerAtom);
+        if (listener) listener.onPress(point);
+        else if (!isToolOpen) void openRecordAt(point, screenPoint);
+      }}
+      onLongPress={(point) => {
+        if (isToolOpen) return;
+        system.playSelectionHaptic();
+        openPanel('WhatIsHere', { point });
+      }}
+      onLoadError={onLoadError}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { formatDayAndMonth } from '@mining-claims/core/time/calendar-date';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import Satellite from 'lucide-react-native/icons/satellite';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { GroundStatusLine } from '../field-tools/GroundStatusLine';
+import type { Gps } from '../field-tools/use-gps';
+import { useProvince } from '../state/province';
+import { useIsOnline, useServices } from '../state/services';
+import { MapBanner } from './MapBanner';
+import type { MapLayers } from './use-map-layers';
+
+const STALE_AFTER_MS = 36 * 3_600_000;
+
+/** Says when blank ground on the map may not be blank on the registry. */
+export function DataNotice({ layers, onRetry }: { layers: MapLayers; onRetry(): void }): ReactNode {
+  const { clock } = useServices();
+  const province = useProvince();
+  const isOnline = useIsOnline();
+  const claims = layers.layerList?.layers.find(({ id }) => id === 'claims');
+
+  if (layers.isServerUnavailable && layers.packDate) {
+    return (
+      <MapBanner
+        icon={CloudOff}
+        title={`${isOnline ? 'No server' : 'Offline'} · using ${province.name} pack from ${formatDayAndMonth(layers.packDate)}`}
+      />
+    );
+  }
+  if (layers.isServerUnavailable) {
+    return (
+      <MapBanner
+        icon={CloudOff}
+        tone="warning"
+        title="Map data unavailable"
+        detail="Blank ground may be held."
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    );
+  }
+  if (claims?.hasData === false)
+    return (
+      <MapBanner
+        icon={TriangleAlert}
+        tone="warning"
+        title="Claims not loaded"
+        detail="Blank ground may be held."
+      />
+    );
+  if (
+    claims?.updatedAt &&
+    clock.getNow().getTime() - Date.parse(claims.updatedAt) > STALE_AFTER_MS
+  ) {
+    return (
+      <MapBanner
+        icon={TriangleAlert}
+        tone="warning"
+        title="Claims are out of date"
+        detail={`Check ${province.registry.name} for recent staking.`}
+      />
+    );
+  }
+  return null;
+}
+
+export function GpsNotice({ gps, isFollowing }: { gps: Gps; isFollowing: boolean }): ReactNode {
+  const { system } = useServices();
+  if (gps.state === 'denied' || gps.state === 'unavailable') {
+    return (
+      <MapBanner
+        icon={LocateOff}
+        tone="warning"
+        title="Location is off"
+        detail="Turn it on to see whose ground you’re on."
+        action={{ label: 'Settings', onPress: () => void system.openAppSettings() }}
+      />
+    );
+  }
+  if (gps.position) return <GroundStatusLine position={gps.position} />;
+  return isFollowing && <MapBanner icon={Satellite} title="Waiting for a GPS fix…" />;
+}
