@@ -1,30 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@mining-claims/core/accounts/user';
-import { createAccessToken } from '@mining-claims/server/accounts/access';
+import { hashPassword } from '@mining-claims/server/accounts/passwords';
+import { createSession } from '@mining-claims/server/accounts/sessions';
+import { insertUser } from '@mining-claims/server/accounts/user-repository';
+import { grantPro } from '@mining-claims/server/billing/subscription-repository';
 import type { Dependencies } from '@mining-claims/server/dependencies';
+
+const PRO_DURATION_MS = 3 * 365 * 86_400_000;
+
+interface UserOptions {
+  isPro?: boolean;
+  email?: string;
+  /** Without one, no password matches the account, and no time is spent on hashing. */
+  password?: string;
+}
 
 /** Creates an account and signs it in, without the e-mailed code. */
 export async function createUserSession(
   dependencies: Dependencies,
-  { isPro = false, email = `${randomUUID()}@example.com` } = {},
+  { isPro = false, email = `${randomUUID()}@example.com`, password }: UserOptions = {},
 ): Promise<Session> {
-  const createdAt = dependencies.clock.getNow();
-  const proExpiresAt = isPro ? new Date(createdAt.getTime() + 3 * 365 * 86_400_000) : null;
-  const { id } = await dependencies.database
-    .insertInto('users')
-    .values({ email, passwordHash: '', proExpiresAt, createdAt })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return {
-    accessToken: await createAccessToken(dependencies, id),
-    refreshToken: '',
-    user: {
-      id,
-      email,
-      isPro,
-      proExpiresAt: proExpiresAt?.toISOString() ?? null,
-      currentProvince: null,
-      createdAt: createdAt.toISOString(),
-    },
-  };
+  const { database, clock } = dependencies;
+  const createdAt = clock.getNow();
+  const passwordHash = password ? await hashPassword(password) : '';
+  const user = await insertUser(database, { email, passwordHash, createdAt });
+  if (!user) throw new Error(`email ${email} already has an account`);
+  if (isPro) await grantPro(database, user.id, new Date(createdAt.getTime() + PRO_DURATION_MS));
+  return createSession(dependencies, user.id);
 }

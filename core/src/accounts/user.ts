@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { subscriptionSchema } from '../billing/subscription';
 import { provinceCodeSchema } from '../provinces/province-config';
 
 export const userSchema = z.object({
@@ -11,9 +12,19 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({
+export const accountSchema = z.object({
+  user: userSchema,
+  /** Null when the user is not Pro, or has Pro from the operator. */
+  subscription: subscriptionSchema.nullable(),
+  /** A bearer token that only the Pro tile route accepts. Null when the user is not Pro. */
+  tileToken: z.string().nullable(),
+  /** How long the app honours Pro after the server last confirmed it. */
+  offlineEntitlementHours: z.number(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const sessionSchema = accountSchema.extend({
   accessToken: z.string(),
   refreshToken: z.string(),
-  user: userSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;

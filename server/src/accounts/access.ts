@@ -1,10 +1,12 @@
 import { ApiError } from '@mining-claims/core/api/api-error';
 import type { FastifyRequest } from 'fastify';
-import { jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../dependencies';
 import type { ApiServer } from '../http/api-server';
+import { signToken, verifyToken, type TokenScope } from './tokens';
+import { findUserById, isProAt, type UserRow } from './user-repository';
 
-export type AccessLevel = 'public' | 'account' | 'pro';
+const ACCESS_LEVELS = ['public', 'account', 'pro'] as const;
+export type AccessLevel = (typeof ACCESS_LEVELS)[number];
 
 export interface RequestUser {
   id: string;
@@ -17,50 +19,67 @@ declare module 'fastify' {
   }
 }
 
-type AccessDependencies = Pick<Dependencies, 'database' | 'clock' | 'settings'>;
+export type AccessDependencies = Pick<Dependencies, 'database' | 'clock' | 'settings'>;
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 
 const usersByRequest = new WeakMap<FastifyRequest, RequestUser>();
 
-export function createAccessToken(
-  { clock, settings }: AccessDependencies,
+/** Throws 401 `account_deleted` when there is no such user. */
+export async function loadUser(
+  { database }: Pick<Dependencies, 'database'>,
+  userId: string,
+): Promise<UserRow> {
+  const user = await findUserById(database, userId);
+  if (!user) throw new ApiError(401, 'account_deleted', `User ${userId} does not exist`);
+  return user;
+}
+
+export async function createAccessToken(
+  dependencies: AccessDependencies,
   userId: string,
 ): Promise<string> {
-  return new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setExpirationTime(new Date(clock.getNow().getTime() + 900_000))
-    .sign(Buffer.from(settings.tokenSecret));
+  const { tokenVersion } = await loadUser(dependencies, userId);
+  const expiresAt = new Date(dependencies.clock.getNow().getTime() + ACCESS_TOKEN_LIFETIME_MS);
+  return signToken(dependencies, 'api', { subject: userId, version: tokenVersion }, expiresAt);
+}
+
+export function readBearerToken(authorization: string | undefined): string {
+  return authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+}
+
+/** Pro is read from the database on each request, so a refund or a lapse applies at once. */
+async function authorizeScopes(
+  dependencies: AccessDependencies,
+  request: FastifyRequest,
+  level: 'account' | 'pro',
+  scopes: TokenScope[],
+): Promise<RequestUser> {
+  const token = readBearerToken(request.headers.authorization);
+  const claims = await verifyToken(dependencies, token, scopes);
+  const user = claims && (await loadUser(dependencies, claims.subject));
+  if (!user || user.tokenVersion !== claims.version)
+    throw new ApiError(401, 'unauthorized', 'The Authorization header has no valid token');
+  const isPro = isProAt(user, dependencies.clock.getNow());
+  if (level === 'pro' && !isPro) throw new ApiError(403, 'pro_required', 'This route requires Pro');
+  return { id: user.id, isPro };
 }
 
 /** Throws 401 without a valid token, and 403 `pro_required` when `level` is `pro` and the user is not. */
-export async function authorizeRequest(
-  { database, clock, settings }: AccessDependencies,
+export function authorizeRequest(
+  dependencies: AccessDependencies,
   request: FastifyRequest,
   level: 'account' | 'pro',
 ): Promise<RequestUser> {
-  const token = request.headers.authorization?.replace(/^Bearer /, '') ?? '';
-  const verified = await jwtVerify(token, Buffer.from(settings.tokenSecret), {
-    currentDate: clock.getNow(),
-  }).catch(() => null);
-  const row =
-    verified?.payload.sub &&
-    (await database
-      .selectFrom('users')
-      .select(['id', 'proExpiresAt'])
-      .where('id', '=', verified.payload.sub)
-      .executeTakeFirst());
-  if (!row) throw new ApiError(401, 'unauthorized', 'The Authorization header has no valid token');
-  const isPro = row.proExpiresAt !== null && row.proExpiresAt > clock.getNow();
-  if (level === 'pro' && !isPro) throw new ApiError(403, 'pro_required', 'This route requires Pro');
-  return { id: row.id, isPro };
+  return authorizeScopes(dependencies, request, level, ['api']);
 }
 
-/** Authorizes a request for a tile of a Pro layer. */
+/** Authorizes a request for a tile of a Pro layer, by a tile token or an access token. */
 export async function authorizeProTileRequest(
   dependencies: AccessDependencies,
   request: FastifyRequest,
 ): Promise<void> {
-  await authorizeRequest(dependencies, request, 'pro');
+  await authorizeScopes(dependencies, request, 'pro', ['tiles', 'api']);
 }
 
 /** Returns the caller of a route whose `config.access` is `account` or `pro`. */
@@ -70,8 +89,15 @@ export function getRequestUser(request: FastifyRequest): RequestUser {
   return user;
 }
 
-/** Enforces each route's `config.access`. */
+/** Enforces each route's `config.access`. Registering a route without one throws. */
 export function enforceRouteAccess(server: ApiServer, dependencies: AccessDependencies): void {
+  server.addHook('onRoute', ({ method, url, config }) => {
+    if (!config || !ACCESS_LEVELS.includes(config.access)) {
+      throw new Error(
+        `config.access of ${method} ${url} must be one of ${ACCESS_LEVELS.join(', ')}, received ${config?.access}`,
+      );
+    }
+  });
   server.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'account' || access === 'pro')

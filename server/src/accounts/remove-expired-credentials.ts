@@ -1,5 +1,10 @@
 import type { Dependencies } from '../dependencies';
+import { deleteExpiredRows } from './credential-repository';
 
-export const removeExpiredCredentials: (
-  dependencies: Dependencies,
-) => Promise<void> = async () => {};
+/** Deletes the sessions, e-mailed codes and rate limit counters that have expired. */
+export function removeExpiredCredentials({
+  database,
+  clock,
+}: Pick<Dependencies, 'database' | 'clock'>): Promise<void> {
+  return deleteExpiredRows(database, clock.getNow());
+}
