@@ -139,7 +139,9 @@ export function createNativePurchaseGateway(): PurchaseGateway {
       );
     },
     async openSubscriptionSettings() {
-      await (isAppStore ? deepLinkToSubscriptions() : Linking.openURL(GOOGLE_PLAY_SUBSCRIPTIONS_URL));
+      await (isAppStore
+        ? deepLinkToSubscriptions()
+        : Linking.openURL(GOOGLE_PLAY_SUBSCRIPTIONS_URL));
     },
   };
 }
