@@ -10,7 +10,7 @@ import { listImportedLayerIds } from '../sources/layers/feature-sources';
 import { listTitleHistorySources } from '../sources/tenure/tenure-sources';
 import { buildTiles } from '../tiles/build-tiles';
 import { describeFailure } from './import-guard';
-import type { ImportOptions, ImportRequest } from './import-request';
+import { isLayerRequested, type ImportOptions, type ImportRequest } from './import-request';
 import { isFailure, type LayerImportResult } from './layer-import-result';
 import { importTenure, listTenureLayerIds } from './tenure/import-tenure';
 import { CLAIMS_LAYER_ID } from './tenure/stage-layer';
@@ -39,7 +39,7 @@ async function* importLayers(
   request: ImportRequest,
 ): AsyncGenerator<LayerImportResult> {
   const { province, file } = request;
-  const isRequested = (layerId: string): boolean => !request.layerId || request.layerId === layerId;
+  const isRequested = (layerId: string): boolean => isLayerRequested(request, layerId);
   if (listTenureLayerIds(province).some(isRequested))
     yield* await importTenure(dependencies, request);
   for (const source of listTitleHistorySources(province))

@@ -21,6 +21,10 @@ export interface ImportRequest extends ImportOptions {
   importDate: CalendarDate;
 }
 
+export function isLayerRequested(request: ImportRequest, layerId: string): boolean {
+  return request.layerId === undefined || request.layerId === layerId;
+}
+
 /** Opens the request's file if it has one, and otherwise the configured location of `source`. */
 export function openSource(
   source: SourceDefinition,

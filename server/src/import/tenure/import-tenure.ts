@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies';
 import type { SourceAccess } from '../../sources/source-access';
 import { listTenureSources } from '../../sources/tenure/tenure-sources';
 import { describeFailure } from '../import-guard';
-import type { ImportRequest } from '../import-request';
+import { isLayerRequested, type ImportRequest } from '../import-request';
 import { withImportSession, type ImportSession } from '../import-session';
 import type { LayerImportResult } from '../layer-import-result';
 import { findLayerVersion } from '../layer-versions';
@@ -103,13 +103,18 @@ async function stageAndCommit(
     await analyzeClaims(database);
 }
 
-/** Imports the province's tenure layers, or the one of `request.layerId`, in one transaction. */
+/**
+ * Imports the province's tenure in one transaction. Ground passes between tenure layers, so naming
+ * one of them imports the others too, unless it is read from a file.
+ */
 export async function importTenure(
   dependencies: TenureDependencies,
   request: ImportRequest,
 ): Promise<LayerImportResult[]> {
   const { province } = request;
-  const layerIds = request.layerId ? [request.layerId] : listTenureLayerIds(province);
+  const layerIds = request.file
+    ? [request.layerId ?? CLAIMS_LAYER_ID]
+    : listTenureLayerIds(province);
   const results: LayerImportResult[] = [];
   let sessionError: unknown;
   try {
@@ -120,12 +125,13 @@ export async function importTenure(
     dependencies.logger.error({ err: error, province }, 'The tenure import stopped');
     sessionError = error;
   }
-  return layerIds.map(
-    (layerId) =>
-      results.find((result) => result.layerId === layerId) ?? {
-        province,
-        layerId,
-        ...describeFailure(sessionError),
-      },
-  );
+  const findResult = (layerId: string): LayerImportResult =>
+    results.find((result) => result.layerId === layerId) ?? {
+      province,
+      layerId,
+      ...describeFailure(sessionError),
+    };
+  return layerIds
+    .map(findResult)
+    .filter(({ layerId, status }) => status !== 'skipped' || isLayerRequested(request, layerId));
 }

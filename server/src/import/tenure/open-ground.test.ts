@@ -148,6 +148,24 @@ describe('with claims and leases in separate layers', () => {
     expect(await registry.listOpenedCells()).toMatchObject([{ formerTenureId: '2' }]);
   });
 
+  test('an import of the claims layer reads the leases too', async () => {
+    const registry = await prepareConversionAndLapse();
+
+    await registry.importNight({ layerId: 'claims' });
+
+    expect(await registry.listOpenedCells()).toMatchObject([{ formerTenureId: '2' }]);
+  });
+
+  test('a decrease that is allowed for the claims is not allowed for the leases', async () => {
+    const registry = await prepareConversionAndLapse();
+    await registry.importNight();
+    registry.publish('on-patents-leases', []);
+
+    const results = await registry.importNight({ layerId: 'claims', allowRowCountDecrease: true });
+
+    expect(results[1]).toMatchObject({ layerId: 'patents-leases', status: 'rejected' });
+  });
+
   test.each(['failed', 'skipped'])('no cell opens while the leases are %s', async (status) => {
     const registry = await prepareConversionAndLapse();
 

@@ -2,7 +2,7 @@ import type { Dependencies } from '../../dependencies';
 import type { TenureSource } from '../../sources/source-definition';
 import type { CopyRow } from '../copy-format';
 import { assertRowCountKept, BrokenRowCounter, ImportRejectedError } from '../import-guard';
-import { openSource, type ImportRequest } from '../import-request';
+import { isLayerRequested, openSource, type ImportRequest } from '../import-request';
 import type { ImportSession } from '../import-session';
 import { readStagedTitle } from './read-staged-title';
 import {
@@ -94,7 +94,7 @@ export async function stageLayer(
   await mergeDuplicateTitles(database, layer.layerId);
 
   const stagedCounts = await countStagedTitles(database, layer.layerId);
-  if (!request.allowRowCountDecrease) {
+  if (!(request.allowRowCountDecrease && isLayerRequested(request, layer.layerId))) {
     const listedCounts = await countListedTitles(database, request.province, layer.layerId);
     assertTitlesKept(layer, listedCounts, stagedCounts);
   }
