@@ -2,6 +2,7 @@ import { ApiError } from '@mining-claims/core/api/api-error';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { getTileMercatorBounds, type Tile } from '@mining-claims/core/tiles/tile-coordinates';
 import { listRasterSources } from '../sources/layers/raster-sources';
+import { resolveUrlTemplate } from '../sources/resolve-location';
 import type { SourceAccess } from '../sources/source-access';
 import type { RasterSource } from '../sources/source-definition';
 
@@ -25,7 +26,7 @@ export function findPermittedRasterSource(
 ): RasterSource | undefined {
   const source = listRasterSources(province).find((candidate) => candidate.layerId === layerId);
   if (!source || (source.needsPermission && !sourceAccess.isPermitted(source.id))) return undefined;
-  return { ...source, urlTemplate: sourceAccess.getOperatorUrl?.(source.id) ?? source.urlTemplate };
+  return { ...source, urlTemplate: resolveUrlTemplate(source, sourceAccess) };
 }
 
 /** Follows redirects on the host of `url` only: to the same origin, or from HTTP to HTTPS. */
