@@ -1,10 +1,11 @@
 import { isAreaGeometry } from '@mining-claims/core/geometry/types';
 import { listRestrictionLayers } from '@mining-claims/core/ground/restrictions';
-import { findLegendClass, listLayers } from '@mining-claims/core/layers/catalog';
+import { findLegendClass } from '@mining-claims/core/layers/catalog';
 import { DEFAULT_CATEGORY } from '@mining-claims/core/layers/define-layer';
-import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { addDays } from '@mining-claims/core/time/calendar-date';
+import { listTenureLayerIds } from '../../import/tenure/import-tenure';
+import { listLayerVersions } from '../feature-repository';
 import { generateBlockFeatures } from './cell-blocks';
 import { CellRaster } from './cell-raster';
 import type { Derivation, DerivationContext } from './derivation';
@@ -24,17 +25,15 @@ const TOUCH_MARGIN_CELLS = -0.008;
 /** Where the reopening rule is unknown, ground is conditional for this long after a lapse. */
 const DEFAULT_REOPENING_DAYS = 15;
 
-function listTenureLayerIds(province: ProvinceCode): string[] {
-  return listLayers(province)
-    .filter((layer) => layer.symbol.kind === 'tenure')
-    .map((layer) => layer.id);
-}
-
 /** Marks held cells unavailable, and cells that the registry may not have reopened yet conditional. */
 async function createTenureRaster(context: DerivationContext): Promise<CellRaster> {
-  const { grid, bounds, reopening } = PROVINCES[context.province];
+  const { database, province, today } = context;
+  const { grid, bounds, reopening } = PROVINCES[province];
   const raster = new CellRaster(grid, bounds);
-  const since = addDays(context.today, -(reopening?.daysAfterDueDate ?? DEFAULT_REOPENING_DAYS));
+  // A claim that left after another tenure layer's last import may have become a lease in that layer.
+  const versions = await listLayerVersions(database, province, listTenureLayerIds(province));
+  const [oldestImportDate = today] = versions.map((version) => version.importDate).sort();
+  const since = addDays(oldestImportDate, -(reopening?.daysAfterDueDate ?? DEFAULT_REOPENING_DAYS));
   for await (const { isListed, cellKeys } of streamTitleCells(context, since))
     raster.markCells(cellKeys, isListed ? UNAVAILABLE : CONDITIONAL);
   return raster;

@@ -17,7 +17,11 @@ function readNaturalEarth(modulePath: string, objectName: string): Feature<AreaG
 }
 
 /** Marks every cell that is, or by the accuracy of Natural Earth's outlines could be, outside `province`. */
-export function markOutsideProvince(raster: CellRaster, province: ProvinceCode, level: number): void {
+export function markOutsideProvince(
+  raster: CellRaster,
+  province: ProvinceCode,
+  level: number,
+): void {
   for (const { id, geometry } of readNaturalEarth('world-atlas/countries-10m.json', 'countries'))
     if (id === CANADA_ID) raster.markOutsideArea(geometry, level, COAST_AND_BORDER_MARGIN_CELLS);
 

@@ -80,7 +80,8 @@ export const describeWater: FeatureDescriber = (values, { geometry }) => ({
 /** An indicator without a recognisable azimuth field keeps its position and has no `value`. */
 export function describeIceFlow(values: DisplayValues, indicator?: string): FeatureDescription {
   const field = Object.keys(values).find((key) => AZIMUTH_FIELD.test(key));
-  const degrees = field === undefined ? null : toNumber(values[field]?.replace(',', '.'));
+  const degrees =
+    field === undefined ? null : toNumber(values[field]?.replace(',', '.').replace('°', ''));
   const azimuth = degrees !== null && degrees >= 0 && degrees <= 360 ? degrees % 360 : null;
   return {
     name: null,

@@ -40,9 +40,9 @@ function listGoldFields(attributes: RawAttributes, isPpbImplied: boolean): GoldF
 function parseAmount(field: string, text: string): number {
   if (/^-?[1-9]\d{0,2},\d{3}$/.test(text))
     throw new Error(`${field} is "${text}": the comma may mark thousands or decimals`);
-  const hasDecimalComma = /^-?\d+,\d+$/.test(text);
+  const hasDecimalComma = /^-?(\d+|\d{1,3}(\.\d{3})+),\d+$/.test(text);
   const amount = toNumber(
-    hasDecimalComma ? text.replace(',', '.') : text.replace(/,(?=\d{3})/g, ''),
+    hasDecimalComma ? text.replaceAll('.', '').replace(',', '.') : text.replace(/,(?=\d{3})/g, ''),
   );
   if (amount === null) throw new Error(`${field} is "${text}", which is not a number`);
   return amount;

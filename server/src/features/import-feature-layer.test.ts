@@ -1,0 +1,352 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { startFakeRegistries } from '../../../dev/registries/fake-registries';
+import { createTestBackend } from '../../../test/support/backend';
+import { listLayerVersions, selectFeatureRecords } from './feature-repository';
+import { importFeatureLayer } from './import-feature-layer';
+import { listLayerSources } from './layer-sources';
+
+const TIMMINS = [-81.33, 48.51];
+
+function buildRow(attributes, coordinates = TIMMINS, type = 'Point') {
+  return { attributes, geometry: { type, coordinates } };
+}
+
+function buildOccurrences(count) {
+  return Array.from({ length: count }, (_, index) =>
+    buildRow({ MDI_IDENT: `MDI${100 + index}`, NAME: 'Sample Ridge' }),
+  );
+}
+
+function buildSquare([lon, lat]) {
+  return [
+    [
+      [lon, lat],
+      [lon + 0.1, lat],
+      [lon + 0.1, lat + 0.1],
+      [lon, lat + 0.1],
+      [lon, lat],
+    ],
+  ];
+}
+
+async function setUpLayer(layerId, province = 'ON') {
+  const backend = await createTestBackend();
+  const registries = await startFakeRegistries();
+  onTestFinished(() => registries.close());
+  backend.sourceAccess = registries.sourceAccess;
+  const sources = listLayerSources(province, layerId);
+  const importLayer = (options) =>
+    importFeatureLayer(backend, { province, layerId, importDate: '2027-01-10', ...options });
+  return {
+    backend,
+    registries,
+    sources,
+    importLayer,
+    /** Publishes `rows` in the layer's first source and none in the others, and imports the layer. */
+    importRows(rows, options) {
+      sources.forEach((source, index) =>
+        registries.publish(source, index === 0 ? rows : [], { maxPageSize: 10 }),
+      );
+      return importLayer(options);
+    },
+    async importCsv(text) {
+      const filePath = path.join(backend.settings.dataDirectory, 'operator.csv');
+      await writeFile(filePath, text);
+      return importLayer({ filePath });
+    },
+    listFeatures: () =>
+      selectFeatureRecords(backend.database, province).orderBy('name').orderBy('id').execute(),
+    getDataVersion: async () =>
+      (await listLayerVersions(backend.database, province, [layerId]))[0]?.dataVersion,
+  };
+}
+
+describe('rows', () => {
+  test('keep tabs, quotes, backslashes and line breaks as text', async () => {
+    const { importRows, listFeatures } = await setUpLayer('occurrences');
+    const text = `O'Brien \\N "A"\t{vein}\n'); --`;
+
+    await importRows([buildRow({ MDI_IDENT: 'MDI1', CLASS: text })]);
+
+    expect((await listFeatures())[0].attributes.CLASS).toBe(text);
+  });
+
+  test('with one identifier become one feature with all their points', async () => {
+    const { importRows, listFeatures } = await setUpLayer('occurrences');
+
+    await importRows(
+      [TIMMINS, [-81.34, 48.52]].map((position) => buildRow({ MDI_IDENT: 'MDI1' }, position)),
+    );
+
+    expect(await listFeatures()).toMatchObject([
+      { geometry: { type: 'MultiPoint', coordinates: [[-81.34, 48.52], TIMMINS] } },
+    ]);
+  });
+
+  test('of one reserve take the strictest of their classes', async () => {
+    const { importRows, listFeatures } = await setUpLayer('mineral-reserves', 'BC');
+
+    await importRows(
+      ['C', 'N'].map((code) =>
+        buildRow(
+          { SITE_NUMBER_ID: 1, MTA_SITE_ORDER_RESTR_CODE: code },
+          buildSquare([-121, 53]),
+          'Polygon',
+        ),
+      ),
+    );
+
+    expect(await listFeatures()).toMatchObject([{ category: 'closed' }]);
+  });
+
+  test('without a position in the province are counted, and the layer still imports', async () => {
+    const { importRows } = await setUpLayer('occurrences');
+    const brokenRows = [
+      buildRow({ MDI_IDENT: 'A' }, [81.33, 48.51]),
+      { attributes: { MDI_IDENT: 'B' }, geometry: null },
+    ];
+
+    const result = await importRows([...brokenRows, ...buildOccurrences(3)]);
+
+    expect(result).toMatchObject({
+      status: 'succeeded',
+      rowCount: 3,
+      brokenRowCount: 2,
+      message: 'The first broken row: Latitude 48.51, longitude 81.33 is outside Ontario',
+    });
+  });
+
+  test('with a self-intersecting polygon are repaired', async () => {
+    const { importRows, listFeatures } = await setUpLayer('first-nation-reserves', 'BC');
+    const bowTie = [
+      [
+        [-121, 53],
+        [-120, 54],
+        [-120, 53],
+        [-121, 54],
+        [-121, 53],
+      ],
+    ];
+
+    await importRows([buildRow({ NAME: 'Sample' }, bowTie, 'Polygon')]);
+
+    expect((await listFeatures())[0].geometry.coordinates).toHaveLength(2);
+  });
+
+  test('with a line of one position or no length are counted as broken', async () => {
+    const { importRows } = await setUpLayer('faults', 'BC');
+    const [start, end] = [
+      [-121, 53],
+      [-121, 54],
+    ];
+    const lines = [[start], [start, start], [start, end], [end, start]];
+
+    const result = await importRows(
+      lines.map((line) => buildRow({ FAULT_TYPE: 'Fault' }, line, 'LineString')),
+    );
+
+    expect(result).toMatchObject({ status: 'succeeded', rowCount: 2, brokenRowCount: 2 });
+  });
+
+  test('of closed ground that are lines become areas', async () => {
+    const { importRows, listFeatures } = await setUpLayer('restricted-lands', 'NS');
+
+    await importRows([
+      buildRow(
+        { NAME: 'Sample pipeline' },
+        [
+          [-63, 45],
+          [-62.9, 45],
+        ],
+        'LineString',
+      ),
+    ]);
+
+    expect((await listFeatures())[0].geometry.type).toBe('Polygon');
+  });
+});
+
+describe('a second import', () => {
+  test('updates changed rows, removes missing ones and raises the version', async () => {
+    const { importRows, listFeatures, getDataVersion } = await setUpLayer('occurrences');
+    await importRows(buildOccurrences(2));
+
+    await importRows([
+      buildRow({ MDI_IDENT: 'MDI100', NAME: 'A' }),
+      buildRow({ MDI_IDENT: 'MDI200', NAME: 'B' }),
+    ]);
+
+    expect(await listFeatures()).toMatchObject([
+      { id: 'MDI100', name: 'A' },
+      { id: 'MDI200', name: 'B' },
+    ]);
+    expect(await getDataVersion()).toBe(2);
+  });
+
+  test('of a source with the same fingerprint is unchanged', async () => {
+    const { importRows, importLayer } = await setUpLayer('occurrences');
+    await importRows(buildOccurrences(2));
+
+    expect(await importLayer({ importDate: '2027-06-01' })).toMatchObject({
+      status: 'unchanged',
+      rowCount: 2,
+    });
+  });
+
+  test.each([
+    ['2027-01-31', 'unchanged'],
+    ['2027-02-01', 'succeeded'],
+  ])('of a source without a fingerprint on %s is %s', async (importDate, status) => {
+    const { importRows, importLayer } = await setUpLayer('occurrences', 'BC');
+    await importRows([buildRow({ MINFILE_NUMBER: '1' }, [-121, 53])]);
+
+    expect((await importLayer({ importDate })).status).toBe(status);
+  });
+
+  test('of closed ground without a fingerprint runs the next day, and keeps the version of equal rows', async () => {
+    const { importRows, importLayer, getDataVersion } = await setUpLayer('national-parks', 'BC');
+    await importRows([buildRow({ NATIONAL_PARK_ID: 1 }, buildSquare([-121, 53]), 'Polygon')]);
+
+    expect((await importLayer({ importDate: '2027-01-11' })).status).toBe('succeeded');
+    expect(await getDataVersion()).toBe(1);
+  });
+
+  test('at the same time waits for the first', async () => {
+    const { registries, sources, importLayer } = await setUpLayer('occurrences');
+    registries.publish(sources[0], buildOccurrences(2));
+
+    const results = await Promise.all([importLayer(), importLayer()]);
+
+    expect(results.map(({ status }) => status).sort()).toEqual(['succeeded', 'unchanged']);
+  });
+});
+
+describe('the previous layer stays', () => {
+  test.each([
+    [{ kind: 'http-error', fromPage: 2 }, 'failed'],
+    [{ kind: 'wrong-count' }, 'rejected'],
+  ])('after the fault %j', async (fault, status) => {
+    const { registries, sources, importRows, listFeatures } = await setUpLayer('occurrences');
+    await importRows(buildOccurrences(20));
+    registries.injectFault(sources[0], fault);
+
+    const result = await importRows(buildOccurrences(25));
+
+    expect(result).toMatchObject({ status, message: expect.stringMatching(/^on-occurrences: /) });
+    expect(await listFeatures()).toHaveLength(20);
+  });
+
+  test('when the last of its sources fails', async () => {
+    const { registries, sources, importRows, listFeatures } = await setUpLayer('protected-areas');
+    const buildPark = (name) => buildRow({ NAME: name }, buildSquare(TIMMINS), 'Polygon');
+    await importRows([buildPark('Old')]);
+    registries.injectFault(sources.at(-1), { kind: 'wrong-count' });
+
+    await importRows([buildPark('New')]);
+
+    expect(await listFeatures()).toMatchObject([{ name: 'Old' }]);
+  });
+
+  test('when the row count falls by more than 5%, until the operator allows it', async () => {
+    const { importRows, importLayer } = await setUpLayer('occurrences');
+    await importRows(buildOccurrences(20));
+
+    expect((await importRows(buildOccurrences(18))).status).toBe('rejected');
+    expect(await importLayer({ allowRowCountDecrease: true })).toMatchObject({
+      status: 'succeeded',
+      rowCount: 18,
+    });
+  });
+});
+
+test('an empty source does not load a layer', async () => {
+  const { importRows, getDataVersion } = await setUpLayer('first-nation-reserves');
+
+  expect((await importRows([])).status).toBe('rejected');
+  expect(await getDataVersion()).toBeUndefined();
+});
+
+test('skips a layer without permission, and requests nothing', async () => {
+  const { backend, registries, importLayer } = await setUpLayer('crown-grants', 'BC');
+  backend.sourceAccess = { ...registries.sourceAccess, isPermitted: () => false };
+
+  expect(await importLayer()).toMatchObject({
+    status: 'skipped',
+    message: expect.stringContaining('PERMITTED_SOURCE_IDS'),
+  });
+  expect(registries.requestUrls).toEqual([]);
+});
+
+test('skips a layer that has no confirmed service and no URL', async () => {
+  const { importLayer } = await setUpLayer('geochemistry');
+
+  expect((await importLayer()).status).toBe('skipped');
+});
+
+describe("an operator's geochemistry", () => {
+  function formatCsv(samples) {
+    const lines = samples.map(([survey, gold], index) => `S${index},${survey},${gold},48.5,-81.3`);
+    return ['Sample,Survey,Au_ppb,Latitude,Longitude', ...lines].join('\n');
+  }
+
+  test('is ranked within each survey', async () => {
+    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
+
+    await importCsv(
+      formatCsv([
+        ['Till', 5],
+        ['Till', 50],
+        ['Soil', 50],
+        ['Soil', 500],
+      ]),
+    );
+
+    expect((await listFeatures()).map(({ value }) => value)).toEqual([0, 50, 0, 50]);
+  });
+
+  test('ranks results below detection lowest, whatever their limit', async () => {
+    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
+
+    await importCsv(formatCsv(['<10', '-2', '0', '1'].map((gold) => ['Till', gold])));
+
+    expect((await listFeatures()).map(({ value, category }) => [value, category])).toEqual([
+      [0, 'background'],
+      [0, 'background'],
+      [0, 'background'],
+      [75, 'top-25'],
+    ]);
+  });
+
+  test('gives a sample without a result no percentile', async () => {
+    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
+
+    await importCsv(formatCsv([['Till', '']]));
+
+    expect(await listFeatures()).toMatchObject([{ value: null, category: 'no-result' }]);
+  });
+
+  test('imports as a French edition of Excel saves it', async () => {
+    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
+
+    await importCsv(
+      '\ufeffSample;Survey;Au (ppb);Latitude;Longitude\r\nS1;Rivière;12,5;48,51;-81,33\r\n;;;;\r\n',
+    );
+
+    expect(await listFeatures()).toMatchObject([
+      { attributes: { GOLD_PPB: '12.5', SURVEY: 'Rivière' }, geometry: { coordinates: TIMMINS } },
+    ]);
+  });
+
+  test('without a gold column is rejected with the cause', async () => {
+    const { importCsv } = await setUpLayer('geochemistry');
+
+    const result = await importCsv('Sample,Cu_ppm,Latitude,Longitude\nS1,4,48.5,-81.3\n');
+
+    expect(result).toMatchObject({
+      status: 'rejected',
+      message: expect.stringContaining('No gold field with a unit'),
+    });
+  });
+});
