@@ -37,7 +37,7 @@ export const WORKING_CLASSES: LegendClass[] = [
   { category: 'shaft', label: 'Shaft, raise or stope', color: '#B5482A' },
   { category: 'adit', label: 'Adit or slope', color: '#D9884A' },
   { category: 'pit', label: 'Pit, trench or open cut', color: '#C9A66B' },
-  { category: 'other', label: 'Other working', color: '#8F7F6E' },
+  { category: 'other', label: 'Other working', color: '#A8906F' },
 ];
 
 export const FOLD_CLASSES: LegendClass[] = [

@@ -3,6 +3,7 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
 import type { Dependencies } from '../dependencies';
 import { withImportSession, type ImportSession } from '../import/import-session';
+import { findLayerVersion } from '../import/layer-versions';
 import { isSourceDue } from '../import/source-refresh';
 import { getErrorMessage } from '../sources/source-error';
 import { commitStagedLayer, getLayerKey } from './commit-staged-layer';
@@ -40,8 +41,7 @@ async function deriveLayer(
     ...optionalLayerIds,
   ]);
   const isComplete = requiredLayerIds.every((id) => inputs.some((input) => input.layerId === id));
-  const [previous] = await listLayerVersions(database, province, [layerId]);
-  if (!isComplete && !previous) return;
+  if (!isComplete && !(await findLayerVersion(database, province, layerId))) return;
 
   const fingerprint = JSON.stringify([
     isComplete,

@@ -59,7 +59,7 @@ export async function stageFeatures(
       value double precision,
       attributes jsonb not null,
       record_url text,
-      geometry geometry not null
+      geometry geometry(Geometry, 4326) not null
     )`.execute(database);
   await copyRows('staged_features', toCopyRows(features));
 }

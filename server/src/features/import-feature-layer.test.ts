@@ -173,10 +173,10 @@ describe('a second import', () => {
     const { importRows, listFeatures, getDataVersion } = await setUpLayer('occurrences');
     await importRows(buildOccurrences(2));
 
-    await importRows([
-      buildRow({ MDI_IDENT: 'MDI100', NAME: 'A' }),
-      buildRow({ MDI_IDENT: 'MDI200', NAME: 'B' }),
-    ]);
+    await importRows(
+      [buildRow({ MDI_IDENT: 'MDI100', NAME: 'A' }), buildRow({ MDI_IDENT: 'MDI200', NAME: 'B' })],
+      { importDate: '2027-02-10' },
+    );
 
     expect(await listFeatures()).toMatchObject([
       { id: 'MDI100', name: 'A' },
@@ -186,8 +186,8 @@ describe('a second import', () => {
   });
 
   test('of a source with the same fingerprint is unchanged', async () => {
-    const { importRows, importLayer } = await setUpLayer('occurrences');
-    await importRows(buildOccurrences(2));
+    const { importRows, importLayer } = await setUpLayer('occurrences', 'NS');
+    await importRows(['1', '2'].map((number) => buildRow({ OCC_NUM: number }, [-63, 45])));
 
     expect(await importLayer({ importDate: '2027-06-01' })).toMatchObject({
       status: 'unchanged',

@@ -12,10 +12,9 @@ import {
 } from '../import/import-guard';
 import { withImportSession, type ImportSession } from '../import/import-session';
 import type { LayerImportResult } from '../import/layer-import-result';
-import { recordLayerImport } from '../import/layer-versions';
+import { findLayerVersion, recordLayerImport } from '../import/layer-versions';
 import { isSourceDue } from '../import/source-refresh';
 import { commitStagedLayer, getLayerKey } from './commit-staged-layer';
-import { listLayerVersions } from './feature-repository';
 import * as staging from './feature-staging-repository';
 import {
   findLayerSkipReason,
@@ -87,7 +86,7 @@ async function importSources(
   const sources = await openSources(locatedSources, { sourceAccess, signal });
   const fingerprint = getFingerprint(layer, sources, importDate);
   const run = { province, layerId, importDate, updatedAt: clock.getNow() };
-  const [previous] = await listLayerVersions(database, province, [layerId]);
+  const previous = await findLayerVersion(database, province, layerId);
 
   const sourceId = getLayerKey(run);
   if (
