@@ -1,11 +1,8 @@
 import { rm } from 'node:fs/promises';
-import path from 'node:path';
+import { resolveMediaPath } from './photo-files';
 
 /** Deletes every photo and receipt file of `userId`. Their rows cascade from `users`. */
 export async function removeUserMedia(dataDirectory: string, userId: string): Promise<void> {
-  for (const directory of ['notes', 'receipts'])
-    await rm(path.join(dataDirectory, 'media', directory, userId), {
-      recursive: true,
-      force: true,
-    });
+  for (const directory of [`notes/${userId}`, `receipts/${userId}`])
+    await rm(resolveMediaPath(dataDirectory, directory), { recursive: true, force: true });
 }

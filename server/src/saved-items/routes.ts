@@ -1,7 +1,69 @@
+import { idSchema } from '@mining-claims/core/saved-items/saved-item';
+import {
+  PULL_PAGE_SIZE,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@mining-claims/core/saved-items/sync-protocol';
+import { z } from 'zod';
+import { getRequestUser } from '../accounts/access';
 import type { Dependencies } from '../dependencies';
 import type { ApiServer } from '../http/api-server';
+import { pushRevisions } from './push-revisions';
+import { requireOwner } from './require-owner';
+import { listRevisionsAfter } from './saved-item-repository';
 
-export const registerSavedItemRoutes: (
+/** Holds a full batch of the longest work entries, at six bytes a character. */
+const PUSH_BODY_LIMIT_BYTES = 10 * 1024 * 1024;
+
+const paramsSchema = z.object({ userId: idSchema });
+
+export function registerSavedItemRoutes(
   server: ApiServer,
-  dependencies: Dependencies,
-) => void = () => {};
+  dependencies: Pick<Dependencies, 'database' | 'clock'>,
+): void {
+  server.get(
+    '/users/:userId/saved-items',
+    {
+      config: { access: 'account' },
+      onRequest: requireOwner,
+      schema: {
+        summary: 'The favourites, notes and work entries that changed after a cursor',
+        params: paramsSchema,
+        querystring: z.object({ after: z.coerce.number().int().min(0).default(0) }),
+        response: { 200: pullResponseSchema },
+      },
+    },
+    async ({ params: { userId }, query: { after } }) => {
+      const revisions = await listRevisionsAfter(
+        dependencies.database,
+        userId,
+        after,
+        PULL_PAGE_SIZE,
+      );
+      return {
+        revisions,
+        cursor: revisions.at(-1)?.sequenceNumber ?? after,
+        hasMore: revisions.length === PULL_PAGE_SIZE,
+      };
+    },
+  );
+
+  server.post(
+    '/users/:userId/saved-items',
+    {
+      config: { access: 'account' },
+      onRequest: requireOwner,
+      bodyLimit: PUSH_BODY_LIMIT_BYTES,
+      schema: {
+        summary: 'Stores new, edited and deleted items, in order. Safe to repeat',
+        params: paramsSchema,
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema },
+      },
+    },
+    async (request) => ({
+      results: await pushRevisions(dependencies, getRequestUser(request), request.body.revisions),
+    }),
+  );
+}

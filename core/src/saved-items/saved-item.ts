@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { tenureIdSchema } from '../api/params';
+import { latLonSchema } from '../geometry/types';
+import { provinceCodeSchema } from '../provinces/province-config';
+import { calendarDateSchema } from '../time/calendar-date';
+
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_BODY_LENGTH = 5000;
+export const MAX_PHOTO_COUNTS = { favourite: 0, note: 10, 'work-entry': 1 };
+
+const MAX_LABEL_LENGTH = 500;
+
+/** Lower case only: IDs are compared as strings and used in file names. */
+export const idSchema = z.uuid().lowercase();
+
+/** For a claim, `layerId` is `claims` and `featureId` is the tenure ID. */
+export const recordKeySchema = z.object({
+  layerId: z.string().max(100),
+  featureId: z.string().max(300),
+});
+export type RecordKey = z.infer<typeof recordKeySchema>;
+
+function createItemSchema<Kind extends keyof typeof MAX_PHOTO_COUNTS>(kind: Kind) {
+  return z.object({
+    kind: z.literal(kind),
+    id: idSchema,
+    province: provinceCodeSchema,
+    createdAt: z.iso.datetime(),
+    updatedAt: z.iso.datetime(),
+    /** A photo never changes: a replacement has a new ID. */
+    photoIds: z.array(idSchema).max(MAX_PHOTO_COUNTS[kind]),
+    /** True for the second version of an item that two phones edited, until it is saved again. */
+    isConflictCopy: z.boolean(),
+  });
+}
+
+export const favouriteSchema = createItemSchema('favourite').extend({
+  label: z.string().min(1).max(MAX_LABEL_LENGTH),
+  point: latLonSchema,
+  record: recordKeySchema.nullable(),
+});
+export type Favourite = z.infer<typeof favouriteSchema>;
+
+/** The fields that the user types, with the messages that the form shows. */
+export const noteTextSchema = z.object({
+  title: z
+    .string()
+    .trim()
+    .min(1, 'Give the note a title.')
+    .max(MAX_TITLE_LENGTH, 'Keep the title to 120 characters.'),
+  body: z.string().max(MAX_BODY_LENGTH, 'Keep the note to 5,000 characters, or split it in two.'),
+});
+export type NoteText = z.infer<typeof noteTextSchema>;
+
+export const noteSchema = createItemSchema('note').extend({
+  ...noteTextSchema.shape,
+  point: latLonSchema,
+  /** Null unless the GPS gave `point`. */
+  accuracyMetres: z.number().min(0).nullable(),
+  record: recordKeySchema.extend({ label: z.string().max(MAX_LABEL_LENGTH) }).nullable(),
+});
+export type Note = z.infer<typeof noteSchema>;
+
+/** `photoIds` holds the receipt, if there is one. */
+export const workEntrySchema = createItemSchema('work-entry').extend({
+  tenureId: tenureIdSchema,
+  date: calendarDateSchema,
+  hours: z.number().min(0).max(10_000),
+  costCents: z.int().min(0).max(10_000_000_000),
+  category: z.string().min(1).max(100),
+  description: z.string().max(MAX_BODY_LENGTH),
+  quantity: z.number().min(0).max(10_000_000).nullable(),
+  unit: z.string().max(40).nullable(),
+  workers: z.string().max(1000),
+  observations: z.string().max(MAX_BODY_LENGTH),
+  samples: z.string().max(MAX_BODY_LENGTH),
+});
+export type WorkEntry = z.infer<typeof workEntrySchema>;
+
+export const savedItemSchema = z.discriminatedUnion('kind', [
+  favouriteSchema,
+  noteSchema,
+  workEntrySchema,
+]);
+export type SavedItem = z.infer<typeof savedItemSchema>;
+export type ItemKind = SavedItem['kind'];
+export type ItemOfKind<Kind extends ItemKind> = Extract<SavedItem, { kind: Kind }>;
+
+/** An item that has a position on the map. */
+export type PlacedItem = Favourite | Note;
+
+/** What the user supplies. Saving adds the other fields. */
+export type ItemInput<Item extends SavedItem = SavedItem> = Item extends SavedItem
+  ? Omit<Item, 'createdAt' | 'updatedAt' | 'isConflictCopy'>
+  : never;
+
+export function getItemTitle(item: PlacedItem): string {
+  return item.kind === 'note' ? item.title : item.label;
+}
+
+/** Equal for favourites of one record or, without a record, of one point. */
+export function getSubjectKey({
+  province,
+  record,
+  point,
+}: Pick<Favourite, 'province' | 'record' | 'point'>): string {
+  return record
+    ? `${province}/${record.layerId}/${record.featureId}`
+    : `${point.lat.toFixed(5)},${point.lon.toFixed(5)}`;
+}
