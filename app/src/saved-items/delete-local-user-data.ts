@@ -1,6 +1,12 @@
 import type { AppStore } from '../state/services';
+import { allDraftsAtom, listDraftPhotoIds } from './note-drafts';
+import { getSyncContext } from './saved-item-state';
+import { deleteUnusedPhotos } from './sync/photo-files';
 
-export const deleteLocalUserData: (
-  store: AppStore,
-  userId: string,
-) => Promise<void> = async () => {};
+/** Deletes the items, drafts and photos of `userId` from the phone, synced or not. */
+export async function deleteLocalUserData(store: AppStore, userId: string): Promise<void> {
+  const { itemStore, fileStorage } = getSyncContext(store);
+  await itemStore.deleteOwner(userId);
+  await store.set(allDraftsAtom, (drafts) => drafts.filter(({ ownerId }) => ownerId !== userId));
+  await deleteUnusedPhotos(fileStorage, itemStore, listDraftPhotoIds(store));
+}

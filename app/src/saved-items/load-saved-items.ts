@@ -1,0 +1,19 @@
+import type { AppStore } from '../state/services';
+import { listDraftPhotoIds } from './note-drafts';
+import { getSyncContext, hasLoadFailedAtom } from './saved-item-state';
+import { deleteUnusedPhotos } from './sync/photo-files';
+
+/** Reads the phone's items at startup, and deletes the photos that the last run left unused. */
+export async function loadSavedItems(store: AppStore): Promise<void> {
+  const { itemStore, fileStorage } = getSyncContext(store);
+  store.set(hasLoadFailedAtom, false);
+  try {
+    await Promise.all([
+      itemStore.readState(),
+      deleteUnusedPhotos(fileStorage, itemStore, listDraftPhotoIds(store)),
+    ]);
+  } catch (error) {
+    console.error(error);
+    store.set(hasLoadFailedAtom, true);
+  }
+}
