@@ -19,7 +19,13 @@ export function ChoiceRow({ isSelected, onSelect, ...rowProps }: ChoiceRowProps)
       <ListRow
         {...rowProps}
         tone={isSelected ? 'primary' : 'neutral'}
-        trailing={<Icon icon={isSelected ? CircleCheck : Circle} size={22} color={isSelected ? 'primary' : 'outline'} />}
+        trailing={
+          <Icon
+            icon={isSelected ? CircleCheck : Circle}
+            size={22}
+            color={isSelected ? 'primary' : 'outline'}
+          />
+        }
       />
     </Touchable>
   );

@@ -20,7 +20,10 @@ import { Column } from '../ui/Stack';
 import { ChoiceRow } from './ChoiceRow';
 import { useExport, type ExportSource, type ExportStatus } from './use-export';
 
-const FORMAT_CHOICES: Record<ExportFormat, { title: string; subtitle: string; icon: IconComponent }> = {
+const FORMAT_CHOICES: Record<
+  ExportFormat,
+  { title: string; subtitle: string; icon: IconComponent }
+> = {
   kml: { title: 'KML', subtitle: 'For Google Earth and Avenza', icon: Earth },
   gpx: { title: 'GPX', subtitle: 'For a handheld GPS, with claim corners', icon: Navigation },
   geojson: { title: 'GeoJSON', subtitle: 'For QGIS and ArcGIS', icon: Layers },
@@ -28,7 +31,8 @@ const FORMAT_CHOICES: Record<ExportFormat, { title: string; subtitle: string; ic
 };
 
 const ERROR_MESSAGES = {
-  rate_limited: 'This is a large export. Wait a minute, then export again: it goes on from where it stopped.',
+  rate_limited:
+    'This is a large export. Wait a minute, then export again: it goes on from where it stopped.',
 };
 
 const exportFormatAtom = createPersistedAtom('export-format', z.enum(EXPORT_FORMATS), 'kml');
@@ -37,7 +41,13 @@ function ExportStatusView({ status }: { status: ExportStatus }): ReactNode {
   if (status.state === 'running' && status.fraction > 0)
     return <ProgressBar label="Reading the records" fraction={status.fraction} />;
   if (status.state === 'failed')
-    return <Notice tone="danger" title="Couldn’t export" message={describeError(status.error, ERROR_MESSAGES)} />;
+    return (
+      <Notice
+        tone="danger"
+        title="Couldn’t export"
+        message={describeError(status.error, ERROR_MESSAGES)}
+      />
+    );
   if (status.state === 'finished' && status.missingCount > 0) {
     const records = formatCount(status.missingCount, 'record is', 'records are');
     return <Notice title="Left out of the export" message={`${records} no longer in the data.`} />;
@@ -46,7 +56,13 @@ function ExportStatusView({ status }: { status: ExportStatus }): ReactNode {
 }
 
 /** `children` show or choose `source`. */
-export function ExportForm({ source, children }: { source: ExportSource; children: ReactNode }): ReactNode {
+export function ExportForm({
+  source,
+  children,
+}: {
+  source: ExportSource;
+  children: ReactNode;
+}): ReactNode {
   const [format, setFormat] = useAtom(exportFormatAtom);
   const { status, shareExport } = useExport();
   return (
@@ -65,9 +81,17 @@ export function ExportForm({ source, children }: { source: ExportSource; childre
       }
     >
       {children}
-      <Section title="Format" footer="Every row has its position in latitude and longitude, and in UTM (NAD83). Photos are not included.">
+      <Section
+        title="Format"
+        footer="Every row has its position in latitude and longitude, and in UTM (NAD83). Photos are not included."
+      >
         {EXPORT_FORMATS.map((choice) => (
-          <ChoiceRow key={choice} {...FORMAT_CHOICES[choice]} isSelected={choice === format} onSelect={() => void setFormat(choice)} />
+          <ChoiceRow
+            key={choice}
+            {...FORMAT_CHOICES[choice]}
+            isSelected={choice === format}
+            onSelect={() => void setFormat(choice)}
+          />
         ))}
       </Section>
     </Screen>

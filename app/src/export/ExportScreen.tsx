@@ -11,6 +11,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { useIsPro } from '../account/entitlement';
 import { ProLock } from '../account/ProLock';
+import { isTenureRecord } from '../saved-items/record-address';
 import { useSavedItems } from '../saved-items/saved-item-state';
 import { SavedItemsGate } from '../saved-items/SavedItemsGate';
 import { Section } from '../ui/Card';
@@ -20,7 +21,6 @@ import { Screen } from '../ui/Screen';
 import { StateView } from '../ui/StateView';
 import { ChoiceRow } from './ChoiceRow';
 import { ExportForm } from './ExportForm';
-import { isTenureRecord } from './load-record-rows';
 import { countSourceRows, type ExportSource } from './use-export';
 
 export interface RecordExportParams {
@@ -45,10 +45,28 @@ function useSavedSources(): SourceChoice[] {
   const favouriteCount = formatCount(favourites.length, 'favourite');
   const hasBothKinds = notes.length > 0 && favourites.length > 0;
   return [
-    { title: 'Everything saved', subtitle: `${noteCount} and ${favouriteCount}`, icon: Bookmark, items: hasBothKinds ? [...notes, ...favourites] : [], records: [] },
+    {
+      title: 'Everything saved',
+      subtitle: `${noteCount} and ${favouriteCount}`,
+      icon: Bookmark,
+      items: hasBothKinds ? [...notes, ...favourites] : [],
+      records: [],
+    },
     { title: 'Field notes', subtitle: noteCount, icon: NotebookPen, items: notes, records: [] },
-    { title: 'Favourites', subtitle: `${favouriteCount}, as points`, icon: Star, items: favourites, records: [] },
-    { title: 'Favourite claims', subtitle: formatCount(claims.length, 'boundary', 'boundaries'), icon: SquareDashed, items: [], records: claims },
+    {
+      title: 'Favourites',
+      subtitle: `${favouriteCount}, as points`,
+      icon: Star,
+      items: favourites,
+      records: [],
+    },
+    {
+      title: 'Favourite claims',
+      subtitle: formatCount(claims.length, 'boundary', 'boundaries'),
+      icon: SquareDashed,
+      items: [],
+      records: claims,
+    },
   ].filter((source) => countSourceRows(source) > 0);
 }
 
@@ -65,7 +83,10 @@ function SavedItemExport(): ReactNode {
             icon={Share}
             title="Nothing to export yet"
             message="Save a favourite or a field note first. You can also export search results and claims from their own screens."
-            action={{ label: 'Open the map', onPress: () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true }) }}
+            action={{
+              label: 'Open the map',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true }),
+            }}
           />
         </SavedItemsGate>
       </Screen>
@@ -75,7 +96,14 @@ function SavedItemExport(): ReactNode {
     <ExportForm source={selectedSource}>
       <Section title="What to export">
         {sources.map(({ title, subtitle, icon }) => (
-          <ChoiceRow key={title} title={title} subtitle={subtitle} icon={icon} isSelected={title === selectedSource.title} onSelect={() => setSelectedTitle(title)} />
+          <ChoiceRow
+            key={title}
+            title={title}
+            subtitle={subtitle}
+            icon={icon}
+            isSelected={title === selectedSource.title}
+            onSelect={() => setSelectedTitle(title)}
+          />
         ))}
       </Section>
     </ExportForm>
@@ -84,7 +112,9 @@ function SavedItemExport(): ReactNode {
 
 function RecordExport({ province, title, records }: RecordExportParams): ReactNode {
   return (
-    <ExportForm source={{ title, items: [], records: records.map((record) => ({ ...record, province })) }}>
+    <ExportForm
+      source={{ title, items: [], records: records.map((record) => ({ ...record, province })) }}
+    >
       <Section title="What to export">
         <ListRow icon={List} title={title} subtitle={formatCount(records.length, 'record')} />
       </Section>
@@ -92,7 +122,11 @@ function RecordExport({ province, title, records }: RecordExportParams): ReactNo
   );
 }
 
-export function ExportScreen({ route: { params } }: { route: { params: RecordExportParams | undefined } }): ReactNode {
+export function ExportScreen({
+  route: { params },
+}: {
+  route: { params: RecordExportParams | undefined };
+}): ReactNode {
   if (!useIsPro()) {
     return (
       <Screen title="Export">

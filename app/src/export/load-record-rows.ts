@@ -1,15 +1,14 @@
 import { ApiError } from '@mining-claims/core/api/api-error';
-import { convertClaim, convertFeature, type ExportRow } from '@mining-claims/core/export/export-row';
+import {
+  convertClaim,
+  convertFeature,
+  type ExportRow,
+} from '@mining-claims/core/export/export-row';
 import { findLayer } from '@mining-claims/core/layers/catalog';
-import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import type { RecordKey } from '@mining-claims/core/saved-items/saved-item';
 import type { GeodataRepository } from '../api/geodata-repository';
+import { isTenureRecord, type RecordAddress } from '../saved-items/record-address';
 
 const CONCURRENT_READ_COUNT = 8;
-
-export interface RecordAddress extends RecordKey {
-  province: ProvinceCode;
-}
 
 /** Null for a record that is no longer in the data. */
 export type RowCache = Map<string, ExportRow | null>;
@@ -18,16 +17,17 @@ function getCacheKey({ province, layerId, featureId }: RecordAddress): string {
   return `${province}/${layerId}/${featureId}`;
 }
 
-export function isTenureRecord({ province, layerId }: RecordAddress): boolean {
-  return findLayer(province, layerId)?.symbol.kind === 'tenure';
-}
-
-async function loadRow(geodata: GeodataRepository, record: RecordAddress): Promise<ExportRow | null> {
+async function loadRow(
+  geodata: GeodataRepository,
+  record: RecordAddress,
+): Promise<ExportRow | null> {
   const { province, layerId, featureId } = record;
   const layer = findLayer(province, layerId);
   try {
     if (isTenureRecord(record)) return convertClaim(await geodata.getClaim(province, featureId));
-    return layer ? convertFeature(layer, await geodata.getFeature(province, layerId, featureId)) : null;
+    return layer
+      ? convertFeature(layer, await geodata.getFeature(province, layerId, featureId))
+      : null;
   } catch (error) {
     if (error instanceof ApiError && error.statusCode === 404) return null;
     throw error;

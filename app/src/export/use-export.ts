@@ -3,10 +3,11 @@ import { convertSavedItem } from '@mining-claims/core/export/export-row';
 import type { PlacedItem } from '@mining-claims/core/saved-items/saved-item';
 import { useState } from 'react';
 import { useGeodata } from '../api/use-api';
+import type { RecordAddress } from '../saved-items/record-address';
 import { useProvince } from '../state/province';
 import { useServices } from '../state/services';
 import { useToday } from '../state/use-today';
-import { loadRecordRows, type RecordAddress, type RowCache } from './load-record-rows';
+import { loadRecordRows, type RowCache } from './load-record-rows';
 
 export interface ExportSource {
   title: string;
@@ -42,7 +43,10 @@ export function useExport(): {
       const rows = [...source.items.map(convertSavedItem), ...recordRows];
       if (rows.length > 0) {
         const { fileName, mimeType, content } = buildExport(format, rows, source.title, today);
-        await system.shareFile({ uri: await fileStorage.writeCacheFile(fileName, content), mimeType });
+        await system.shareFile({
+          uri: await fileStorage.writeCacheFile(fileName, content),
+          mimeType,
+        });
       }
       setStatus({ state: 'finished', missingCount: countSourceRows(source) - rows.length });
     } catch (error) {

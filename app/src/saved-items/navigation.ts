@@ -1,19 +1,24 @@
-import type { SaveSubject } from './save-subject';
-import type { ScreenDefinitions, PanelDefinitions } from '../navigation/definitions';
+import type { PanelDefinitions, ScreenDefinitions } from '../navigation/definitions';
+import { NoteEditorScreen, type NoteEditorParams } from './editor/NoteEditorScreen';
+import { NewNotePanel } from './map/NewNotePanel';
+import { SavedItemPanel } from './map/SavedItemPanel';
 
 export type SavedItemScreenParams = {
-  NoteEditor: { noteId?: string; subject?: SaveSubject };
+  NoteEditor: NoteEditorParams;
 };
 
 export const savedItemScreens: ScreenDefinitions<SavedItemScreenParams> = {
-  NoteEditor: { component: () => null },
+  NoteEditor: { component: NoteEditorScreen, isModal: true },
 };
 
 export type SavedItemPanelParams = {
   /** Chooses the GPS position or the crosshair, then opens the editor. */
   NewNote: undefined;
+  /** A favourite or a note. */
+  SavedItem: { itemId: string };
 };
 
 export const savedItemPanels: PanelDefinitions<SavedItemPanelParams> = {
-  NewNote: { component: () => null },
+  NewNote: { component: NewNotePanel, isTool: true },
+  SavedItem: { component: SavedItemPanel },
 };

@@ -1,4 +1,9 @@
-import type { ItemKind, ItemOfKind, SavedItem } from '@mining-claims/core/saved-items/saved-item';
+import type {
+  ItemKind,
+  ItemOfKind,
+  PlacedItem,
+  SavedItem,
+} from '@mining-claims/core/saved-items/saved-item';
 import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { userAtom } from '../account/session';
@@ -73,3 +78,7 @@ export function useSyncState(itemId: string): SyncState {
   );
   return useAtomValue(syncStateAtom);
 }
+
+export const placedItemsAtom = atom((get): PlacedItem[] =>
+  get(savedItemsAtom).filter((item) => item.kind !== 'work-entry'),
+);

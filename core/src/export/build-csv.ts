@@ -27,7 +27,11 @@ function formatWellKnownText({ type, coordinates }: Geometry): string | null {
 /** Where any row is a line or an area, a last column has each geometry as well-known text. */
 export function buildCsv(rows: ExportRow[]): string {
   const hasShapes = rows.some(({ geometry }) => geometry.type !== 'Point');
-  const records = rows.map((row): ExportValues => ({ name: row.name, description: row.description, ...listRowValues(row) }));
+  const records = rows.map((row): ExportValues => ({
+    name: row.name,
+    description: row.description,
+    ...listRowValues(row),
+  }));
   const columns = [...new Set(records.flatMap(Object.keys))];
   const data = rows.map((row, index) => [
     ...columns.map((column) => records[index]?.[column]),

@@ -32,7 +32,9 @@ function buildTrack(row: ExportRow): object {
   return {
     name: row.name,
     desc: row.description || undefined,
-    trkseg: listPaths(row.geometry).map((path) => ({ trkpt: path.map(toLatLon).map(buildPosition) })),
+    trkseg: listPaths(row.geometry).map((path) => ({
+      trkpt: path.map(toLatLon).map(buildPosition),
+    })),
   };
 }
 
@@ -45,7 +47,9 @@ export function buildGpx(rows: ExportRow[], title: string): string {
       '@creator': 'Mining Claims Map',
       metadata: { name: title },
       wpt: rows.flatMap(buildWaypoints),
-      trk: rows.filter(({ geometry }) => geometry.type !== 'Point' && geometry.type !== 'MultiPoint').map(buildTrack),
+      trk: rows
+        .filter(({ geometry }) => geometry.type !== 'Point' && geometry.type !== 'MultiPoint')
+        .map(buildTrack),
     },
   });
 }

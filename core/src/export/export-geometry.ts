@@ -54,7 +54,9 @@ export function listCorners(ring: Position[]): Position[] {
   const sides = ring.flatMap((start, index) => {
     const end = ring[index + 1];
     const course = end && measureCourse(toLatLon(start), toLatLon(end));
-    return course && course.distanceMetres > 0 ? [{ start, bearingDegrees: course.bearingDegrees }] : [];
+    return course && course.distanceMetres > 0
+      ? [{ start, bearingDegrees: course.bearingDegrees }]
+      : [];
   });
   return sides
     .filter(({ bearingDegrees }, index) => {

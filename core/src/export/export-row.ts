@@ -1,7 +1,11 @@
 import type { Claim, ClaimStatus } from '../claims/claim';
 import { toUtm } from '../coordinates/utm';
 import type { FeatureRecord } from '../features/feature';
-import { getFeatureSubtitle, getFeatureTitle, listLabelledValues } from '../features/feature-display';
+import {
+  getFeatureSubtitle,
+  getFeatureTitle,
+  listLabelledValues,
+} from '../features/feature-display';
 import { getBounds, getBoundsCentre } from '../geometry/bounds';
 import { containsPoint, findNearestPoint } from '../geometry/nearest-point';
 import { toPosition, type Geometry, type LatLon } from '../geometry/types';
@@ -65,7 +69,9 @@ export function convertSavedItem(item: PlacedItem): ExportRow {
 }
 
 export function convertClaim(claim: Claim): ExportRow {
-  const status = STATUS_LABELS[claim.status] + (claim.status === 'expired' && claim.isHeld ? ', still held' : '');
+  const status =
+    STATUS_LABELS[claim.status] +
+    (claim.status === 'expired' && claim.isHeld ? ', still held' : '');
   return {
     name: claim.tenureId,
     description: [claim.typeLabel, claim.name, claim.holder, status].filter(Boolean).join(' · '),
@@ -104,7 +110,10 @@ export function convertFeature(layer: LayerDefinition, feature: FeatureRecord): 
       record_id: feature.id,
       // The prefix keeps a label such as "Name" apart from the fixed columns, in readers that ignore case.
       ...Object.fromEntries(
-        listLabelledValues(layer, feature).map(({ label, value }) => [`field_${toColumnName(label)}`, value]),
+        listLabelledValues(layer, feature).map(({ label, value }) => [
+          `field_${toColumnName(label)}`,
+          value,
+        ]),
       ),
       url: feature.recordUrl,
     },

@@ -1,0 +1,146 @@
+import { FREE_ITEM_LIMITS } from '@mining-claims/core/saved-items/save-rules';
+import { MAX_BODY_LENGTH } from '@mining-claims/core/saved-items/saved-item';
+import { formatNumber } from '@mining-claims/core/text/format-number';
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue, useStore } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { entitlementAtom } from '../../account/entitlement';
+import { Button } from '../../ui/Button';
+import { ValueRow } from '../../ui/ListRow';
+import { ModalSheet } from '../../ui/ModalSheet';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { FormTextField } from '../../ui/TextField';
+import { useShowToast } from '../../ui/Toast';
+import { deleteDraft, draftsAtom, type NoteDraft } from '../note-drafts';
+import { PhotoField } from '../photos/PhotoField';
+import { PositionSection } from '../PositionSection';
+import { useSavedItems } from '../saved-item-state';
+import { STORAGE_ERROR_MESSAGE, useItemActions, useSaveGate } from '../use-item-actions';
+import { useNoteForm, type NoteFormValues } from './use-note-form';
+
+/** The length from which the editor shows how much room is left. */
+const COUNTER_MIN_LENGTH = 4500;
+
+interface CloseSheetProps {
+  onKeep(): void;
+  onDiscard(): void;
+  onCancel(): void;
+}
+
+function CloseSheet({ onKeep, onDiscard, onCancel }: CloseSheetProps): ReactNode {
+  return (
+    <ModalSheet title="Keep this draft?" onClose={onCancel}>
+      <Text color="textSecondary">
+        A draft waits in the Saved tab, on this phone only, until you save it.
+      </Text>
+      <Column gap="sm">
+        <Button label="Keep draft" onPress={onKeep} />
+        <Button label="Discard" variant="danger" onPress={onDiscard} />
+      </Column>
+    </ModalSheet>
+  );
+}
+
+export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): ReactNode {
+  const store = useStore();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { saveItem } = useItemActions();
+  const runIfAllowed = useSaveGate();
+  const { form, writeDraft, hasDraftFailed } = useNoteForm({ input, original });
+  const [body, photoIds] = useWatch({ control: form.control, name: ['body', 'photoIds'] });
+  const [saveState, setSaveState] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const isFree = useAtomValue(entitlementAtom) === 'free';
+  const otherNoteCount = useSavedItems('note').filter(({ id }) => id !== input.id).length;
+
+  function closeWithoutDraft(): void {
+    deleteDraft(store, input.id).catch(console.error);
+    navigation.goBack();
+  }
+
+  async function saveNote(values: NoteFormValues): Promise<void> {
+    setSaveState('saving');
+    try {
+      await saveItem({ ...input, ...values }, original);
+    } catch {
+      return setSaveState('failed');
+    }
+    closeWithoutDraft();
+    showToast({ message: 'Note saved' });
+  }
+
+  const submit = form.handleSubmit((values) =>
+    runIfAllowed({ ...input, ...values }, () => void saveNote(values)),
+  );
+
+  function requestClose(): void {
+    if (store.get(draftsAtom).some((draft) => draft.input.id === input.id))
+      setIsConfirmingClose(true);
+    else navigation.goBack();
+  }
+
+  return (
+    <Screen
+      variant="modal"
+      title={original ? 'Edit note' : 'New note'}
+      onBack={requestClose}
+      footer={
+        <Column gap="sm">
+          {(saveState === 'failed' || hasDraftFailed) && (
+            <Notice tone="danger" message={STORAGE_ERROR_MESSAGE} />
+          )}
+          <Button label="Save note" isBusy={saveState === 'saving'} onPress={() => void submit()} />
+        </Column>
+      }
+    >
+      {isFree && !original && otherNoteCount >= FREE_ITEM_LIMITS.note && (
+        <Notice
+          title={`The free plan holds ${FREE_ITEM_LIMITS.note} notes`}
+          message="To save this one, go Pro or delete another. What you type is kept as a draft."
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="Quartz vein by the creek"
+        autoCapitalize="sentences"
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label="Note"
+        placeholder="Rock type, strike and dip, sample numbers"
+        multiline
+        hint={
+          body.length >= COUNTER_MIN_LENGTH
+            ? `${formatNumber(body.length)} of ${formatNumber(MAX_BODY_LENGTH)} characters`
+            : undefined
+        }
+      />
+      <PhotoField
+        label="Photos"
+        item={input}
+        photoIds={photoIds}
+        onChange={(changedIds) => form.setValue('photoIds', changedIds)}
+        onPickStart={writeDraft}
+      />
+      <PositionSection point={input.point} accuracyMetres={input.accuracyMetres}>
+        {input.record && <ValueRow label="About" value={input.record.label} />}
+      </PositionSection>
+      {isConfirmingClose && (
+        <CloseSheet
+          onKeep={navigation.goBack}
+          onDiscard={closeWithoutDraft}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
+      )}
+    </Screen>
+  );
+}

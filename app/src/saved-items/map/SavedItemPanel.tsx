@@ -1,0 +1,124 @@
+import { formatCoordinate } from '@mining-claims/core/coordinates/format-coordinate';
+import { getPointBounds } from '@mining-claims/core/geometry/bounds';
+import { toPosition, type Geometry } from '@mining-claims/core/geometry/types';
+import {
+  getItemTitle,
+  type PlacedItem,
+  type RecordKey,
+} from '@mining-claims/core/saved-items/saved-item';
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import FileText from 'lucide-react-native/icons/file-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMapCamera } from '../../map/map-camera';
+import { useMapPanels } from '../../map/map-panels';
+import { MapSheet } from '../../map/MapSheet';
+import { useSelectionOutline } from '../../map/use-selection-outline';
+import { unitsAtom } from '../../settings/preferences';
+import { useServices } from '../../state/services';
+import { ActionTile } from '../../ui/ActionTile';
+import { Card } from '../../ui/Card';
+import { ValueRow } from '../../ui/ListRow';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { describeCourse, formatCreationDate, KIND_STYLES } from '../describe-item';
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { PositionSection } from '../PositionSection';
+import { isTenureRecord } from '../record-address';
+import { placedItemsAtom } from '../saved-item-state';
+import { ItemSyncNotices, SyncBadge } from '../SyncBadge';
+import { useItemActions } from '../use-item-actions';
+import { useUserPosition } from '../use-user-position';
+
+function formatSharedText(item: PlacedItem): string {
+  const position = `${formatCoordinate(item.point, 'decimal')} (UTM ${formatCoordinate(item.point, 'utm')})`;
+  return [getItemTitle(item), item.kind === 'note' && item.body, position]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function SavedItemSheet({ item }: { item: PlacedItem }): ReactNode {
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const { pushPanel } = useMapPanels();
+  const { deleteItem } = useItemActions();
+  const camera = useMapCamera();
+  const units = useAtomValue(unitsAtom);
+  const { position } = useUserPosition();
+  const { province, record, point } = item;
+  const { lat, lon } = point;
+  const note = item.kind === 'note' ? item : null;
+
+  useSelectionOutline(
+    useMemo((): Geometry => ({ type: 'Point', coordinates: toPosition({ lat, lon }) }), [lat, lon]),
+  );
+  useEffect(() => camera.revealBounds(getPointBounds({ lat, lon })), [camera, lat, lon]);
+
+  function openRecord({ layerId, featureId }: RecordKey): void {
+    if (isTenureRecord({ province, layerId, featureId }))
+      pushPanel('Claim', { tenureId: featureId });
+    else pushPanel('Feature', { layerId, featureId });
+  }
+
+  return (
+    <MapSheet
+      eyebrow={`${KIND_STYLES[item.kind].label} · ${formatCreationDate(item)}`}
+      title={getItemTitle(item)}
+    >
+      <SyncBadge item={item} />
+      <ItemSyncNotices item={item} />
+      <Row gap="sm" align="stretch">
+        {note && (
+          <ActionTile
+            icon={Pencil}
+            label="Edit"
+            isPrimary
+            onPress={() => navigation.navigate('NoteEditor', { noteId: item.id })}
+          />
+        )}
+        {record && (
+          <ActionTile
+            icon={FileText}
+            label="Record"
+            isPrimary={!note}
+            onPress={() => openRecord(record)}
+          />
+        )}
+        <ActionTile
+          icon={Share}
+          label="Share"
+          onPress={() => void system.shareText(formatSharedText(item))}
+        />
+        <ActionTile
+          icon={Trash2}
+          label={note ? 'Delete' : 'Remove'}
+          onPress={() => void deleteItem(item)}
+        />
+      </Row>
+      {note && note.body !== '' && (
+        <Card>
+          <Text selectable>{note.body}</Text>
+        </Card>
+      )}
+      <PhotoGrid item={item} photoIds={item.photoIds} />
+      <PositionSection point={point} accuracyMetres={note?.accuracyMetres ?? null}>
+        {position && <ValueRow label="From you" value={describeCourse(position, point, units)} />}
+        {note?.record && <ValueRow label="About" value={note.record.label} />}
+      </PositionSection>
+    </MapSheet>
+  );
+}
+
+/** Closes when its item is deleted, here or on another phone. */
+export function SavedItemPanel({ params }: { params: { itemId: string } }): ReactNode {
+  const { closePanel } = useMapPanels();
+  const item = useAtomValue(placedItemsAtom).find(({ id }) => id === params.itemId);
+  const isMissing = item === undefined;
+  useEffect(() => {
+    if (isMissing) closePanel();
+  }, [isMissing, closePanel]);
+  return item ? <SavedItemSheet item={item} /> : null;
+}
