@@ -1,6 +1,6 @@
 import { measureCourse } from '../geometry/geodesy';
 import type { LatLon } from '../geometry/types';
-import { normalizeText } from '../search/normalize-text';
+import { splitWords } from '../search/normalize-text';
 import type { PlacedItem } from './saved-item';
 
 /** Items are immutable, so each is normalised once and not at every keystroke. */
@@ -10,7 +10,8 @@ function getSearchText(item: PlacedItem): string {
   let text = searchTexts.get(item);
   if (text === undefined) {
     const texts = item.kind === 'note' ? [item.title, item.body, item.record?.label] : [item.label];
-    text = normalizeText([...texts, item.record?.featureId].join(' '));
+    // Without separators, so that `obrien` finds `O'Brien`.
+    text = splitWords([...texts, item.record?.featureId].join(' ')).join('');
     searchTexts.set(item, text);
   }
   return text;
@@ -18,7 +19,7 @@ function getSearchText(item: PlacedItem): string {
 
 /** Keeps the items that contain every word of `query`, whatever its case, accents and apostrophes. */
 export function filterItems(items: PlacedItem[], query: string): PlacedItem[] {
-  const words = normalizeText(query).split(' ').filter(Boolean);
+  const words = splitWords(query);
   return items.filter((item) => words.every((word) => getSearchText(item).includes(word)));
 }
 

@@ -42,16 +42,15 @@ export function saveItem(
     if (record && record.ownerId !== ownerId)
       throw new Error(`Item ${input.id} does not belong to ownerId ${ownerId}`);
     const now = clock.getNow().toISOString();
-    const base = original ?? record?.item ?? null;
     const edited = savedItemSchema.parse({
       ...input,
-      createdAt: base?.createdAt ?? now,
+      createdAt: (original ?? record?.item)?.createdAt ?? now,
       updatedAt: now,
       isConflictCopy: false,
     });
     if (!record) return toPendingUpdate([createRecord(ownerId, edited, createId())]);
 
-    const { item, conflictCopy } = mergeItems(base, edited, record.item, createId);
+    const { item, conflictCopy } = mergeItems(original, edited, record.item, createId);
     const copies = conflictCopy ? [createRecord(ownerId, conflictCopy, createId())] : [];
     return toPendingUpdate([changeRecord(record, item, createId()), ...copies]);
   });
