@@ -1,9 +1,5 @@
 import { ApiError } from '@mining-claims/core/api/api-error';
-import {
-  convertClaim,
-  convertFeature,
-  type ExportRow,
-} from '@mining-claims/core/export/export-row';
+import { convertClaim, convertFeature, type ExportRow } from '@mining-claims/core/export/rows';
 import { findLayer } from '@mining-claims/core/layers/catalog';
 import type { GeodataRepository } from '../api/geodata-repository';
 import { isTenureRecord, type RecordAddress } from '../saved-items/record-address';

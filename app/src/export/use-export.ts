@@ -1,5 +1,5 @@
 import { buildExport, type ExportFormat } from '@mining-claims/core/export/build-export';
-import { convertSavedItem } from '@mining-claims/core/export/export-row';
+import { convertSavedItem } from '@mining-claims/core/export/rows';
 import type { PlacedItem } from '@mining-claims/core/saved-items/saved-item';
 import { useState } from 'react';
 import { useGeodata } from '../api/use-api';

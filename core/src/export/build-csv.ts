@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { Geometry } from '../geometry/types';
-import { listRowValues, type ExportRow, type ExportValues } from './export-row';
+import { listRowValues, type ExportRow, type ExportValues } from './rows';
 
 /** Without it, Excel reads the file in the computer's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';

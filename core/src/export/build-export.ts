@@ -3,8 +3,8 @@ import { buildCsv } from './build-csv';
 import { buildGeoJson } from './build-geojson';
 import { buildGpx } from './build-gpx';
 import { buildKml } from './build-kml';
-import { normalizeGeometry } from './export-geometry';
-import type { ExportRow } from './export-row';
+import { normalizeGeometry } from './geometry';
+import type { ExportRow } from './rows';
 
 /** Each is also its file extension. */
 export const EXPORT_FORMATS = ['kml', 'gpx', 'geojson', 'csv'] as const;

@@ -1,5 +1,5 @@
 import type { FeatureCollection } from 'geojson';
-import { listRowValues, type ExportRow } from './export-row';
+import { listRowValues, type ExportRow } from './rows';
 
 export function buildGeoJson(rows: ExportRow[]): string {
   const collection: FeatureCollection = {

@@ -2,8 +2,8 @@ import { formatCoordinate } from '../coordinates/format-coordinate';
 import { listPaths } from '../geometry/nearest-point';
 import { toLatLon, type LatLon } from '../geometry/types';
 import { buildXml } from './build-xml';
-import { listCorners } from './export-geometry';
-import type { ExportRow } from './export-row';
+import { listCorners } from './geometry';
+import type { ExportRow } from './rows';
 
 // GPX 1.1 fixes the order of elements, and the keys of each object below follow it.
 

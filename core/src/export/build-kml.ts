@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 import type { Geometry } from '../geometry/types';
 import { buildXml } from './build-xml';
-import { listRowValues, type ExportRow } from './export-row';
+import { listRowValues, type ExportRow } from './rows';
 
 /** KML colours are alpha, blue, green, red. The default polygon is opaque white, which hides the ground. */
 const STYLE = {

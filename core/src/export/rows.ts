@@ -11,7 +11,7 @@ import { containsPoint, findNearestPoint } from '../geometry/nearest-point';
 import { toPosition, type Geometry, type LatLon } from '../geometry/types';
 import type { LayerDefinition } from '../layers/layer-definition';
 import type { PlacedItem } from '../saved-items/saved-item';
-import { roundDegrees } from './export-geometry';
+import { roundDegrees } from './geometry';
 
 export type ExportValues = Record<string, string | number | null>;
 
