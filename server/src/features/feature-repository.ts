@@ -49,25 +49,33 @@ export async function findFeatureRecord(
   return record ?? null;
 }
 
-/** A large line or polygon is returned only as far as it lies in `bounds`, or not at all. */
+/** Selects a large line or polygon only as far as it lies in `bounds`. Filter with `hasCoordinates`. */
+export function selectClippedGeoJson(bounds: Bounds): RawBuilder<Geometry> {
+  const clipBox = sql`ST_Expand(ST_MakeEnvelope(${sql.join(bounds)}, 4326), ${sql.lit(CLIP_MARGIN_DEGREES)})`;
+  return sql<Geometry>`ST_AsGeoJSON(
+    case when pg_column_size(geometry) > ${sql.lit(MAX_UNCLIPPED_BYTES)}
+      then ST_CollectionExtract(ST_ClipByBox2D(geometry, ${clipBox}))
+      else geometry
+    end, 7)::json`;
+}
+
+/** False when clipping left nothing: the geometry is then null, an empty collection or an empty list. */
+export function hasCoordinates({ geometry }: { geometry: Geometry | null }): boolean {
+  return Boolean(geometry?.coordinates?.length);
+}
+
+/** A large line or polygon is clipped just beyond `bounds`, and left out when it does not reach them. */
 export async function listFeatureRecords(
   database: Database,
   province: ProvinceCode,
   layerIds: string[],
   bounds: Bounds,
 ): Promise<FeatureRecord[]> {
-  const clipBox = sql`ST_Expand(ST_MakeEnvelope(${sql.join(bounds)}, 4326), ${sql.lit(CLIP_MARGIN_DEGREES)})`;
-  const geometry = sql<Geometry>`ST_AsGeoJSON(
-    case when pg_column_size(geometry) > ${sql.lit(MAX_UNCLIPPED_BYTES)}
-      then ST_CollectionExtract(ST_ClipByBox2D(geometry, ${clipBox}))
-      else geometry
-    end, 7)::json`;
-  const records = await selectFeatureRecords(database, province, geometry)
+  const records = await selectFeatureRecords(database, province, selectClippedGeoJson(bounds))
     .where('layerId', '=', sql<string>`any(${layerIds})`)
     .where(matchBounds('geometry', bounds))
     .execute();
-  // An empty result of clipping is a collection without `coordinates`, or has none in the list.
-  return records.filter((record) => record.geometry?.coordinates?.length);
+  return records.filter(hasCoordinates);
 }
 
 /** Returns a row for each of `layerIds` that has been imported or derived. */

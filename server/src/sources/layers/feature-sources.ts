@@ -1,6 +1,7 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { FeatureSource } from '../source-definition';
-import { BRITISH_COLUMBIA_SOURCES } from './british-columbia-sources';
+import { BRITISH_COLUMBIA_GEOSCIENCE_SOURCES } from './british-columbia-geoscience-sources';
+import { BRITISH_COLUMBIA_LAND_SOURCES } from './british-columbia-land-sources';
 import { listNationalSources } from './national-sources';
 import { NOVA_SCOTIA_GEOSCIENCE_SOURCES } from './nova-scotia-geoscience-sources';
 import { NOVA_SCOTIA_LAND_SOURCES } from './nova-scotia-land-sources';
@@ -13,7 +14,11 @@ const FEATURE_SOURCES: Record<ProvinceCode, FeatureSource[]> = {
     ...listNationalSources('NS'),
   ],
   ON: [...ONTARIO_SOURCES, ...listNationalSources('ON')],
-  BC: [...BRITISH_COLUMBIA_SOURCES, ...listNationalSources('BC')],
+  BC: [
+    ...BRITISH_COLUMBIA_LAND_SOURCES,
+    ...BRITISH_COLUMBIA_GEOSCIENCE_SOURCES,
+    ...listNationalSources('BC'),
+  ],
 };
 
 /** A layer can have several sources. Its first source parses an operator's `--file`. */

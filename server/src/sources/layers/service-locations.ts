@@ -42,6 +42,11 @@ export function locateBritishColumbiaLayer(
   };
 }
 
+/** A layer of British Columbia's mineral tenure schema, which also holds its geoscience. */
+export function locateMineralLayer(tableName: string): SourceLocation {
+  return locateBritishColumbiaLayer(`WHSE_MINERAL_TENURE.${tableName}`);
+}
+
 export const OPERATOR_LOCATION: SourceLocation = { protocol: 'operator' };
 
 /** Returns the integers from `first` to `last`, both included. */
