@@ -135,7 +135,7 @@ export async function rankStagedGoldResults(database: Database): Promise<void> {
         trunc(100.0 * (rank() over (survey order by value) - 1) / count(*) over survey, 1) as percentile
       from staged_features
       where value is not null
-      window survey as (partition by attributes ->> 'SURVEY')
+      window survey as (partition by lower(attributes ->> 'SURVEY'))
     ) as ranked
     where staged_features.row_number = ranked.row_number`.execute(database);
 }

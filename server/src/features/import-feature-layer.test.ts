@@ -114,7 +114,7 @@ describe('rows', () => {
       status: 'succeeded',
       rowCount: 3,
       brokenRowCount: 2,
-      message: 'The first broken row: Latitude 48.51, longitude 81.33 is outside Ontario',
+      message: 'The first broken row: Latitude 48.51, longitude 81.33 is outside Ontario (row 1)',
     });
   });
 
@@ -304,6 +304,19 @@ describe("an operator's geochemistry", () => {
     );
 
     expect((await listFeatures()).map(({ value }) => value)).toEqual([0, 50, 0, 50]);
+  });
+
+  test('counts spellings of a survey that differ in case or spaces as one', async () => {
+    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
+
+    await importCsv(
+      formatCsv([
+        ['Lake sediment', 5],
+        ['LAKE\u00a0SEDIMENT', 50],
+      ]),
+    );
+
+    expect((await listFeatures()).map(({ value }) => value)).toEqual([0, 50]);
   });
 
   test('ranks results below detection lowest, whatever their limit', async () => {

@@ -6,6 +6,7 @@ import { readSource, type SourceContents } from '../sources/read-source';
 import { relocateSource, resolveLocation } from '../sources/resolve-location';
 import type { SourceAccess } from '../sources/source-access';
 import type { FeatureRow, FeatureSource, SourceLocation } from '../sources/source-definition';
+import { getErrorMessage } from '../sources/source-error';
 import { cleanGeometry } from './clean-geometry';
 
 export interface LocatedSource {
@@ -89,8 +90,9 @@ async function* parseSource(
       feature = source.parseRow(row);
       feature &&= { ...feature, geometry: cleanGeometry(feature.geometry, province) };
     } catch (error) {
-      brokenRows.add(error);
-      layerBrokenRows.add(error);
+      const rowError = new Error(`${getErrorMessage(error)} (row ${rowCount})`);
+      brokenRows.add(rowError);
+      layerBrokenRows.add(rowError);
       continue;
     }
     if (feature) yield feature;

@@ -91,7 +91,7 @@ export function describeGoldSample(
     attributes: {
       ...(result && { [result.field]: null }),
       GOLD_PPB: result?.displayValue ?? null,
-      SURVEY: survey,
+      SURVEY: survey.replace(/\s+/g, ' '),
     },
   };
 }
