@@ -17,7 +17,7 @@ export function createNodeSqlite(phoneDirectory: string): Sqlite {
     async openDatabase(name, directoryUri) {
       const directory = directoryUri ? fileURLToPath(directoryUri) : phoneDirectory;
       mkdirSync(directory, { recursive: true });
-      const database = new Database(path.join(directory, name));
+      const database = new Database(name === ':memory:' ? name : path.join(directory, name));
       return {
         runScript: async (sql) => void database.exec(sql),
         runStatement: async (sql, parameters = []) => void database.prepare(sql).run(parameters),

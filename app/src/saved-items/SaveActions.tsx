@@ -1,5 +1,6 @@
 import {
   getSubjectKey,
+  MAX_LABEL_LENGTH,
   type Favourite,
   type ItemInput,
 } from '@mining-claims/core/saved-items/saved-item';
@@ -52,8 +53,9 @@ function FavouriteAction({ subject }: { subject: SaveSubject }): ReactNode {
 }
 
 /** The Favourite and Note ActionTiles of a record. */
-export function SaveActions({ subject }: { subject: SaveSubject }): ReactNode {
+export function SaveActions(props: { subject: SaveSubject }): ReactNode {
   const navigation = useNavigation();
+  const subject = { ...props.subject, label: props.subject.label.slice(0, MAX_LABEL_LENGTH) };
   return (
     <>
       <FavouriteAction subject={subject} />

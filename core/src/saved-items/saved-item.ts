@@ -7,8 +7,7 @@ import { calendarDateSchema } from '../time/calendar-date';
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_BODY_LENGTH = 5000;
 export const MAX_PHOTO_COUNTS = { favourite: 0, note: 10, 'work-entry': 1 };
-
-const MAX_LABEL_LENGTH = 500;
+export const MAX_LABEL_LENGTH = 500;
 
 /** Lower case only: IDs are compared as strings and used in file names. */
 export const idSchema = z.uuid().lowercase();

@@ -1,5 +1,3 @@
-import { formatCoordinate } from '@mining-claims/core/coordinates/format-coordinate';
-import { getPointBounds } from '@mining-claims/core/geometry/bounds';
 import { toPosition, type Geometry } from '@mining-claims/core/geometry/types';
 import {
   getItemTitle,
@@ -10,52 +8,40 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useMapCamera } from '../../map/map-camera';
+import { useCourseText } from '../../field-tools/use-course-text';
 import { useMapPanels } from '../../map/map-panels';
 import { MapSheet } from '../../map/MapSheet';
-import { useSelectionOutline } from '../../map/use-selection-outline';
-import { unitsAtom } from '../../settings/preferences';
-import { useServices } from '../../state/services';
+import { ShareAction } from '../../records/ShareAction';
+import { useRecordOnMap } from '../../records/use-record-on-map';
 import { ActionTile } from '../../ui/ActionTile';
 import { Card } from '../../ui/Card';
 import { ValueRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { describeCourse, formatCreationDate, KIND_STYLES } from '../describe-item';
+import { formatCreationDate, KIND_STYLES } from '../describe-item';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { PositionSection } from '../PositionSection';
 import { isTenureRecord } from '../record-address';
 import { placedItemsAtom } from '../saved-item-state';
 import { ItemSyncNotices, SyncBadge } from '../SyncBadge';
 import { useItemActions } from '../use-item-actions';
-import { useUserPosition } from '../use-user-position';
-
-function formatSharedText(item: PlacedItem): string {
-  const position = `${formatCoordinate(item.point, 'decimal')} (UTM ${formatCoordinate(item.point, 'utm')})`;
-  return [getItemTitle(item), item.kind === 'note' && item.body, position]
-    .filter(Boolean)
-    .join('\n');
-}
 
 function SavedItemSheet({ item }: { item: PlacedItem }): ReactNode {
   const navigation = useNavigation();
-  const { system } = useServices();
   const { pushPanel } = useMapPanels();
   const { deleteItem } = useItemActions();
-  const camera = useMapCamera();
-  const units = useAtomValue(unitsAtom);
-  const { position } = useUserPosition();
   const { province, record, point } = item;
   const { lat, lon } = point;
   const note = item.kind === 'note' ? item : null;
 
-  useSelectionOutline(
-    useMemo((): Geometry => ({ type: 'Point', coordinates: toPosition({ lat, lon }) }), [lat, lon]),
+  const geometry = useMemo(
+    (): Geometry => ({ type: 'Point', coordinates: toPosition({ lat, lon }) }),
+    [lat, lon],
   );
-  useEffect(() => camera.revealBounds(getPointBounds({ lat, lon })), [camera, lat, lon]);
+  const courseText = useCourseText(geometry);
+  useRecordOnMap(geometry, {});
 
   function openRecord({ layerId, featureId }: RecordKey): void {
     if (isTenureRecord({ province, layerId, featureId }))
@@ -87,11 +73,7 @@ function SavedItemSheet({ item }: { item: PlacedItem }): ReactNode {
             onPress={() => openRecord(record)}
           />
         )}
-        <ActionTile
-          icon={Share}
-          label="Share"
-          onPress={() => void system.shareText(formatSharedText(item))}
-        />
+        <ShareAction lines={[getItemTitle(item), note?.body || null]} point={point} url={null} />
         <ActionTile
           icon={Trash2}
           label={note ? 'Delete' : 'Remove'}
@@ -105,7 +87,7 @@ function SavedItemSheet({ item }: { item: PlacedItem }): ReactNode {
       )}
       <PhotoGrid item={item} photoIds={item.photoIds} />
       <PositionSection point={point} accuracyMetres={note?.accuracyMetres ?? null}>
-        {position && <ValueRow label="From you" value={describeCourse(position, point, units)} />}
+        {courseText && <ValueRow label="From you" value={courseText} />}
         {note?.record && <ValueRow label="About" value={note.record.label} />}
       </PositionSection>
     </MapSheet>

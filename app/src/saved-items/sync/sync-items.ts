@@ -55,6 +55,10 @@ async function pullRevisions(
       records: page.revisions.flatMap((remote) =>
         applyServerRevision(userId, records.get(remote.id), remote, createId),
       ),
+      // Another phone may have deleted and restored an item before this one uploaded its photos.
+      outcomes: page.revisions
+        .filter(({ id, item }) => item?.photoIds.length && records.get(id)?.item === null)
+        .map(({ id }) => [id, 'pending']),
     }));
     await itemStore.writeCursor(userId, page.cursor);
     hasMore = page.hasMore;
