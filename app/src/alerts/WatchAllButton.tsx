@@ -1,8 +1,45 @@
-import type { ReactNode } from 'react';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { formatCount } from '@mining-claims/core/text/format-number';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Column } from '../ui/Stack';
+import { useClaimWatchToggle } from './watches/use-claim-watch-toggle';
+import { useWatches } from './watches/use-watches';
 
-/** On the list of a holder's claims. */
-export const WatchAllButton: (props: {
+interface WatchAllButtonProps {
   province: ProvinceCode;
   holderName: string;
-}) => ReactNode = () => null;
+}
+
+/** On the list of a holder's claims. It stays offered, since the holder may have staked more. */
+export function WatchAllButton({ province, holderName }: WatchAllButtonProps): ReactNode {
+  const watchedCount =
+    useWatches().data?.claims.filter(
+      (watch) => watch.province === province && watch.holderNames.includes(holderName),
+    ).length ?? 0;
+  const { isBusy, startWatching, stopWatching } = useClaimWatchToggle(
+    `/claim-watches/${province}?holderName=${encodeURIComponent(holderName)}`,
+    'this holder’s claims',
+  );
+  return (
+    <Column gap="sm">
+      <Button
+        icon={Bell}
+        label="Watch all"
+        variant={watchedCount > 0 ? 'secondary' : 'primary'}
+        isBusy={isBusy}
+        onPress={startWatching}
+      />
+      {watchedCount > 0 && (
+        <Notice
+          tone="primary"
+          icon={Bell}
+          message={`You watch ${formatCount(watchedCount, 'claim')} of this holder.`}
+          action={{ label: 'Stop watching', onPress: stopWatching }}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,18 +1,38 @@
-import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import type { ScreenDefinitions, PanelDefinitions } from '../navigation/definitions';
+import type { PanelDefinitions, ScreenDefinitions } from '../navigation/definitions';
+import { AlertHistoryScreen } from './AlertHistoryScreen';
+import { AreaWatchPanel } from './areas/AreaWatchPanel';
+import { NewAreaWatchPanel } from './areas/NewAreaWatchPanel';
+import { StakingHistoryScreen, type HistorySubject } from './history/StakingHistoryScreen';
+import { LapsedGroundPanel, type LapsedGroundParams } from './ledger/LapsedGroundPanel';
+import { LedgerScreen } from './ledger/LedgerScreen';
+import { ClaimGroupPanel, type ClaimGroupParams } from './lists/ClaimGroupPanel';
+import { WatchedClaimsScreen } from './watches/WatchedClaimsScreen';
 
 export type AlertScreenParams = {
-  StakingHistory: { province: ProvinceCode } & ({ tenureId: string } | { cellKey: number });
+  StakingHistory: HistorySubject;
+  WatchedClaims: undefined;
+  AlertHistory: undefined;
+  /** Every area's entries, unless `areaWatchId` is given. */
+  Ledger: { areaWatchId?: string };
 };
 
 export const alertScreens: ScreenDefinitions<AlertScreenParams> = {
-  StakingHistory: { component: () => null },
+  StakingHistory: { component: StakingHistoryScreen },
+  WatchedClaims: { component: WatchedClaimsScreen },
+  AlertHistory: { component: AlertHistoryScreen },
+  Ledger: { component: LedgerScreen },
 };
 
 export type AlertPanelParams = {
   NewAreaWatch: undefined;
+  AreaWatch: { areaWatchId: string };
+  LapsedGround: LapsedGroundParams;
+  ClaimGroup: ClaimGroupParams;
 };
 
 export const alertPanels: PanelDefinitions<AlertPanelParams> = {
-  NewAreaWatch: { component: () => null },
+  NewAreaWatch: { component: NewAreaWatchPanel, isTool: true },
+  AreaWatch: { component: AreaWatchPanel },
+  LapsedGround: { component: LapsedGroundPanel },
+  ClaimGroup: { component: ClaimGroupPanel },
 };

@@ -1,5 +1,6 @@
 import type { PushToken } from '@mining-claims/core/alerts/push';
 import { z } from 'zod';
+import { userAtom } from '../account/session';
 import { apiAtom } from '../api/use-api';
 import { createPersistedAtom } from '../state/persisted-atom';
 import { servicesAtom, type AppStore } from '../state/services';
@@ -40,6 +41,8 @@ export function registerPushToken(
   token: PushToken,
 ): Promise<void> {
   return store.get(requestQueueAtom)(async () => {
+    // The user may have signed out while the token was being fetched.
+    if (store.get(userAtom)?.id !== userId) return;
     await removeUnlessOwnedBy(store, userId);
     const id = store.get(registrationAtom)?.id ?? store.get(servicesAtom).system.createUuid();
     await store.set(registrationAtom, { id, userId });

@@ -1,9 +1,9 @@
-import { kinks } from '@turf/kinks';
 import type { Polygon } from 'geojson';
 import { z } from 'zod';
 import { textSchema } from '../api/params';
 import { tenureRightSchema } from '../claims/claim';
 import { getBounds, intersectsBounds } from '../geometry/bounds';
+import { crossesItself } from '../geometry/crosses-itself';
 import { measureAreaHectares } from '../geometry/geodesy';
 import { areaGeometrySchema, latLonSchema, toPosition, type LatLon } from '../geometry/types';
 import { provinceCodeSchema, type ProvinceCode } from '../provinces/province-config';
@@ -69,7 +69,7 @@ export function findAreaProblem(province: ProvinceCode, points: LatLon[]): AreaP
   if (points.length > MAX_AREA_POINT_COUNT) return 'too_many_points';
   if (removeRepeatedPoints(points).length < 3) return 'too_few_points';
   const polygon = toPolygon(points);
-  if (kinks(polygon).features.length > 0) return 'self_crossing';
+  if (crossesItself(polygon)) return 'self_crossing';
   const areaHectares = measureAreaHectares(polygon);
   if (areaHectares > MAX_AREA_HECTARES) return 'too_large';
   if (areaHectares < MIN_AREA_HECTARES) return 'too_small';

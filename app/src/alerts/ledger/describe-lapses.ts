@@ -1,0 +1,100 @@
+import type { Lapse, LapsedGround } from '@mining-claims/core/alerts/ledger';
+import type { TenureRight } from '@mining-claims/core/claims/claim';
+import type { CellKey } from '@mining-claims/core/grids/staking-grid';
+import type { CellCondition } from '@mining-claims/core/ground/cell-conditions';
+import { formatReopening } from '@mining-claims/core/ground/reopening';
+import { formatNumber } from '@mining-claims/core/text/format-number';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
+
+/** The most that the staking calculator takes. */
+const MAX_PRICED_CELL_COUNT = 100;
+
+export type CellState = 'lapsed' | 'restricted' | 'restaked';
+
+export function getCellState(cell: CellCondition): CellState {
+  if (cell.heldBy.length > 0) return 'restaked';
+  return cell.restrictions.length > 0 || cell.isOutsideDesignatedArea ? 'restricted' : 'lapsed';
+}
+
+export function countCells({ lapses }: LapsedGround, state?: CellState): number {
+  return lapses
+    .flatMap((lapse) => lapse.cells)
+    .filter((cell) => state === undefined || getCellState(cell) === state).length;
+}
+
+function describeCell(cell: CellCondition): string {
+  if (cell.heldBy.length > 0)
+    return `Staked again as ${cell.heldBy.map((title) => title.tenureId).join(', ')}`;
+  const restrictions = cell.restrictions.map(({ label, name, effect }) => {
+    const prefix = effect === 'closed' ? 'Closed' : 'Conditions apply';
+    return `${prefix}: ${name ? `${name} (${label.toLowerCase()})` : label}`;
+  });
+  if (cell.isOutsideDesignatedArea) restrictions.push('Outside the designated staking areas');
+  return [...new Set(restrictions)].join('; ') || 'No claim listed';
+}
+
+export interface CellGroup {
+  state: CellState;
+  description: string;
+  cellIds: string[];
+}
+
+/** Groups the cells of which the same is true. */
+export function groupCells(cells: CellCondition[]): CellGroup[] {
+  const groups = new Map<string, CellGroup>();
+  for (const cell of cells) {
+    const description = describeCell(cell);
+    const group = groups.get(description) ?? {
+      state: getCellState(cell),
+      description,
+      cellIds: [],
+    };
+    group.cellIds.push(cell.cellId);
+    groups.set(description, group);
+  }
+  return [...groups.values()];
+}
+
+/** Returns null when no reopening is known and ahead, or when no cell is free to reopen. */
+export function describeReopening({ reopening, cells }: Lapse, today: CalendarDate): string | null {
+  const hasLapsedCell = cells.some((cell) => getCellState(cell) !== 'restaked');
+  return reopening && reopening.date >= today && hasLapsedCell ? formatReopening(reopening) : null;
+}
+
+/** Returns a few words on whether the ground can be staked. The gravest fact comes first. */
+export function summarizeGround(ground: LapsedGround, today: CalendarDate): string | null {
+  const restakedCount = countCells(ground, 'restaked');
+  const restrictedCount = countCells(ground, 'restricted');
+  if (restakedCount === countCells(ground)) return 'staked again';
+  if (restrictedCount > 0) return `${formatNumber(restrictedCount)} restricted`;
+  if (restakedCount > 0) return `${formatNumber(restakedCount)} staked again`;
+  if (ground.missingLayerNames.length > 0) return 'restrictions not checked';
+  const [reopening, ...others] = new Set(
+    ground.lapses.map((lapse) => describeReopening(lapse, today)),
+  );
+  return reopening && others.length === 0 ? `reopens ${reopening}` : null;
+}
+
+export interface PriceAction {
+  label: string;
+  params: { cellKeys: CellKey[]; tenureRight: TenureRight };
+}
+
+/** Returns one action for each right that has cells which are still unheld. */
+export function listPriceActions({ lapses }: LapsedGround): PriceAction[] {
+  const rights = [...new Set(lapses.map((lapse) => lapse.tenureRight))];
+  return rights.flatMap((tenureRight) => {
+    const cellKeys = lapses
+      .filter((lapse) => lapse.tenureRight === tenureRight)
+      .flatMap((lapse) => lapse.cells)
+      .filter((cell) => getCellState(cell) !== 'restaked')
+      .map((cell) => cell.cellKey);
+    if (cellKeys.length === 0) return [];
+    const quantity =
+      cellKeys.length > MAX_PRICED_CELL_COUNT ? `the first ${MAX_PRICED_CELL_COUNT}` : 'these';
+    return {
+      label: `Price ${quantity} ${rights.length > 1 ? `${tenureRight} ` : ''}cells`,
+      params: { cellKeys: cellKeys.slice(0, MAX_PRICED_CELL_COUNT), tenureRight },
+    };
+  });
+}
