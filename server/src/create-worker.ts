@@ -1,12 +1,12 @@
 import PgBoss from 'pg-boss';
 import type { Dependencies } from './dependencies';
+import { withImportSession } from './import/import-session';
 import { DELIVERY_JOB, SCHEDULED_JOBS, type ScheduledJob } from './jobs/job-definitions';
 import { isJobOverdue, isWorthRetrying } from './jobs/job-policy';
-import { withImportSession } from './import/import-session';
 import { runUnattendedJob } from './jobs/run-job';
 
 export interface Worker {
-  /** Registers the schedule, and queues each daily job that was missed while no worker ran. */
+  /** Registers the schedule, and queues each job that was missed while no worker ran. */
   start(): Promise<void>;
   /** Interrupts imports between steps, and waits for the running jobs to end. */
   stop(): Promise<void>;

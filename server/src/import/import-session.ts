@@ -1,10 +1,8 @@
 import { pipeline } from 'node:stream/promises';
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
-import Cursor from 'pg-cursor';
-import type { Database } from '../database/database';
-import type { Tables } from '../database/tables';
+import { COLUMN_TYPES, wrapPool, type Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { formatCopyChunks, type CopyRow } from './copy-format';
 
@@ -18,17 +16,10 @@ export interface ImportSession {
 /** The defaults suit short requests. An import hashes and sorts whole provinces, each once. */
 const SESSION_SETTINGS = `set work_mem = '128MB'; set temp_buffers = '256MB'; set jit = off`;
 
+/** Every query of the result runs on `client`. */
 function wrapClient(client: pg.Client): Database {
-  client.setTypeParser(pg.types.builtins.DATE, (date) => date);
-  client.setTypeParser(pg.types.builtins.INT8, Number);
   const pooledClient = Object.assign(client, { release() {} });
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool: { connect: async () => pooledClient, end: () => client.end() },
-      cursor: Cursor,
-    }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return wrapPool({ connect: async () => pooledClient, end: () => client.end() });
 }
 
 /**
@@ -51,7 +42,11 @@ export async function withImportSession<Result>(
   lockName: string,
   run: (session: ImportSession) => Promise<Result>,
 ): Promise<Result> {
-  const client = new pg.Client({ connectionString: settings.databaseUrl, keepAlive: true });
+  const client = new pg.Client({
+    connectionString: settings.databaseUrl,
+    keepAlive: true,
+    types: COLUMN_TYPES,
+  });
   // A lost connection also emits 'error', which would end the process if it had no listener.
   client.on('error', (error) => logger.warn(error));
   await client.connect();

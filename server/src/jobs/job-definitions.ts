@@ -5,6 +5,7 @@ import { deliverAlerts } from '../alerts/deliver-alerts';
 import { recordReminders } from '../alerts/record-reminders';
 import type { Dependencies } from '../dependencies';
 import { importProvince } from '../import/import-province';
+import { removeUnusedMedia } from '../media/remove-unused-media';
 import { removeOldPacks } from '../packs/remove-old-packs';
 import { removeOldTiles } from '../tiles/remove-old-tiles';
 import { deleteJobRunsBefore } from './job-repository';
@@ -74,6 +75,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   defineCleanupJob('remove-old-tiles', removeOldTiles),
   defineCleanupJob('remove-old-packs', removeOldPacks),
   defineCleanupJob('remove-expired-credentials', removeExpiredCredentials),
+  defineCleanupJob('remove-unused-media', removeUnusedMedia),
   defineCleanupJob('remove-old-job-runs', ({ database, clock }) =>
     deleteJobRunsBefore(database, subtractHours(clock.getNow(), JOB_LOG_RETENTION_HOURS)),
   ),
