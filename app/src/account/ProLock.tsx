@@ -1,26 +1,30 @@
-import Lock from 'lucide-react-native/icons/lock';
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StateView } from '../ui/StateView';
-import { useIsPro } from './entitlement';
-import type { ProFeature } from './pro-features';
-import { useProGate } from './use-pro-gate';
+import { entitlementAtom } from './entitlement';
+import { PRO_FEATURES, type ProFeature } from './pro-features';
+import { UnverifiedProState } from './UnverifiedProState';
 
-/** Renders `children` for a Pro user, or else what `feature` gives and the way to the Paywall. */
-export function ProLock({
-  feature,
-  children,
-}: {
+interface ProLockProps {
   feature: ProFeature;
   children: ReactNode;
-}): ReactNode {
-  const runWithPro = useProGate();
-  if (useIsPro()) return children;
+}
+
+/** Renders `children` for a Pro user, or else what `feature` gives and the way to the Paywall. */
+export function ProLock({ feature, children }: ProLockProps): ReactNode {
+  const navigation = useNavigation();
+  const entitlement = useAtomValue(entitlementAtom);
+  if (entitlement === 'pro') return children;
+  if (entitlement === 'unverified') return <UnverifiedProState />;
+  const { icon, title, description } = PRO_FEATURES[feature];
   return (
     <StateView
-      icon={Lock}
-      title="Pro"
-      message={feature}
-      action={{ label: 'See Pro', onPress: () => runWithPro(feature, () => {}) }}
+      icon={icon}
+      tone="warning"
+      title={title}
+      message={description}
+      action={{ label: 'See Pro', onPress: () => navigation.navigate('Paywall', { feature }) }}
     />
   );
 }

@@ -1,10 +1,29 @@
+import {
+  countOfflineHoursLeft,
+  getEntitlement,
+  type Entitlement,
+} from '@mining-claims/core/accounts/entitlement';
 import { atom, useAtomValue } from 'jotai';
-import { userAtom } from './session';
+import { servicesAtom } from '../state/services';
+import { sessionAtom } from './session';
 
-/** `unverified` is Pro that the server has not confirmed for too long: tools lock, saving does not. */
-export type Entitlement = 'free' | 'pro' | 'unverified';
+export type { Entitlement };
 
-export const entitlementAtom = atom<Entitlement>((get) => (get(userAtom)?.isPro ? 'pro' : 'free'));
+/** `AccountEffects` increments this as time passes, so that the atoms below read the clock again. */
+export const clockTickAtom = atom(0);
+
+export const entitlementAtom = atom<Entitlement>((get) => {
+  get(clockTickAtom);
+  return getEntitlement(get(sessionAtom), get(servicesAtom).clock.getNow());
+});
+
+/** Whole hours, rounded up, until Pro becomes unverified. Null unless the entitlement is `pro`. */
+export const offlineHoursLeftAtom = atom((get) => {
+  get(clockTickAtom);
+  const session = get(sessionAtom);
+  if (!session || get(entitlementAtom) !== 'pro') return null;
+  return Math.ceil(countOfflineHoursLeft(session, get(servicesAtom).clock.getNow()));
+});
 
 export function useIsPro(): boolean {
   return useAtomValue(entitlementAtom) === 'pro';

@@ -1,3 +1,4 @@
+import { COORDINATE_FORMATS } from '@mining-claims/core/coordinates/format-coordinate';
 import { UNIT_SYSTEMS } from '@mining-claims/core/text/format-measure';
 import { z } from 'zod';
 import { createPersistedAtom } from '../state/persisted-atom';
@@ -6,6 +7,6 @@ export const unitsAtom = createPersistedAtom('units', z.enum(UNIT_SYSTEMS), 'met
 
 export const coordinateFormatAtom = createPersistedAtom(
   'coordinate-format',
-  z.enum(['decimal', 'degrees-minutes', 'dms', 'utm']),
+  z.enum(COORDINATE_FORMATS),
   'utm',
 );

@@ -1,0 +1,113 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ClaimsIllustration, ILLUSTRATION_BACKGROUND } from '../onboarding/ClaimsIllustration';
+import { IconButton } from '../ui/Button';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { createUseStyles, RADIUS, SPACING, THEMES, TOUCH_TARGET } from '../ui/theme';
+
+interface HeroScreenProps {
+  /** Shown above `title`. */
+  badge?: ReactNode;
+  title: string;
+  subtitle: string;
+  onClose(): void;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
+}
+
+/** A screen that opens with a headline over the claims illustration, which the keyboard collapses. */
+export function HeroScreen({
+  badge,
+  title,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: HeroScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isCollapsed = useIsKeyboardVisible();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={[styles.statusBar, { height: insets.top }]} />
+      <View style={styles.screen}>
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+          <Column gap="sm" justify="flex-end" style={isCollapsed ? styles.bar : styles.hero}>
+            {!isCollapsed && <ClaimsIllustration />}
+            {!isCollapsed && <View style={styles.scrim} />}
+            {!isCollapsed && badge && <Row>{badge}</Row>}
+            <Text role="heading" variant={isCollapsed ? 'headline' : 'title'} style={styles.heroText}>
+              {title}
+            </Text>
+            {!isCollapsed && <Text style={styles.heroText}>{subtitle}</Text>}
+          </Column>
+          <Column gap="lg" style={styles.body}>
+            {children}
+          </Column>
+        </ScrollView>
+        <View style={styles.close}>
+          <IconButton icon={X} label="Close" isFilled onPress={onClose} />
+        </View>
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={{ height: isCollapsed ? 0 : insets.bottom }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  statusBar: { backgroundColor: ILLUSTRATION_BACKGROUND },
+  hero: {
+    minHeight: 220,
+    paddingHorizontal: 20,
+    paddingTop: TOUCH_TARGET + SPACING.lg,
+    paddingBottom: 20 + RADIUS.sheet,
+    overflow: 'hidden',
+    backgroundColor: ILLUSTRATION_BACKGROUND,
+  },
+  bar: {
+    padding: 20,
+    paddingRight: TOUCH_TARGET + SPACING.lg,
+    paddingBottom: SPACING.lg + RADIUS.sheet,
+    backgroundColor: ILLUSTRATION_BACKGROUND,
+  },
+  scrim: { position: 'absolute', inset: 0, opacity: 0.55, backgroundColor: ILLUSTRATION_BACKGROUND },
+  heroText: { color: THEMES.dark.colors.text },
+  body: {
+    marginTop: -RADIUS.sheet,
+    padding: SPACING.lg,
+    paddingTop: 20,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  close: { position: 'absolute', top: SPACING.xs, right: 10 },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
