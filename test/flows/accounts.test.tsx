@@ -276,7 +276,9 @@ describe('paywall', () => {
     await press('Subscribe');
 
     await waitFor(() => expect(purchasePlan).toHaveBeenCalled());
-    expect(await screen.findByRole('button', { name: 'Subscribe', disabled: false })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Subscribe', disabled: false }),
+    ).toBeOnTheScreen();
   });
 
   test('loads the plans on Retry after the server was unreachable', async () => {

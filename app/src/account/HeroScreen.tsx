@@ -56,7 +56,11 @@ export function HeroScreen({
             {!isCollapsed && <ClaimsIllustration />}
             {!isCollapsed && <View style={styles.scrim} />}
             {!isCollapsed && badge && <Row>{badge}</Row>}
-            <Text role="heading" variant={isCollapsed ? 'headline' : 'title'} style={styles.heroText}>
+            <Text
+              role="heading"
+              variant={isCollapsed ? 'headline' : 'title'}
+              style={styles.heroText}
+            >
               {title}
             </Text>
             {!isCollapsed && <Text style={styles.heroText}>{subtitle}</Text>}
@@ -92,7 +96,12 @@ const useStyles = createUseStyles((colors) => ({
     paddingBottom: SPACING.lg + RADIUS.sheet,
     backgroundColor: ILLUSTRATION_BACKGROUND,
   },
-  scrim: { position: 'absolute', inset: 0, opacity: 0.55, backgroundColor: ILLUSTRATION_BACKGROUND },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.55,
+    backgroundColor: ILLUSTRATION_BACKGROUND,
+  },
   heroText: { color: THEMES.dark.colors.text },
   body: {
     marginTop: -RADIUS.sheet,

@@ -45,7 +45,13 @@ const LISTED_FEATURES: ProFeature[] = [
   'unlimited-saves',
 ];
 
-function PlansUnavailableNotice({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+function PlansUnavailableNotice({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): void;
+}): ReactNode {
   const action = { label: 'Retry', onPress: onRetry };
   return error instanceof NetworkError ? (
     <Notice
@@ -91,14 +97,19 @@ function ProOffer({ feature }: { feature: ProFeature | undefined }): ReactNode {
         {plan && <PlanPicker plans={plans} selectedPlanId={plan.id} onSelect={selectPlan} />}
         {!plan && plansQuery.isValidating && <SkeletonList rowCount={2} />}
         {!plan && !plansQuery.isValidating && (
-          <PlansUnavailableNotice error={plansQuery.error} onRetry={() => void plansQuery.mutate()} />
+          <PlansUnavailableNotice
+            error={plansQuery.error}
+            onRetry={() => void plansQuery.mutate()}
+          />
         )}
       </Column>
       <Section title={feature ? 'Also in Pro' : 'In Pro'}>
-        {LISTED_FEATURES.filter((listedFeature) => listedFeature !== feature).map((listedFeature) => {
-          const { description: subtitle, ...row } = PRO_FEATURES[listedFeature];
-          return <ListRow key={listedFeature} {...row} subtitle={subtitle} />;
-        })}
+        {LISTED_FEATURES.filter((listedFeature) => listedFeature !== feature).map(
+          (listedFeature) => {
+            const { description: subtitle, ...row } = PRO_FEATURES[listedFeature];
+            return <ListRow key={listedFeature} {...row} subtitle={subtitle} />;
+          },
+        )}
       </Section>
       <Button
         variant="secondary"

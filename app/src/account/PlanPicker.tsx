@@ -19,7 +19,9 @@ export const PLAN_LABELS: Record<PlanId, { name: string; period: string }> = {
 function getAnnualSavingPercent(plans: Plan[]): number {
   const annualPrice = plans.find(({ id }) => id === 'pro_annual')?.price;
   const monthlyPrice = plans.find(({ id }) => id === 'pro_monthly')?.price;
-  return annualPrice && monthlyPrice ? Math.floor(100 * (1 - annualPrice / (12 * monthlyPrice))) : 0;
+  return annualPrice && monthlyPrice
+    ? Math.floor(100 * (1 - annualPrice / (12 * monthlyPrice)))
+    : 0;
 }
 
 interface PlanPickerProps {

@@ -8,7 +8,11 @@ import { useUser } from './session';
 export type SignInParams = { isOnboarding?: boolean; isNewAccountExpected?: boolean } | undefined;
 
 /** Sign-in, sign-up and password reset. Goes back once the user is signed in. */
-export function SignInScreen({ route: { params } }: { route: { params: SignInParams } }): ReactNode {
+export function SignInScreen({
+  route: { params },
+}: {
+  route: { params: SignInParams };
+}): ReactNode {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const expiredUser = useUser();

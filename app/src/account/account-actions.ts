@@ -36,7 +36,11 @@ export async function requestCode(
   return challengeId;
 }
 
-export async function confirmCode(store: AppStore, challengeId: string, code: string): Promise<void> {
+export async function confirmCode(
+  store: AppStore,
+  challengeId: string,
+  code: string,
+): Promise<void> {
   const session = await store.get(apiAtom).request('/auth/confirm', sessionSchema, {
     method: 'POST',
     body: { challengeId, code },
@@ -85,7 +89,9 @@ export async function deleteAccount(store: AppStore, password: string): Promise<
   const user = store.get(userAtom);
   if (!user) return;
   try {
-    await store.get(apiAtom).request('/account', z.null(), { method: 'DELETE', body: { password } });
+    await store
+      .get(apiAtom)
+      .request('/account', z.null(), { method: 'DELETE', body: { password } });
   } catch (error) {
     // An earlier attempt succeeded, and its response was lost.
     if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;

@@ -62,7 +62,12 @@ export async function loadSession(store: AppStore): Promise<void> {
   store.set(sessionAtom, storedSessionSchema.nullable().catch(null).parse(storedValue));
 }
 
-function saveSession(store: AppStore, session: Session, verifiedAt: Date, isExpired = false): Promise<void> {
+function saveSession(
+  store: AppStore,
+  session: Session,
+  verifiedAt: Date,
+  isExpired = false,
+): Promise<void> {
   const storedSession = { ...session, verifiedAt: verifiedAt.toISOString(), isExpired };
   store.set(sessionAtom, storedSession);
   return storeSession(store.get(servicesAtom).secureStorage, storedSession, verifiedAt);

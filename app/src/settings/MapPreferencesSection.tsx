@@ -85,8 +85,16 @@ export function MapPreferencesSection(): ReactNode {
   return (
     <>
       <Section title="Map">
-        <ValueRow label="Province" value={province.name} onPress={() => setOpenPicker('Province')} />
-        <ValueRow label="Units" value={UNIT_LABELS[units].title} onPress={() => setOpenPicker('Units')} />
+        <ValueRow
+          label="Province"
+          value={province.name}
+          onPress={() => setOpenPicker('Province')}
+        />
+        <ValueRow
+          label="Units"
+          value={UNIT_LABELS[units].title}
+          onPress={() => setOpenPicker('Units')}
+        />
         <ValueRow
           label="Coordinates"
           value={FORMAT_NAMES[format]}
