@@ -351,7 +351,7 @@ describe('settings', () => {
     phone.services.calendar.permission = 'denied';
     await openSettings();
 
-    await press(/^Calendar.*Off/);
+    await press('Calendar');
 
     expect(phone.services.system.openAppSettings).toHaveBeenCalled();
   });

@@ -13,7 +13,8 @@ async function discoverPrivateRoutes() {
   async function recordRoutes(instance) {
     instance.addHook('onRoute', ({ method, url, config }) => {
       const access = url.startsWith(PRO_TILE_PREFIX) ? 'pro' : config.access;
-      if (access !== 'public') routes.push(...[method].flat().map((name) => ({ method: name, url, access })));
+      if (access !== 'public')
+        routes.push(...[method].flat().map((name) => ({ method: name, url, access })));
     });
   }
   recordRoutes[Symbol.for('skip-override')] = true;
@@ -23,7 +24,13 @@ async function discoverPrivateRoutes() {
 }
 
 /** Requests each of `routes`, and describes the responses that do not have `expectedStatus`. */
-async function listUnexpectedResponses(server, routes, token, expectedStatus, userId = randomUUID()) {
+async function listUnexpectedResponses(
+  server,
+  routes,
+  token,
+  expectedStatus,
+  userId = randomUUID(),
+) {
   expect(routes).not.toHaveLength(0);
   const descriptions = [];
   for (const { method, url } of routes) {
@@ -87,7 +94,9 @@ test('every Pro route refuses a free user', async () => {
   const { userId, session } = await createTestUser(backend);
   const proRoutes = routes.filter(({ access }) => access === 'pro');
 
-  expect(await listUnexpectedResponses(server, proRoutes, session.accessToken, 403, userId)).toEqual([]);
+  expect(
+    await listUnexpectedResponses(server, proRoutes, session.accessToken, 403, userId),
+  ).toEqual([]);
 });
 
 test('only the Pro tile route accepts a tile token', async () => {
@@ -105,7 +114,10 @@ test('a tile token stops working when Pro lapses', async () => {
   const { session } = await createTestUser(backend, { isPro: true });
   const tileRoutes = routes.filter(({ url }) => url.startsWith(PRO_TILE_PREFIX));
 
-  await backend.database.updateTable('users').set({ proExpiresAt: backend.clock.getNow() }).execute();
+  await backend.database
+    .updateTable('users')
+    .set({ proExpiresAt: backend.clock.getNow() })
+    .execute();
 
   expect(await listUnexpectedResponses(server, tileRoutes, session.tileToken, 403)).toEqual([]);
 });

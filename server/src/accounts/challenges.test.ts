@@ -56,7 +56,9 @@ describe('sign-up', () => {
   test('refuses an address that holds a second mail header', async () => {
     const { server } = await createTestServer();
 
-    const response = await requestCode(server, 'sign-up', { email: `${EMAIL}\nBcc: a@example.com` });
+    const response = await requestCode(server, 'sign-up', {
+      email: `${EMAIL}\nBcc: a@example.com`,
+    });
 
     expect(response.statusCode).toBe(400);
   });
@@ -189,7 +191,9 @@ describe('code', () => {
     const servers = [api.server, await createSecondServer(api.backend)];
     const challenge = await startChallenge(api, 'sign-up');
 
-    await Promise.all([0, 1, 0, 1, 0].map((index) => confirmCode(servers[index], withWrongCode(challenge))));
+    await Promise.all(
+      [0, 1, 0, 1, 0].map((index) => confirmCode(servers[index], withWrongCode(challenge))),
+    );
 
     expect((await confirmCode(api.server, challenge)).json().code).toBe('code_expired');
   });

@@ -15,7 +15,12 @@ test('stores the current province', async () => {
   const { backend, server } = await createTestServer();
   const { headers } = await createTestUser(backend);
 
-  await server.inject({ method: 'PATCH', url: '/account', headers, payload: { currentProvince: 'BC' } });
+  await server.inject({
+    method: 'PATCH',
+    url: '/account',
+    headers,
+    payload: { currentProvince: 'BC' },
+  });
 
   const response = await server.inject({ url: '/account', headers });
   expect(response.json().user.currentProvince).toBe('BC');

@@ -22,11 +22,23 @@ const TRANSACTION = {
 
 /** The production environments, without the two requests to Apple: revocation checks and the status API. */
 function createVerifier(getAllSubscriptionStatuses = async () => ({})) {
-  const credentials = { ...APP, privateKey: '', keyId: '', issuerId: '', rootCertificates: [rootCertificate] };
+  const credentials = {
+    ...APP,
+    privateKey: '',
+    keyId: '',
+    issuerId: '',
+    rootCertificates: [rootCertificate],
+  };
   return createAppStoreVerifier(
     createAppStoreEnvironments(credentials).map(({ name }) => ({
       name,
-      verifier: new SignedDataVerifier([rootCertificate], false, name, APP.bundleId, APP.appAppleId),
+      verifier: new SignedDataVerifier(
+        [rootCertificate],
+        false,
+        name,
+        APP.bundleId,
+        APP.appAppleId,
+      ),
       client: { getAllSubscriptionStatuses },
     })),
   );
@@ -37,7 +49,11 @@ async function fetchWithStatus(status, transaction = {}, renewal = {}) {
     status,
     originalTransactionId: '1000',
     signedTransactionInfo: await signPayload({ ...TRANSACTION, ...transaction }),
-    signedRenewalInfo: await signPayload({ environment: 'Production', autoRenewStatus: 1, ...renewal }),
+    signedRenewalInfo: await signPayload({
+      environment: 'Production',
+      autoRenewStatus: 1,
+      ...renewal,
+    }),
   };
   const verifier = createVerifier(async () => ({ data: [{ lastTransactions: [latest] }] }));
   return verifier.fetchSubscription('Production:1000');
@@ -55,10 +71,17 @@ test.each([
   ['from StoreKit testing in Xcode', () => signPayload({ ...TRANSACTION, environment: 'Xcode' })],
   [
     'of the fake gateway',
-    () => encodeFakePurchase({ planId: 'pro_annual', accountId: null, expiresAt: EXPIRY.toISOString() }),
+    () =>
+      encodeFakePurchase({
+        planId: 'pro_annual',
+        accountId: null,
+        expiresAt: EXPIRY.toISOString(),
+      }),
   ],
 ])('refuses a transaction %s', async (_description, createToken) => {
-  await expect(createVerifier().readPurchase(await createToken())).rejects.toThrow(VerificationError);
+  await expect(createVerifier().readPurchase(await createToken())).rejects.toThrow(
+    VerificationError,
+  );
 });
 
 test('maps an active subscription', async () => {
@@ -73,7 +96,9 @@ test('maps an active subscription', async () => {
 test('extends a subscription to the end of its grace period', async () => {
   const renewal = { gracePeriodExpiresDate: GRACE_EXPIRY.getTime() };
 
-  expect((await fetchWithStatus(Status.BILLING_GRACE_PERIOD, {}, renewal)).expiresAt).toEqual(GRACE_EXPIRY);
+  expect((await fetchWithStatus(Status.BILLING_GRACE_PERIOD, {}, renewal)).expiresAt).toEqual(
+    GRACE_EXPIRY,
+  );
 });
 
 test('gives a refunded subscription no expiry', async () => {
@@ -81,7 +106,9 @@ test('gives a refunded subscription no expiry', async () => {
 });
 
 test('refuses a product that is not a plan', async () => {
-  await expect(fetchWithStatus(Status.ACTIVE, { productId: 'tip' })).rejects.toThrow(VerificationError);
+  await expect(fetchWithStatus(Status.ACTIVE, { productId: 'tip' })).rejects.toThrow(
+    VerificationError,
+  );
 });
 
 test('reports the status of a failed API request', async () => {
@@ -93,7 +120,11 @@ test('reports the status of a failed API request', async () => {
 });
 
 test('reads the subscription of a notification', async () => {
-  const data = { ...APP, environment: 'Production', signedTransactionInfo: await signPayload(TRANSACTION) };
+  const data = {
+    ...APP,
+    environment: 'Production',
+    signedTransactionInfo: await signPayload(TRANSACTION),
+  };
   const body = { signedPayload: await signPayload({ notificationType: 'DID_RENEW', data }) };
 
   expect(await createVerifier().readNotification({ body })).toBe('Production:1000');
@@ -108,7 +139,9 @@ test('accepts a test notification, which has no subscription', async () => {
 
 test('refuses a notification of another certificate authority', async () => {
   const data = { ...APP, environment: 'Production' };
-  const body = { signedPayload: await createAppStoreSigner().signPayload({ notificationType: 'REFUND', data }) };
+  const body = {
+    signedPayload: await createAppStoreSigner().signPayload({ notificationType: 'REFUND', data }),
+  };
 
   await expect(createVerifier().readNotification({ body })).rejects.toThrow(VerificationError);
 });

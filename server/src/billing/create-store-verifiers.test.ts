@@ -39,7 +39,9 @@ test('creates both verifiers from their variables', async () => {
     APP_STORE_ISSUER_ID: 'issuer',
     APP_STORE_BUNDLE_ID: 'com.example.claims',
     APP_STORE_APP_ID: '123',
-    APP_STORE_ROOT_CERTIFICATE_FILE: await writeTemporaryFile(createAppStoreSigner().rootCertificate),
+    APP_STORE_ROOT_CERTIFICATE_FILE: await writeTemporaryFile(
+      createAppStoreSigner().rootCertificate,
+    ),
     GOOGLE_PLAY_KEY_FILE: await writeTemporaryFile(JSON.stringify(serviceAccount)),
     GOOGLE_PLAY_PACKAGE_NAME: 'com.example.claims',
     GOOGLE_PLAY_PUSH_EMAIL: 'push@example.com',

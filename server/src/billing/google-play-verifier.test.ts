@@ -16,13 +16,17 @@ const googleKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
 /** Points Google's clients at a loopback server that knows the purchase token `known`. */
 async function createVerifier(subscriptionState = 'SUBSCRIPTION_STATE_ACTIVE') {
   const google = Fastify({ forceCloseConnections: true });
-  google.get('/certs', () => ({ key1: googleKeys.publicKey.export({ type: 'spki', format: 'pem' }) }));
+  google.get('/certs', () => ({
+    key1: googleKeys.publicKey.export({ type: 'spki', format: 'pem' }),
+  }));
   const tokensPath = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases/subscriptionsv2/tokens`;
   google.get(`${tokensPath}/unauthorized`, (_request, reply) => reply.status(401).send({}));
   google.get(`${tokensPath}/known`, () => ({
     subscriptionState,
     externalAccountIdentifiers: { obfuscatedExternalAccountId: 'user-id' },
-    lineItems: [{ productId: 'pro_annual', expiryTime: EXPIRY, autoRenewingPlan: { autoRenewEnabled: true } }],
+    lineItems: [
+      { productId: 'pro_annual', expiryTime: EXPIRY, autoRenewingPlan: { autoRenewEnabled: true } },
+    ],
   }));
   const rootUrl = await google.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => google.close());
@@ -51,7 +55,9 @@ async function createPush(notification, claims = {}, privateKey = googleKeys.pri
     .setIssuedAt()
     .setExpirationTime('1h')
     .sign(privateKey);
-  const data = Buffer.from(JSON.stringify({ packageName: PACKAGE_NAME, ...notification })).toString('base64');
+  const data = Buffer.from(JSON.stringify({ packageName: PACKAGE_NAME, ...notification })).toString(
+    'base64',
+  );
   return { body: { message: { data } }, authorization: `Bearer ${idToken}` };
 }
 
@@ -105,7 +111,10 @@ test.each([
   ['no token', async () => ({ ...(await createPush({})), authorization: undefined })],
   ['another service account', () => createPush({}, { email: 'other@example.com' })],
   ['another audience', () => createPush({}, { aud: 'https://other.example.com' })],
-  ['another key', () => createPush({}, {}, generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey)],
+  [
+    'another key',
+    () => createPush({}, {}, generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey),
+  ],
 ])('refuses a push with %s', async (_description, createRequest) => {
   const verifier = await createVerifier();
 

@@ -14,7 +14,9 @@ async function createBuyer({ isPro = false, hasAccountId = true } = {}) {
   const { userId } = await createTestUser(backend, { isPro, email: 'buyer@example.com' });
   const accountId = hasAccountId ? userId : null;
   const token = encodeFakePurchase({ planId: 'pro_monthly', accountId, expiresAt: FIRST_EXPIRY });
-  const getHeaders = async (id) => ({ authorization: `Bearer ${await createAccessToken(backend, id)}` });
+  const getHeaders = async (id) => ({
+    authorization: `Bearer ${await createAccessToken(backend, id)}`,
+  });
   return {
     backend,
     server,
@@ -26,7 +28,11 @@ async function createBuyer({ isPro = false, hasAccountId = true } = {}) {
         payload: { store: 'app-store', token },
       }),
     sendNotification: () =>
-      server.inject({ method: 'POST', url: '/billing/notifications/app-store', payload: { token } }),
+      server.inject({
+        method: 'POST',
+        url: '/billing/notifications/app-store',
+        payload: { token },
+      }),
     updateStore: (change) => backend.storeVerifiers.updateSubscription(token, change),
     getUser: async (id = userId) =>
       (await server.inject({ url: '/account', headers: await getHeaders(id) })).json().user,
@@ -149,7 +155,8 @@ describe('notification', () => {
 
   test('answers 503 while the store fails, so that it is sent again', async () => {
     const { backend, sendNotification } = await createBuyer();
-    backend.storeVerifiers['app-store'].fetchSubscription = () => Promise.reject(new Error('timeout'));
+    backend.storeVerifiers['app-store'].fetchSubscription = () =>
+      Promise.reject(new Error('timeout'));
 
     expect((await sendNotification()).statusCode).toBe(503);
   });
@@ -169,7 +176,9 @@ describe('grant-pro', () => {
   async function runGrantPro(backend, email, days) {
     const log = vi.spyOn(console, 'log').mockImplementation(() => {});
     try {
-      await createCli(backend).parseAsync(['grant-pro', '--email', email, '--days', days], { from: 'user' });
+      await createCli(backend).parseAsync(['grant-pro', '--email', email, '--days', days], {
+        from: 'user',
+      });
       return JSON.parse(log.mock.calls[0][0]);
     } finally {
       log.mockRestore();

@@ -21,7 +21,8 @@ jest.mock('expo-modules-core', () => {
   const actual = jest.requireActual('expo-modules-core');
   return {
     ...actual,
-    requireNativeModule: (name) => (name === 'ExpoIap' ? mockModule : actual.requireNativeModule(name)),
+    requireNativeModule: (name) =>
+      name === 'ExpoIap' ? mockModule : actual.requireNativeModule(name),
   };
 });
 
@@ -38,7 +39,10 @@ function buildOffer(offerTokenAndroid, displayPrice, price, phaseCount) {
 function buildProduct(id, displayPrice, price) {
   const product = { id, type: 'subs', platform: Platform.OS, displayPrice, price };
   if (isIos) return product;
-  const subscriptionOffers = [buildOffer('trial', 'Free', 0, 2), buildOffer('base', displayPrice, price, 1)];
+  const subscriptionOffers = [
+    buildOffer('trial', 'Free', 0, 2),
+    buildOffer('base', displayPrice, price, 1),
+  ];
   return { ...product, displayPrice: 'Free', price: 0, subscriptionOffers };
 }
 
@@ -89,7 +93,10 @@ test('attaches the account to the purchase request', async () => {
   expect(mockModule.requestPurchase.mock.calls[0][0]).toMatchObject(
     isIos
       ? { request: { apple: { sku: 'pro_annual', appAccountToken: ACCOUNT_ID } } }
-      : { obfuscatedAccountId: ACCOUNT_ID, subscriptionOffers: [{ sku: 'pro_annual', offerToken: 'base' }] },
+      : {
+          obfuscatedAccountId: ACCOUNT_ID,
+          subscriptionOffers: [{ sku: 'pro_annual', offerToken: 'base' }],
+        },
   );
 });
 
@@ -121,7 +128,9 @@ test.each([
 test('rejects for another store error and removes its listeners', async () => {
   mockModule.requestPurchase.mockRejectedValue({ code: 'network-error', message: 'Offline' });
 
-  await expect(gateway.purchasePlan('pro_annual', ACCOUNT_ID)).rejects.toMatchObject({ code: 'network-error' });
+  await expect(gateway.purchasePlan('pro_annual', ACCOUNT_ID)).rejects.toMatchObject({
+    code: 'network-error',
+  });
   expect(mockListeners.size).toBe(0);
 });
 
@@ -134,7 +143,10 @@ test('restores the current subscriptions', async () => {
 test('lists only unfinished purchases', async () => {
   const unfinished = buildPurchase({ purchaseToken: 'unfinished', isAcknowledgedAndroid: false });
   mockModule.getPendingTransactionsIOS.mockResolvedValue([unfinished]);
-  mockModule.getAvailableItems.mockResolvedValue([unfinished, buildPurchase({ isAcknowledgedAndroid: true })]);
+  mockModule.getAvailableItems.mockResolvedValue([
+    unfinished,
+    buildPurchase({ isAcknowledgedAndroid: true }),
+  ]);
 
   expect(await gateway.listUnfinishedPurchases()).toMatchObject([{ token: 'unfinished' }]);
 });
