@@ -50,7 +50,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: [...TEST_FILES, '*.config.ts'],
+    ignores: [...TEST_FILES, '**/*.config.ts'],
     languageOptions: {
       parserOptions: {
         project: ['core/tsconfig.json', 'tsconfig.node.json', 'tsconfig.app.json'],
@@ -129,7 +129,7 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: ['**/*.cjs'],
+    files: ['**/*.cjs', '**/metro.config.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { process: 'readonly', __filename: 'readonly', __dirname: 'readonly' },
@@ -143,7 +143,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TEST_FILES, '**/*.cjs', 'app/assets/**'],
+    files: [...TEST_FILES, '**/*.cjs', '**/metro.config.js', 'app/assets/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );

@@ -56,16 +56,19 @@ export function LayerRow({
         >
           <LayerSymbol layer={layer} />
           <Column isFlexible>
-            <Text weight="semibold">{layer.name}</Text>
+            <Row gap="xs">
+              <Text weight="semibold" style={styles.name}>
+                {layer.name}
+              </Text>
+              {!isLocked && (
+                <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={14} color="textSecondary" />
+              )}
+            </Row>
             <Text variant="caption" color={limitation ? 'warning' : 'textSecondary'}>
               {limitation ?? layer.description}
             </Text>
           </Column>
-          {isLocked ? (
-            <ProBadge />
-          ) : (
-            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="textSecondary" />
-          )}
+          {isLocked && <ProBadge />}
         </Touchable>
         {!isLocked && (
           <Switch label={layer.name} isOn={setting.isVisible} onChange={setVisibility} />
@@ -105,5 +108,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  name: { flexShrink: 1 },
   details: { paddingBottom: SPACING.md },
 });

@@ -20,6 +20,7 @@ import { Touchable } from '../ui/Touchable';
 import type { TabParams } from './params';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { ToolsScreen } from './ToolsScreen';
+import { useDeepLinks } from './use-deep-links';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -67,6 +68,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function TabNavigator(): ReactNode {
+  useDeepLinks();
   return (
     <>
       <Tabs.Navigator

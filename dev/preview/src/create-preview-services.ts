@@ -1,5 +1,7 @@
 import type { PlatformServices } from '@mining-claims/app/src/platform/platform-services';
 import { createBaseStandIns, type BaseStandIns } from '../../stand-ins/create-base-stand-ins';
+import { createDevClock } from '../../stand-ins/dev-clock';
+import { createFakeClock } from '../../stand-ins/fake-clock';
 import { createKeyValueStorage } from '../../stand-ins/key-value-storage';
 import { createBrowserFileStorage } from './browser-file-storage';
 import { createBrowserPackStorage } from './browser-pack-storage';
@@ -19,12 +21,9 @@ declare global {
 export function createPreviewServices(): PlatformServices {
   const query = new URLSearchParams(location.search);
   const fixedInstant = query.get('now');
-  const clock = { getNow: () => new Date(fixedInstant ?? Date.now()) };
-  const standIns = createBaseStandIns(
-    query.get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? '',
-    clock,
-    (url, init) => fetch(url, init),
-  );
+  const apiUrl = query.get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
+  const clock = fixedInstant ? createFakeClock(fixedInstant) : createDevClock(apiUrl);
+  const standIns = createBaseStandIns(apiUrl, clock, (url, init) => fetch(url, init));
   standIns.connectivity.update({ isOnline: !query.has('offline') });
   addEventListener('online', () => standIns.connectivity.update({ isOnline: true }));
   addEventListener('offline', () => standIns.connectivity.update({ isOnline: false }));

@@ -123,7 +123,7 @@ export function buildAreaLayers(
   const id = from.source;
   const color = matchColor(classes);
   const fillOpacity = {
-    solid: scheme === 'dark' ? 0.3 : 0.75,
+    solid: scheme === 'dark' ? 0.28 : 0.62,
     tint: 0.28,
     hatch: 0.08,
     outline: 0.04,

@@ -1,6 +1,8 @@
+import { setAccessToken } from '@rnmapbox/maps';
 import type { PlatformServices } from '../platform-services';
 import { nativeConnectivity } from './connectivity';
 import { nativeLocation } from './location';
+import { MapboxMapView } from './mapbox/MapboxMapView';
 import { createNativeSecureStorage } from './secure-storage';
 import { nativeSettingsStorage } from './settings-storage';
 import { nativeSystem } from './system';
@@ -19,11 +21,13 @@ interface BuildSettings {
 }
 
 export function createNativeServices({ apiUrl, mapboxToken }: BuildSettings): PlatformServices {
+  // The native SDK needs a token even for the app's own base style.
+  if (mapboxToken) void setAccessToken(mapboxToken);
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     fetch: (url, init) => fetch(url, init),
     clock: { getNow: () => new Date() },
-    MapView: mapboxToken ? null : null,
+    MapView: mapboxToken ? MapboxMapView : null,
     hasMapboxStyles: true,
     connectivity: nativeConnectivity,
     location: nativeLocation,
