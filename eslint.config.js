@@ -83,7 +83,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       ...restrictImports({
-        group: ['node:*', 'react', 'react-native', 'expo*'],
+        group: ['node:*', 'react', 'react-native', 'expo', 'expo-*'],
         message: 'core/ is pure TypeScript.',
       }),
       'no-restricted-syntax': [

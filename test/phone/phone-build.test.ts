@@ -69,9 +69,10 @@ describe('the generated native projects', () => {
       cpSync(path.join(APP_DIRECTORY, name), path.join(projectDirectory, name), {
         recursive: true,
       });
+    // Beside the project, as in the workspace: autolinking takes every module of a project's own node_modules.
     symlinkSync(
       path.join(ROOT_DIRECTORY, 'node_modules'),
-      path.join(projectDirectory, 'node_modules'),
+      path.join(outputDirectory, 'node_modules'),
     );
     await runExpo(projectDirectory, ['prebuild', '--no-install']);
   });

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { createUseStyles, FONTS, RADIUS, SPACING, useTheme } from './theme';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   /** For a search box, whose icon and placeholder say what it is. */
   isLabelHidden?: boolean;
@@ -33,7 +34,7 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const Input = (isInSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   return (
     <Column style={styles.field}>
       {!isLabelHidden && (

@@ -64,15 +64,7 @@ export const TONES = {
 } as const satisfies Record<string, { text: ColorName; background: ColorName }>;
 export type Tone = keyof typeof TONES;
 
-/** The same in both colour schemes. */
-export const CLAIM_COLORS = {
-  active: '#0F8B8D',
-  expiring_year: '#F2A900',
-  expiring_90: '#D1264F',
-  expired: '#7C8580',
-  removed: '#7C8580',
-  pending: '#7A5CC4',
-};
+export { CLAIM_COLORS } from './claim-colors';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, card: 16, sheet: 24, pill: 999 };

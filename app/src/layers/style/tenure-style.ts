@@ -3,7 +3,7 @@ import { EXPIRING_SOON_DAYS, EXPIRING_YEAR_DAYS } from '@mining-claims/core/clai
 import { MAX_OVERVIEW_ZOOM } from '@mining-claims/core/tiles/tile-properties';
 import { toEpochDay, type CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { MapLayer } from '../../platform/map-view';
-import { CLAIM_COLORS } from '../../ui/theme';
+import { CLAIM_COLORS } from '../../ui/claim-colors';
 import { CLOSED_TENURE_COLOR, getImageName } from '../symbol-shapes';
 import { BASE_COLORS } from './colors';
 import type { StyleContext } from './style-context';

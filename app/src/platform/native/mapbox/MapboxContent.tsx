@@ -13,22 +13,16 @@ import {
   Terrain,
   VectorSource,
 } from '@rnmapbox/maps';
-import type { GeoJSON } from 'geojson';
-import {
-  memo,
-  useMemo,
-  type ComponentProps,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { FeatureCollection } from 'geojson';
+import { createElement, memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import type { MapContent, MapLayer, MapSource } from '../../map-view';
 
 /** An invisible layer on top of the base style. Each content layer sits above the previous one. */
 const ANCHOR_LAYER_ID = 'content-anchor';
 const TERRAIN_EXAGGERATION = 1.4;
+const MAX_ZOOM = 22;
 
-const LAYER_COMPONENTS = {
+const LAYER_COMPONENTS: Record<MapLayer['type'], unknown> = {
   background: BackgroundLayer,
   fill: FillLayer,
   line: LineLayer,
@@ -38,6 +32,11 @@ const LAYER_COMPONENTS = {
   raster: RasterLayer,
   hillshade: HillshadeLayer,
 };
+
+interface StackedLayer {
+  layer: MapLayer;
+  aboveLayerId: string;
+}
 
 /** `fill-color` becomes `fillColor`, as the library's `style` prop spells it. */
 function toCamelCaseKeys(properties: object): Record<string, unknown> {
@@ -49,71 +48,49 @@ function toCamelCaseKeys(properties: object): Record<string, unknown> {
   );
 }
 
-interface StyleLayerProps {
-  layer: MapLayer;
-  aboveLayerId: string;
-  font: string | null;
-}
-
-const StyleLayer = memo(function StyleLayer({
-  layer,
-  aboveLayerId,
-  font,
-}: StyleLayerProps): ReactNode {
-  const Layer = LAYER_COMPONENTS[layer.type] as ComponentType<Record<string, unknown>>;
-  const style = toCamelCaseKeys({
-    ...layer.layout,
-    ...layer.paint,
-    ...(font && layer.type === 'symbol' && { 'text-font': [font] }),
-  });
-  const optionalProps = {
-    sourceID: layer.source,
+function renderLayer({ layer, aboveLayerId }: StackedLayer, font: string | null): ReactElement {
+  const fontProperty = font && layer.type === 'symbol' ? { 'text-font': [font] } : {};
+  return createElement(LAYER_COMPONENTS[layer.type] as ComponentType<Record<string, unknown>>, {
+    key: layer.id,
+    id: layer.id,
+    aboveLayerID: aboveLayerId,
     sourceLayerID: layer['source-layer'],
     filter: layer.filter,
     minZoomLevel: layer.minzoom,
     maxZoomLevel: layer.maxzoom,
-  };
-  // On Android, a prop that is present and undefined is an error.
-  const props = Object.fromEntries(
-    Object.entries(optionalProps).filter(([, value]) => value !== undefined),
-  );
-  return <Layer id={layer.id} aboveLayerID={aboveLayerId} style={style} {...props} />;
-});
-
-function GeoJsonSource({
-  id,
-  data,
-  children,
-}: {
-  id: string;
-  data: GeoJSON;
-  children: ReactElement[];
-}): ReactNode {
-  // The library serialises `shape` on every render unless it is already a string.
-  const shape = useMemo(() => JSON.stringify(data), [data]);
-  return (
-    <ShapeSource id={id} shape={shape as unknown as ComponentProps<typeof ShapeSource>['shape']}>
-      {children}
-    </ShapeSource>
-  );
+    style: toCamelCaseKeys({ ...layer.layout, ...layer.paint, ...fontProperty }),
+  });
 }
 
-function renderSource(id: string, source: MapSource, children: ReactElement[]): ReactNode {
+interface SourceProps {
+  id: string;
+  source: MapSource;
+  layers: StackedLayer[];
+  isTerrain: boolean;
+  font: string | null;
+}
+
+/** Layers are children of their source, so that they are removed before it is. */
+function Source({ id, source, layers, isTerrain, font }: SourceProps): ReactNode {
+  const children = layers.map((layer) => renderLayer(layer, font));
+  if (isTerrain)
+    children.push(<Terrain key="terrain" style={{ exaggeration: TERRAIN_EXAGGERATION }} />);
   if (source.type === 'geojson')
     return (
-      <GeoJsonSource key={id} id={id} data={source.data as GeoJSON}>
+      <ShapeSource id={id} shape={source.data as FeatureCollection}>
         {children}
-      </GeoJsonSource>
+      </ShapeSource>
     );
-  // The native source reads its URL once, so another URL needs another component.
-  const key = `${id} ${source.url ?? source.tiles?.join()}`;
+
   const location = source.url
     ? { url: source.url }
     : {
         tileUrlTemplates: source.tiles,
         minZoomLevel: source.minzoom ?? 0,
-        maxZoomLevel: source.maxzoom ?? 22,
+        maxZoomLevel: source.maxzoom ?? MAX_ZOOM,
       };
+  // The native source reads its URL once, so another URL needs another component.
+  const key = source.url ?? source.tiles?.join();
   switch (source.type) {
     case 'vector':
       return (
@@ -136,39 +113,41 @@ function renderSource(id: string, source: MapSource, children: ReactElement[]): 
   }
 }
 
+/** `ShapeSource` serialises its data on every render, so an unchanged source must not render again. */
+const MemoisedSource = memo(
+  Source,
+  ({ source: previousSource, ...previous }, { source: nextSource, ...next }) =>
+    previousSource === nextSource && JSON.stringify(previous) === JSON.stringify(next),
+);
+
 /** Renders style-specification content. `font` is null to use the default of Mapbox's styles. */
-export function MapboxContent({
+export const MapboxContent = memo(function MapboxContent({
   content,
   font,
 }: {
   content: MapContent;
   font: string | null;
 }): ReactNode {
-  // A layer is a child of its source, so that it is removed before the source is.
-  const renderLayersOf = (sourceId: string | undefined): ReactElement[] =>
-    content.layers.flatMap((layer, index) =>
-      layer.source === sourceId
-        ? [
-            <StyleLayer
-              key={layer.id}
-              layer={layer}
-              aboveLayerId={content.layers[index - 1]?.id ?? ANCHOR_LAYER_ID}
-              font={font}
-            />,
-          ]
-        : [],
-    );
-  const renderTerrainOf = (sourceId: string): ReactElement[] =>
-    sourceId === content.terrainSourceId
-      ? [<Terrain key="terrain" style={{ exaggeration: TERRAIN_EXAGGERATION }} />]
-      : [];
+  const stackedLayers = content.layers.map((layer, index) => ({
+    layer,
+    aboveLayerId: content.layers[index - 1]?.id ?? ANCHOR_LAYER_ID,
+  }));
+  const listLayersOf = (sourceId: string | undefined): StackedLayer[] =>
+    stackedLayers.filter(({ layer }) => layer.source === sourceId);
   return (
     <>
       <BackgroundLayer id={ANCHOR_LAYER_ID} style={{ visibility: 'none' }} />
-      {renderLayersOf(undefined)}
-      {Object.entries(content.sources).map(([id, source]) =>
-        renderSource(id, source, [...renderLayersOf(id), ...renderTerrainOf(id)]),
-      )}
+      {listLayersOf(undefined).map((layer) => renderLayer(layer, font))}
+      {Object.entries(content.sources).map(([id, source]) => (
+        <MemoisedSource
+          key={id}
+          id={id}
+          source={source}
+          layers={listLayersOf(id)}
+          isTerrain={id === content.terrainSourceId}
+          font={font}
+        />
+      ))}
     </>
   );
-}
+});

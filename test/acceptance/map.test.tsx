@@ -1,0 +1,294 @@
+import { toEpochDay } from '@mining-claims/core/time/calendar-date';
+import { expression } from '@mapbox/mapbox-gl-style-spec';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createPhone,
+  insertClaims,
+  insertFeatures,
+  launchApp,
+  loadNodeModule,
+  markLayerLoaded,
+  press,
+  startBackend,
+} from '../support/app-harness';
+import { buildClaim, buildFeature, TEST_POINTS } from '../support/records';
+
+const { buildTiles } = loadNodeModule('server/src/tiles/build-tiles.ts');
+
+async function launchWithData({
+  claims = [buildClaim()],
+  features = [],
+  province = 'ON',
+  user = null,
+  prepare = async () => {},
+} = {}) {
+  const backend = await startBackend();
+  await insertClaims(backend, claims);
+  if (features.length > 0) await insertFeatures(backend, features);
+  await prepare(backend);
+  await buildTiles(backend, province);
+  const phone = await createPhone(backend, { province, user });
+  await launchApp(phone);
+  await screen.findByText(/^Claims updated/);
+  return { backend, phone, map: phone.map };
+}
+
+function findStyleLayer(map, layerId) {
+  return map.props.content.layers.find(({ id }) => id === layerId);
+}
+
+async function selectOntarioOnFreshInstall() {
+  const phone = await createPhone(await startBackend(), { province: null });
+  await launchApp(phone);
+  await press(/Ontario/);
+  await press('Continue without account');
+  return phone;
+}
+
+describe('a fresh install', () => {
+  test('acceptance 1: selecting Ontario centres the map on Ontario', async () => {
+    const { map } = await selectOntarioOnFreshInstall();
+
+    expect(map.camera.centre).toEqual({
+      lat: expect.closeTo(49.8, 0),
+      lon: expect.closeTo(-84.75, 1),
+    });
+  });
+
+  test('acceptance 1: the Layers sheet lists only Ontario’s layers and the common ones', async () => {
+    await selectOntarioOnFreshInstall();
+
+    await press('Layers');
+
+    const isListed = (name) => screen.queryByRole('switch', { name }) !== null;
+    expect(['Claims', 'Iron formations', 'Aeromagnetics', 'Notices of work'].map(isListed)).toEqual(
+      [true, true, false, false],
+    );
+  });
+});
+
+describe('a claim', () => {
+  test('acceptance 2: one that expires in 60 days opens with the expiring_90 colour and status', async () => {
+    const { map } = await launchWithData({ claims: [buildClaim({ expiresAt: '2027-03-11' })] });
+    const properties = {
+      id: '612847',
+      kind: 'claim',
+      right: 'mineral',
+      expiryDay: toEpochDay('2027-03-11'),
+    };
+
+    await map.press(TEST_POINTS.ON, { claims: [properties] });
+
+    expect(await screen.findByText('Expires in 60 days')).toBeOnTheScreen();
+    const fillColor = expression.createExpression(
+      findStyleLayer(map, 'claims-fill').paint['fill-color'],
+    ).value;
+    expect(fillColor.evaluate({ zoom: 10 }, { properties })).toBe('#D1264F');
+  });
+
+  test('opens once when a tap hits its parts in two tiles', async () => {
+    const { map } = await launchWithData();
+
+    await map.press(TEST_POINTS.ON, { claims: [{ id: '612847' }, { id: '612847' }] });
+
+    expect(await screen.findByText('Sample Minerals Ltd.')).toBeOnTheScreen();
+  });
+
+  test('is chosen from a list when it overlaps another', async () => {
+    const { map } = await launchWithData({
+      claims: [buildClaim(), buildClaim({ tenureId: '700001', holder: 'Sample Gold Corp.' })],
+    });
+    await map.press(TEST_POINTS.ON, { claims: [{ id: '612847' }, { id: '700001' }] });
+
+    await press(/700001/);
+
+    expect(await screen.findByText('Sample Gold Corp.')).toBeOnTheScreen();
+  });
+
+  test('says that it is still held when it is past its date', async () => {
+    const { map } = await launchWithData({ claims: [buildClaim({ expiresAt: '2026-12-01' })] });
+
+    await map.press(TEST_POINTS.ON, { claims: [{ id: '612847' }] });
+
+    expect(await screen.findByText('Past its date, still held')).toBeOnTheScreen();
+  });
+
+  test('is shared with its registry link', async () => {
+    const { map, phone } = await launchWithData();
+    await map.press(TEST_POINTS.ON, { claims: [{ id: '612847' }] });
+
+    await press('Share');
+
+    expect(phone.services.system.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('claimNumber=612847'),
+    );
+  });
+
+  test('is zoomed in on when an overview is tapped', async () => {
+    const { map } = await launchWithData();
+    await map.panTo({ lat: 49, lon: -82 }, 5);
+
+    await map.press(TEST_POINTS.ON, { claims: [{ kind: 'claim', right: 'mineral' }] });
+
+    expect(map.camera).toMatchObject({ centre: TEST_POINTS.ON, zoom: 7.5 });
+  });
+});
+
+describe('the map', () => {
+  test('has the same province and camera after a restart', async () => {
+    const { phone, map } = await launchWithData();
+    await press('Province: Ontario');
+    await press(/British Columbia/);
+    await map.panTo(TEST_POINTS.BC, 11);
+
+    screen.unmount();
+    await launchApp(phone);
+
+    expect(map.props.initialCamera).toMatchObject({ centre: TEST_POINTS.BC, zoom: 11 });
+  });
+
+  test('draws only placer titles when British Columbia is filtered to placer', async () => {
+    const { map } = await launchWithData({
+      province: 'BC',
+      claims: [buildClaim({ province: 'BC' })],
+    });
+
+    await press('Placer');
+
+    expect(findStyleLayer(map, 'claims-fill').filter).toContainEqual([
+      'match',
+      ['get', 'right'],
+      ['placer'],
+      true,
+      false,
+    ]);
+  });
+
+  test('says that map data is unavailable without a signal', async () => {
+    const { phone } = await launchWithData();
+
+    await phone.setOnline(false);
+
+    expect(screen.getByText('Map data unavailable')).toBeOnTheScreen();
+  });
+
+  test('says that claims are not loaded in a province without an import', async () => {
+    await launchApp(await createPhone(await startBackend()));
+
+    expect(await screen.findByText('Claims not loaded')).toBeOnTheScreen();
+  });
+
+  test('says that claims are out of date after 36 hours', async () => {
+    await launchWithData({ prepare: (backend) => backend.clock.setNow('2027-01-12T06:00:00Z') });
+
+    expect(screen.getByText('Claims are out of date')).toBeOnTheScreen();
+  });
+
+  test('opens an occurrence with its labelled values', async () => {
+    const { map } = await launchWithData({
+      features: [buildFeature({ commodities: ['Gold', 'Silver'] })],
+    });
+
+    await map.press(TEST_POINTS.ON, { occurrences: [{ id: 'MDI000000000001', category: 'gold' }] });
+
+    expect(await screen.findByText('Gold, Silver')).toBeOnTheScreen();
+  });
+});
+
+describe('the Layers sheet', () => {
+  test('remembers a layer that was turned off', async () => {
+    const { phone, map } = await launchWithData({ features: [buildFeature()] });
+    await press('Layers');
+    await press('Mineral occurrences');
+
+    screen.unmount();
+    await launchApp(phone);
+
+    await waitFor(() =>
+      expect(Object.keys(map.props.content.sources)).toEqual(['claims', 'staking-grid']),
+    );
+  });
+
+  test('opens the Paywall for a Pro layer', async () => {
+    await launchWithData({ user: 'free' });
+    await press('Layers');
+
+    await press('Expired claims, Pro');
+
+    expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+  });
+
+  test('says that a streamed layer needs a connection when offline', async () => {
+    const { phone } = await launchWithData({
+      province: 'NS',
+      claims: [buildClaim({ province: 'NS' })],
+    });
+    await phone.setOnline(false);
+
+    await press('Layers');
+
+    expect(screen.getByRole('button', { name: 'Aeromagnetics legend' })).toHaveTextContent(
+      /Needs connection/,
+    );
+  });
+});
+
+describe('the field tools', () => {
+  async function locateAt(position) {
+    const context = await launchWithData({
+      prepare: (backend) => markLayerLoaded(backend, 'ON', 'patents-leases'),
+    });
+    context.phone.services.location.position = position;
+    await press('Show my position');
+    return context;
+  }
+
+  test('name the claim and holder under the GPS position', async () => {
+    await locateAt({ ...TEST_POINTS.ON, accuracyMetres: 5 });
+
+    expect(await screen.findByText('Mining claim 612847 · Sample Minerals Ltd.')).toBeOnTheScreen();
+  });
+
+  test('cannot tell when the boundary is closer than the GPS accuracy', async () => {
+    await locateAt({ lat: 48.5001, lon: -81.328, accuracyMetres: 20 });
+
+    expect(await screen.findByText('Can’t tell whose ground this is')).toBeOnTheScreen();
+  });
+
+  test('stop reading the location when the map leaves the screen', async () => {
+    const { phone } = await locateAt({ ...TEST_POINTS.ON, accuracyMetres: 5 });
+    await screen.findByText(/GPS ±5 m/);
+
+    await press('Tools');
+
+    await waitFor(() => expect(phone.services.location.countWatchers()).toBe(0));
+  });
+
+  test('explain a denied location permission', async () => {
+    const { phone } = await launchWithData();
+    phone.services.location.permission = 'denied';
+
+    await press('Show my position');
+
+    expect(await screen.findByText('Location is off')).toBeOnTheScreen();
+  });
+
+  test('copy the position in UTM', async () => {
+    const { phone } = await locateAt({ lat: 48.51, lon: -81.33, accuracyMetres: 5 });
+
+    await press(/^Copy your position/);
+
+    expect(phone.services.system.copyText).toHaveBeenCalledWith('17U 475627 5373040');
+  });
+
+  test('measure a line to the crosshair', async () => {
+    const { map } = await launchWithData();
+    await press('Measure');
+    await map.panTo({ lat: 48.51, lon: -81.33 }, 12);
+    await press('Add point');
+
+    await map.panTo({ lat: 48.51, lon: -81.3 });
+
+    expect(screen.getByText('2.2 km')).toBeOnTheScreen();
+  });
+});
