@@ -97,7 +97,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR, defaultChannel: 'alerts' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

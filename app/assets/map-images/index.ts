@@ -34,7 +34,7 @@ export const MAP_IMAGES: Record<string, number> = {
   'square-b5482a': require('./square-b5482a.png'),
   'square-ffdd33': require('./square-ffdd33.png'),
   'square-fff2a8': require('./square-fff2a8.png'),
-  'triangle-8f7f6e': require('./triangle-8f7f6e.png'),
+  'triangle-a8906f': require('./triangle-a8906f.png'),
   'triangle-b5482a': require('./triangle-b5482a.png'),
   'triangle-b5a98f': require('./triangle-b5a98f.png'),
   'triangle-c9a66b': require('./triangle-c9a66b.png'),

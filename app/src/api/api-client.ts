@@ -19,6 +19,9 @@ export interface RequestOptions {
   body?: unknown;
   /** Sent in place of a JSON `body`. */
   file?: { bytes: Uint8Array; mimeType: string };
+  headers?: Record<string, string>;
+  /** Aborting it rejects the request with a `NetworkError`. */
+  signal?: AbortSignal;
   timeoutMs?: number;
   /** Sends no token and never refreshes one. */
   isAnonymous?: boolean;
@@ -59,13 +62,17 @@ export function createApiClient(
 ): ApiClient {
   async function sendRequest(
     path: string,
-    { method = 'GET', query, body, file, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions,
+    options: RequestOptions,
     token: string | null,
     readContent: ContentReader,
   ): Promise<{ status: number; content: unknown }> {
+    const { method = 'GET', query, body, file, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
     const controller = new AbortController();
-    const timeout = setTimeout(() => controller.abort(), timeoutMs);
-    const headers: Record<string, string> = {};
+    const abort = (): void => controller.abort();
+    const timeout = setTimeout(abort, timeoutMs);
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    const headers = { ...options.headers };
     if (token !== null) headers.authorization = `Bearer ${token}`;
     if (body !== undefined) headers['content-type'] = 'application/json';
     if (file) headers['content-type'] = file.mimeType;
@@ -82,6 +89,7 @@ export function createApiClient(
       throw new NetworkError(`${method} ${path} got no readable response`, { cause });
     } finally {
       clearTimeout(timeout);
+      signal?.removeEventListener('abort', abort);
     }
   }
 

@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountNotice } from '../account/AccountNotice';
 import { AreaWatchOverlay } from '../alerts/AreaWatchOverlay';
 import { useFollowMode } from '../field-tools/use-follow-mode';
 import { usePositionOverlay } from '../field-tools/use-position-overlay';
@@ -106,6 +107,7 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
             {!panel && <TenureRightFilter />}
             <DataNotice layers={layers} onRetry={retry} />
             {!panel && <GpsNotice gps={follow.gps} isFollowing={follow.mode !== 'off'} />}
+            {!panel && <AccountNotice />}
           </Column>
           {!panel && <ViewButtons is3d={is3d} onResetNorth={resetNorth} />}
         </Row>

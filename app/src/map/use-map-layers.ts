@@ -85,7 +85,7 @@ export function useMapLayers(
         const tileUrl = layerList?.layers.find(({ id }) => id === layer.id)?.tileUrl;
         const source =
           packData?.sourcesByLayerId[layer.id] ??
-          (packData && isServerUnavailable ? null : getRemoteSource(layer, tileUrl));
+          (packData?.dataDate && isServerUnavailable ? null : getRemoteSource(layer, tileUrl));
         return source ? [{ layer, source, opacity: getLayerSetting(layer, choices).opacity }] : [];
       }),
     [visibleLayers, hasOwnBase, layerList, packData, isServerUnavailable, choices],

@@ -19,5 +19,6 @@ export interface GeodataStore {
   /** Selects the titles that left the registry on or after `since`, a calendar date. */
   listRemovedClaims(bounds: Bounds, since: string): Promise<ClaimRecord[]>;
   findFeature(layerId: string, featureId: string): Promise<FeatureRecord | null>;
+  /** A large geometry may be clipped to a little beyond `bounds`. */
   listFeatures(layerIds: string[], bounds: Bounds): Promise<FeatureRecord[]>;
 }

@@ -29,6 +29,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: COLUMN_TYPES,
+    // The cost estimates of PostGIS functions trigger JIT compilation, which takes longer than the query.
+    options: '-c jit=off',
   });
   // A lost connection also emits 'error', which would end the process if it had no listener.
   pool.on('connect', (client) => client.on('error', (error) => logger.warn(error)));

@@ -151,6 +151,8 @@ export function buildAreaLayers(
       },
     });
   }
+  // A tint may be made of blocks, whose outlines would show as seams.
+  if (fill === 'tint') return layers;
   const linePaint =
     fill === 'solid'
       ? {

@@ -77,7 +77,7 @@ function Source({ id, source, layers, isTerrain, font }: SourceProps): ReactNode
     children.push(<Terrain key="terrain" style={{ exaggeration: TERRAIN_EXAGGERATION }} />);
   if (source.type === 'geojson')
     return (
-      <ShapeSource id={id} shape={source.data as FeatureCollection}>
+      <ShapeSource id={id} tolerance={source.tolerance} shape={source.data as FeatureCollection}>
         {children}
       </ShapeSource>
     );
