@@ -18,7 +18,7 @@ interface UserOptions {
 /** Creates an account and signs it in, without the e-mailed code. */
 export async function createUserSession(
   dependencies: Dependencies,
-  { isPro = false, email = `${randomUUID()}@example.com`, password }: UserOptions = {},
+  { isPro = false, email = `user-${randomUUID().slice(-12)}@example.com`, password }: UserOptions = {},
 ): Promise<Session> {
   const { database, clock } = dependencies;
   const createdAt = clock.getNow();

@@ -80,7 +80,7 @@ export function CodeStep({ request, initialChallengeId, onConfirmed }: CodeStepP
       </Column>
       <TextField
         label="6-digit code"
-        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Not there? Check your junk folder.`}
+        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Check your junk mail too.`}
         error={fieldState.error?.message}
         value={field.value}
         onChangeText={changeCode}

@@ -37,7 +37,7 @@ const HEADINGS: Record<ChallengePurpose, { title: string; subtitle: string }> = 
   },
   'sign-up': {
     title: 'Keep your finds safe',
-    subtitle: 'A free account backs up your notes and favourites.',
+    subtitle: 'A free account backs up your field notes.',
   },
   'password-reset': {
     title: 'Reset your password',

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useEffect, useId, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ClaimsIllustration, ILLUSTRATION_BACKGROUND } from '../onboarding/ClaimsIllustration';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
@@ -19,6 +20,24 @@ interface HeroScreenProps {
   /** Stays above the keyboard and the home bar. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+const HERO_HEIGHT_FRACTION = 0.36;
+
+/** Darkens the lower part of the illustration, whatever its height, so that the headline is legible. */
+function HeadlineScrim(): ReactNode {
+  const gradientId = useId();
+  return (
+    <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" aria-hidden>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0.25} stopColor={ILLUSTRATION_BACKGROUND} stopOpacity={0} />
+          <Stop offset={0.62} stopColor={ILLUSTRATION_BACKGROUND} stopOpacity={0.85} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
 }
 
 function useIsKeyboardVisible(): boolean {
@@ -46,25 +65,30 @@ export function HeroScreen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isCollapsed = useIsKeyboardVisible();
+  const heroHeight = useWindowDimensions().height * HERO_HEIGHT_FRACTION;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.statusBar, { height: insets.top }]} />
       <View style={styles.screen}>
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-          <Column gap="sm" justify="flex-end" style={isCollapsed ? styles.bar : styles.hero}>
-            {!isCollapsed && <ClaimsIllustration />}
-            {!isCollapsed && <View style={styles.scrim} />}
-            {!isCollapsed && badge && <Row>{badge}</Row>}
-            <Text
-              role="heading"
-              variant={isCollapsed ? 'headline' : 'title'}
-              style={styles.heroText}
-            >
-              {title}
-            </Text>
-            {!isCollapsed && <Text style={styles.heroText}>{subtitle}</Text>}
-          </Column>
+          {isCollapsed ? (
+            <View style={styles.bar}>
+              <Text role="heading" variant="headline" style={styles.heroText}>
+                {title}
+              </Text>
+            </View>
+          ) : (
+            <Column gap="sm" justify="flex-end" style={[styles.hero, { minHeight: heroHeight }]}>
+              <ClaimsIllustration />
+              <HeadlineScrim />
+              {badge && <Row>{badge}</Row>}
+              <Text role="heading" variant="title" style={styles.heroText}>
+                {title}
+              </Text>
+              <Text style={styles.heroText}>{subtitle}</Text>
+            </Column>
+          )}
           <Column gap="lg" style={styles.body}>
             {children}
           </Column>
@@ -83,7 +107,6 @@ const useStyles = createUseStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBar: { backgroundColor: ILLUSTRATION_BACKGROUND },
   hero: {
-    minHeight: 220,
     paddingHorizontal: 20,
     paddingTop: TOUCH_TARGET + SPACING.lg,
     paddingBottom: 20 + RADIUS.sheet,
@@ -94,12 +117,6 @@ const useStyles = createUseStyles((colors) => ({
     padding: 20,
     paddingRight: TOUCH_TARGET + SPACING.lg,
     paddingBottom: SPACING.lg + RADIUS.sheet,
-    backgroundColor: ILLUSTRATION_BACKGROUND,
-  },
-  scrim: {
-    position: 'absolute',
-    inset: 0,
-    opacity: 0.55,
     backgroundColor: ILLUSTRATION_BACKGROUND,
   },
   heroText: { color: THEMES.dark.colors.text },

@@ -102,6 +102,13 @@ function ProOffer({ feature }: { feature: ProFeature | undefined }): ReactNode {
             onRetry={() => void plansQuery.mutate()}
           />
         )}
+      <Button
+        variant="plain"
+        label="Restore purchases"
+        isBusy={checkout.runningTask?.kind === 'restore'}
+        isDisabled={checkout.runningTask !== null}
+        onPress={() => checkout.startTask({ kind: 'restore' })}
+      />
       </Column>
       <Section title={feature ? 'Also in Pro' : 'In Pro'}>
         {LISTED_FEATURES.filter((listedFeature) => listedFeature !== feature).map(
@@ -111,13 +118,6 @@ function ProOffer({ feature }: { feature: ProFeature | undefined }): ReactNode {
           },
         )}
       </Section>
-      <Button
-        variant="secondary"
-        label="Restore purchases"
-        isBusy={checkout.runningTask?.kind === 'restore'}
-        isDisabled={checkout.runningTask !== null}
-        onPress={() => checkout.startTask({ kind: 'restore' })}
-      />
       <Column>
         <Footnote>
           You pay through {STORE_NAMES[purchaseGateway.store]}. The subscription renews

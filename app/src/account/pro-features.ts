@@ -86,7 +86,7 @@ export const PRO_FEATURES = {
   targets: {
     icon: Target,
     title: 'Find where the data agrees',
-    description: 'Ranked prospecting targets in Nova Scotia and Ontario.',
+    description: 'Ranked targets in Nova Scotia and Ontario.',
   },
   calculator: {
     icon: Calculator,

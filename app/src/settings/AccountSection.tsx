@@ -53,7 +53,7 @@ export function AccountSection(): ReactNode {
         <ListRow
           icon={UserRound}
           title="Sign in"
-          subtitle="Or create an account to back up your notes"
+          subtitle="Or create a free account"
           onPress={() => navigation.navigate('SignIn')}
         />
       )}

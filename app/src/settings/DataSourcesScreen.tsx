@@ -2,7 +2,9 @@ import { listLayers } from '@mining-claims/core/layers/catalog';
 import type { Licence } from '@mining-claims/core/layers/layer-definition';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
+import Database from 'lucide-react-native/icons/database';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactNode } from 'react';
 import { useProvince } from '../state/province';
 import { useServices } from '../state/services';
@@ -67,8 +69,10 @@ function DataSourceSection({ publisher, licence, contentNames }: DataSource): Re
   const { url } = licence;
   return (
     <Section>
-      <ListRow title={publisher} subtitle={contentNames.join(' · ')} />
+      <ListRow icon={Database} title={publisher} subtitle={contentNames.join(' · ')} />
       <ListRow
+        icon={ScrollText}
+        tone="neutral"
         title={licence.name}
         subtitle={licence.attribution}
         trailing={url && <Icon icon={ExternalLink} size={18} color="primary" />}

@@ -53,7 +53,7 @@ export function PermissionsSection(): ReactNode {
   return (
     <Section
       title="Permissions"
-      footer="Once you have answered, a tap opens your phone’s settings."
+      footer="Tap one to change it in your phone’s settings."
     >
       <PermissionRow
         serviceName="push"
