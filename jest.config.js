@@ -6,7 +6,7 @@ const ESM_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@rnmapbox',
-  '@gorhom',
+
   '@shopify/flash-list',
   'react-error-boundary',
 ];

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { copyFile, mkdir } from 'node:fs/promises';
+import { cp } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -19,24 +19,16 @@ export const EXPO_ENVIRONMENT = {
 };
 
 /** Metro cannot bundle these workers and WebAssembly modules, so the preview serves them as files. */
-const VENDOR_FILES = [
-  'maplibre-gl/dist/maplibre-gl-worker.mjs',
-  'maplibre-gl/dist/maplibre-gl-shared.mjs',
-  '@sqlite.org/sqlite-wasm/dist/index.mjs',
-  '@sqlite.org/sqlite-wasm/dist/sqlite3.wasm',
-];
+const VENDOR_PATHS = ['maplibre-gl/dist', '@sqlite.org/sqlite-wasm/dist'];
 
 export async function copyPreviewVendorFiles(): Promise<void> {
   const vendorDirectory = path.join(PREVIEW_DIRECTORY, 'public/vendor');
-  await mkdir(vendorDirectory, { recursive: true });
-  await Promise.all(
-    VENDOR_FILES.map((file) =>
-      copyFile(
-        path.join(ROOT_DIRECTORY, 'node_modules', file),
-        path.join(vendorDirectory, path.basename(file)),
-      ),
-    ),
-  );
+  const filter = (filePath: string): boolean => !/-dev\.|\.map$|\.d\.m?ts$/.test(filePath);
+  for (const vendorPath of VENDOR_PATHS)
+    await cp(path.join(ROOT_DIRECTORY, 'node_modules', vendorPath), vendorDirectory, {
+      recursive: true,
+      filter,
+    });
 }
 
 /** Runs the Expo CLI to completion and returns its standard output. */
