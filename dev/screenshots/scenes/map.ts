@@ -17,8 +17,6 @@ export const scenes: Scene[] = [
       await press('Close');
       await moveMap(TIMMINS, 10);
       await capture('map-geology');
-      await press('Show my position');
-      await capture('map-ground-status');
     },
   },
   {
