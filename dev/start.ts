@@ -68,7 +68,7 @@ Ready in ${Math.round(process.uptime())} s. Ctrl-C stops everything.
   API      ${localApiUrl}/openapi.json
   Phone    1. Put a public Mapbox token in .env as EXPO_PUBLIC_MAPBOX_TOKEN (it ${tokenStatus}).
            2. Install a development build: in dev/native, run
-              \X \`npx expo run:ios -d --no-bundler\`.
+              \`npx expo run:android -d --no-bundler\` or \`npx expo run:ios -d --no-bundler\`.
            3. On this network, open http://${lanAddress ?? 'localhost'}:${METRO_PORT} in that build.
               It uses the API at ${phoneApiUrl}.
 
