@@ -31,6 +31,8 @@ const KNOWN_MEMBERS: [name: string, format: FileFormat][] = [
   ['vw_data_collars_location_sp_ll84', 'geopackage'],
 ];
 
+const DEFAULT_ARCHIVE_DATE = '2020-01-01';
+
 const EXTENSIONS: Record<FileFormat, string> = {
   shapefile: '.shp',
   csv: '.csv',
@@ -92,7 +94,8 @@ function writeMember(publication: FilePublication): Record<string, Buffer> {
 
 function writeDownload(url: string, publications: FilePublication[]): Uint8Array {
   const files = Object.fromEntries(publications.map(writeMember).flatMap(Object.entries<Buffer>));
-  if (/\.zip$/i.test(url)) return zipSync(files, { level: 1 });
+  const mtime = `${publications[0]?.archiveDate ?? DEFAULT_ARCHIVE_DATE}T12:00:00`;
+  if (/\.zip$/i.test(url)) return zipSync(files, { level: 1, mtime });
   const content = Buffer.concat(Object.values(files));
   return /\.gz$/i.test(url) ? gzipSync(content) : content;
 }

@@ -15,6 +15,8 @@ export interface PublishOptions {
   format?: FileFormat;
   /** Files: the archive member, without its extension, or the GeoPackage table. */
   memberName?: string;
+  /** Files: the modification date of the archive's members, as `YYYY-MM-DD`. */
+  archiveDate?: string;
 }
 
 export type ArcGisQuirk =

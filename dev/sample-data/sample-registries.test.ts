@@ -14,7 +14,7 @@ it.each(PROVINCE_CODES)(
     onTestFinished(() => registries.close());
     const sources = listSources(province).filter((source) => 'layerId' in source);
     const checks = await Promise.all(
-      sources.map((source) => checkSource(province, source, registries.sourceAccess)),
+      sources.map((source) => checkSource(province, source, registries.sourceAccess, '2027-01-10')),
     );
     expect(checks.filter(({ status }) => status === 'mismatch' || status === 'failed')).toEqual([]);
   },

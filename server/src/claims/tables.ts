@@ -15,16 +15,29 @@ export interface ClaimTable extends Omit<ClaimRecord, 'geometry' | 'lastSeenImpo
   geometry: string;
 }
 
-/** A cell that a title gave up, until a complete tenure import decides whether it has opened. */
-export interface VacatedCellTable {
+export interface FormerTitleCell {
   province: ProvinceCode;
   tenureRight: TenureRight;
   cellKey: CellKey;
   formerTenureId: string;
 }
 
+/** A cell that a title gave up, until a complete tenure import decides whether it has opened. */
+export interface VacatedCellTable extends FormerTitleCell {
+  vacatedAt: CalendarDate;
+}
+
+/** A listed title that has never had a usable polygon, so that its cells are unknown. */
+export interface UnlocatedTitleTable {
+  province: ProvinceCode;
+  sourceId: string;
+  /** Empty for the rows that also lack a number. */
+  tenureId: string;
+  firstSeenDate: CalendarDate;
+}
+
 /** A cell that one complete tenure import found unheld after the previous one found it held. */
-export interface OpenedCellTable extends VacatedCellTable {
+export interface OpenedCellTable extends FormerTitleCell {
   id: Generated<number>;
   lapsedAt: CalendarDate;
   centre: string;
@@ -49,6 +62,7 @@ export interface TitleRecordTable {
 export interface ClaimTables {
   claims: ClaimTable;
   vacatedCells: VacatedCellTable;
+  unlocatedTitles: UnlocatedTitleTable;
   openedCells: OpenedCellTable;
   titleRecords: TitleRecordTable;
 }

@@ -85,13 +85,11 @@ describe('copies of occurrences', () => {
 
 describe('available ground and held tenure', () => {
   // Each case has a cell of its own, in one row of the grid.
-  const [OPEN, CLAIM, PATENT, PARK, WITHDRAWAL, LAPSED, REOPENED, SLIVER] = Array.from(
-    { length: 8 },
-    (_, index) => ({
+  const [OPEN, CLAIM, PATENT, PARK, WITHDRAWAL, LAPSED, REOPENED, SLIVER, VACATED, REDUCED] =
+    Array.from({ length: 10 }, (_, index) => ({
       lat: 48.502,
       lon: -81.328 - index * 0.025,
-    }),
-  );
+    }));
   let backend;
 
   function buildCorner({ lat, lon }) {
@@ -112,6 +110,24 @@ describe('available ground and held tenure', () => {
       buildClaim({ tenureId: '2', point: LAPSED, removedAt: '2027-01-09' }),
       buildClaim({ tenureId: '3', point: REOPENED, removedAt: '2027-01-01' }),
     ]);
+    const buildCell = (point) => ({
+      province: 'ON',
+      tenureRight: 'mineral',
+      cellKey: buildClaim({ point }).cellKeys[0],
+      formerTenureId: '1',
+    });
+    await backend.database
+      .insertInto('vacatedCells')
+      .values({ ...buildCell(VACATED), vacatedAt: '2026-01-01' })
+      .execute();
+    await backend.database
+      .insertInto('openedCells')
+      .values({
+        ...buildCell(REDUCED),
+        lapsedAt: '2027-01-09',
+        centre: sql`ST_Point(${REDUCED.lon}, ${REDUCED.lat}, 4326)`,
+      })
+      .execute();
     const patents = [
       buildClaim({ tenureId: 'PAT-1', kind: 'patent', point: PATENT }),
       buildClaim({
@@ -140,6 +156,8 @@ describe('available ground and held tenure', () => {
     ['the cell beside a patent', { ...PATENT, lon: PATENT.lon + 0.00625 }, ['available']],
     ['a cell that lapsed and has reopened', REOPENED, ['available']],
     ['a cell that lapsed yesterday', LAPSED, ['conditional']],
+    ['a cell that a listed claim gave up yesterday', REDUCED, ['conditional']],
+    ['a vacated cell that awaits a complete import', VACATED, ['conditional']],
     ['a cell with a corner of a withdrawal', WITHDRAWAL, ['conditional']],
     ['a cell with a sliver of a patent', SLIVER, ['conditional']],
     ['a listed claim past its date', CLAIM, []],

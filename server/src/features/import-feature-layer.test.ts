@@ -63,6 +63,29 @@ async function setUpLayer(layerId, province = 'ON') {
   };
 }
 
+describe('older data', () => {
+  test('is rejected when its date is before that of the last import', async () => {
+    const { importRows } = await setUpLayer('occurrences');
+    await importRows(buildOccurrences(1));
+
+    const result = await importRows(buildOccurrences(2), { importDate: '2027-01-09' });
+
+    expect(result.status).toBe('rejected');
+  });
+
+  test('of closed ground is rejected when its archive is older than the last', async () => {
+    const { registries, sources, importLayer } = await setUpLayer('withdrawn-lands');
+    function importArchive(name, archiveDate) {
+      const row = buildRow({ NAME: name }, buildSquare(TIMMINS), 'Polygon');
+      for (const source of sources) registries.publish(source, [row], { archiveDate });
+      return importLayer();
+    }
+    await importArchive('Newer', '2027-01-09');
+
+    expect((await importArchive('Older', '2027-01-08')).message).toContain('dated 2027-01-08');
+  });
+});
+
 describe('rows', () => {
   test('keep tabs, quotes, backslashes and line breaks as text', async () => {
     const { importRows, listFeatures } = await setUpLayer('occurrences');

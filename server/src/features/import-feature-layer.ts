@@ -5,6 +5,11 @@ import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import {
+  assertArchivesInOrder,
+  assertImportDateInOrder,
+  recordArchives,
+} from '../import/data-date-guard';
+import {
   assertRowCountKept,
   BrokenRowCounter,
   describeFailure,
@@ -18,6 +23,7 @@ import { commitStagedLayer, getLayerKey } from './commit-staged-layer';
 import * as staging from './feature-staging-repository';
 import {
   findLayerSkipReason,
+  listArchives,
   listLayerSources,
   locateInFile,
   locateSources,
@@ -83,9 +89,10 @@ async function importSources(
   { province, layerId, importDate, filePath, allowRowCountDecrease, signal }: FeatureImportOptions,
 ): Promise<Outcome> {
   const { database } = session;
+  const run = { province, layerId, importDate, updatedAt: clock.getNow() };
+  await assertImportDateInOrder(database, run, run.updatedAt);
   const sources = await openSources(locatedSources, { sourceAccess, signal });
   const fingerprint = getFingerprint(layer, sources, importDate);
-  const run = { province, layerId, importDate, updatedAt: clock.getNow() };
   const previous = await findLayerVersion(database, province, layerId);
 
   const sourceId = getLayerKey(run);
@@ -101,10 +108,12 @@ async function importSources(
   }
 
   const brokenRows = new BrokenRowCounter();
-  await staging.stageFeatures(session, parseSources(sources, province, brokenRows));
+  await staging.stageFeatures(session, parseSources(sources, run, brokenRows));
   await normalizeStagedFeatures(database, layer, brokenRows);
   const rowCount = await staging.countStagedFeatures(database);
+  const archives = hasRestrictions(layer) ? listArchives(sources) : [];
   if (!allowRowCountDecrease) {
+    await assertArchivesInOrder(database, archives);
     assertRowCountKept(layerId, { previousRowCount: previous?.rowCount ?? 0, rowCount });
     // A loaded layer without rows would say that no ground is closed and nothing is nearby.
     if (rowCount === 0)
@@ -114,6 +123,7 @@ async function importSources(
   }
 
   await commitStagedLayer(database, { ...run, fingerprint }, rowCount);
+  await recordArchives(database, archives, importDate);
   return {
     status: 'succeeded',
     rowCount,

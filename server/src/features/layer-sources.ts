@@ -1,6 +1,7 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { BrokenRowCounter } from '../import/import-guard';
 import { findSkipReason } from '../import/source-refresh';
+import type { SourceArchiveTable } from '../import/tables';
 import { listFeatureSources } from '../sources/layers/feature-sources';
 import { readSource, type SourceContents } from '../sources/read-source';
 import { relocateSource, resolveLocation } from '../sources/resolve-location';
@@ -8,6 +9,7 @@ import type { SourceAccess } from '../sources/source-access';
 import type { FeatureRow, FeatureSource, SourceLocation } from '../sources/source-definition';
 import { getErrorMessage } from '../sources/source-error';
 import { cleanGeometry } from './clean-geometry';
+import type { LayerRun } from './commit-staged-layer';
 
 export interface LocatedSource {
   source: FeatureSource;
@@ -15,6 +17,8 @@ export interface LocatedSource {
 }
 
 export type OpenedSource = LocatedSource & { contents: SourceContents };
+
+type LayerScope = Pick<LayerRun, 'province' | 'importDate'>;
 
 export function listLayerSources(province: ProvinceCode, layerId: string): FeatureSource[] {
   return listFeatureSources(province).filter((source) => source.layerId === layerId);
@@ -76,9 +80,17 @@ export async function openSources(
   return opened;
 }
 
+/** Call it after the rows are read. */
+export function listArchives(sources: OpenedSource[]): SourceArchiveTable[] {
+  return sources.flatMap(({ source, contents }) => {
+    const archiveDate = contents.getArchiveDate();
+    return archiveDate ? { sourceId: source.id, archiveDate } : [];
+  });
+}
+
 async function* parseSource(
   { source, contents }: OpenedSource,
-  province: ProvinceCode,
+  { province, importDate }: LayerScope,
   layerBrokenRows: BrokenRowCounter,
 ): AsyncGenerator<FeatureRow> {
   const brokenRows = new BrokenRowCounter();
@@ -87,7 +99,7 @@ async function* parseSource(
     rowCount++;
     let feature: FeatureRow | null;
     try {
-      feature = source.parseRow(row);
+      feature = source.parseRow(row, importDate);
       feature &&= { ...feature, geometry: cleanGeometry(feature.geometry, province) };
     } catch (error) {
       const rowError = new Error(`${getErrorMessage(error)} (row ${rowCount})`);
@@ -103,12 +115,12 @@ async function* parseSource(
 /** Yields the features of all sources. Throws when a source fails or most of its rows are broken. */
 export async function* parseSources(
   sources: OpenedSource[],
-  province: ProvinceCode,
+  scope: LayerScope,
   brokenRows: BrokenRowCounter,
 ): AsyncGenerator<FeatureRow> {
   for (const opened of sources) {
     try {
-      yield* parseSource(opened, province, brokenRows);
+      yield* parseSource(opened, scope, brokenRows);
     } catch (error) {
       throw nameSource(error, opened.source);
     }

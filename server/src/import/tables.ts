@@ -20,7 +20,14 @@ export interface SourceReadTable {
   importDate: CalendarDate;
 }
 
+/** The date of the last ZIP archive from which a source of tenure or closed ground was imported. */
+export interface SourceArchiveTable {
+  sourceId: string;
+  archiveDate: CalendarDate;
+}
+
 export interface ImportTables {
+  sourceArchives: SourceArchiveTable;
   sourceReads: SourceReadTable;
   layerVersions: LayerVersionTable;
 }

@@ -3,6 +3,7 @@ import { getBoundsCentre } from '@mining-claims/core/geometry/bounds';
 import { toPosition } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import proj4 from 'proj4';
 import { checkCellLabels } from './check-cell-labels';
 import type { AnySource, RowSource } from './list-sources';
@@ -24,10 +25,10 @@ export interface SourceCheck {
   message: string;
 }
 
-function listParseErrors(source: RowSource, rows: SourceRow[]): string[] {
+function listParseErrors(source: RowSource, rows: SourceRow[], today: CalendarDate): string[] {
   return rows.flatMap((row) => {
     try {
-      source.parseRow(row);
+      source.parseRow(row, today);
       return [];
     } catch (error) {
       return getErrorMessage(error);
@@ -35,7 +36,11 @@ function listParseErrors(source: RowSource, rows: SourceRow[]): string[] {
   });
 }
 
-async function checkRows(source: RowSource, sourceAccess: SourceAccess): Promise<string> {
+async function checkRows(
+  source: RowSource,
+  sourceAccess: SourceAccess,
+  today: CalendarDate,
+): Promise<string> {
   const { requiredFields } = source;
   const location = resolveLocation(source, sourceAccess);
   const contents = await readSource(location, { sourceAccess, requiredFields });
@@ -47,7 +52,7 @@ async function checkRows(source: RowSource, sourceAccess: SourceAccess): Promise
     ...new Set(rows.flatMap((row) => Object.keys(row.attributes))),
   ];
   assertFields(fields, requiredFields);
-  const errors = listParseErrors(source, rows);
+  const errors = listParseErrors(source, rows, today);
   const summary = `${rows.length - errors.length} of the first ${rows.length} rows can be read`;
   if (errors.length > MAX_UNREADABLE_FRACTION * rows.length)
     throw new SourceMismatchError(`Only ${summary}: ${errors[0]}. Fields: ${fields.join(', ')}`);
@@ -85,10 +90,11 @@ function runCheck(
   province: ProvinceCode,
   source: AnySource,
   sourceAccess: SourceAccess,
+  today: CalendarDate,
 ): Promise<string> {
   if ('urlTemplate' in source) return checkImage(province, source, sourceAccess);
   if ('formatLabel' in source) return checkCellLabels(province, source, sourceAccess);
-  return checkRows(source, sourceAccess);
+  return checkRows(source, sourceAccess, today);
 }
 
 /** Reads a sample of `source`, and stores nothing in the database. */
@@ -96,6 +102,7 @@ export async function checkSource(
   province: ProvinceCode,
   source: AnySource,
   sourceAccess: SourceAccess,
+  today: CalendarDate,
 ): Promise<SourceCheck> {
   const subject = { province, sourceId: source.id };
   const skipReason = getSkipReason(source, sourceAccess);
@@ -103,7 +110,7 @@ export async function checkSource(
   try {
     // The import's full backoff would take a minute for each source of a host that is down.
     const requestPolicy = { ...sourceAccess.requestPolicy, retryCount: 2 };
-    const message = await runCheck(province, source, { ...sourceAccess, requestPolicy });
+    const message = await runCheck(province, source, { ...sourceAccess, requestPolicy }, today);
     return { ...subject, status: 'ok', message };
   } catch (error) {
     const status = error instanceof SourceMismatchError ? 'mismatch' : 'failed';

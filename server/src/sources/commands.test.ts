@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { startFakeRegistries, type FakeRegistries } from '../../../dev/registries/fake-registries';
+import { createFakeClock } from '../../../dev/stand-ins/fake-clock';
 import { createSquare } from '../../../test/support/source-rows';
 import { registerSourceCommands } from './commands';
 import { listSources } from './list-sources';
@@ -30,7 +31,10 @@ function publish(sourceId: string, attributes, geometry = null) {
 async function runCheck(sourceId: string) {
   const log = vi.spyOn(console, 'log').mockImplementation(() => {});
   const program = new Command();
-  registerSourceCommands(program, registries);
+  registerSourceCommands(program, {
+    ...registries,
+    clock: createFakeClock('2027-01-10T17:00:00Z'),
+  });
   await program.parseAsync(['check-sources', '--source', sourceId], { from: 'user' });
   return { ...JSON.parse(log.mock.calls[0][0]), exitCode: process.exitCode ?? 0 };
 }

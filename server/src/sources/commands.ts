@@ -1,4 +1,5 @@
 import { PROVINCE_CODES, type ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
 import { Option, type Command } from 'commander';
 import type { Dependencies } from '../dependencies';
 import { checkSource } from './check-source';
@@ -11,7 +12,7 @@ interface CheckSourcesOptions {
 
 export function registerSourceCommands(
   program: Command,
-  { sourceAccess }: Pick<Dependencies, 'sourceAccess'>,
+  { sourceAccess, clock }: Pick<Dependencies, 'sourceAccess' | 'clock'>,
 ): void {
   program
     .command('check-sources')
@@ -27,7 +28,8 @@ export function registerSourceCommands(
       if (selection.length === 0) throw new Error(`--source names no source: ${options.source}`);
 
       for (const { province, source } of selection) {
-        const check = await checkSource(province, source, sourceAccess);
+        const today = getProvinceDate(province, clock.getNow());
+        const check = await checkSource(province, source, sourceAccess, today);
         console.log(JSON.stringify(check));
         if (check.status === 'mismatch' || check.status === 'failed') process.exitCode = 1;
       }

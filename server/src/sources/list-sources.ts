@@ -1,4 +1,5 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { listGridSources, type GridSource } from './grid-sources';
 import { listFeatureSources } from './layers/feature-sources';
 import { listRasterSources } from './layers/raster-sources';
@@ -7,7 +8,7 @@ import { listTenureSources, listTitleHistorySources } from './tenure/tenure-sour
 
 export interface RowSource extends SourceDefinition {
   /** Throws for a row that cannot be read. */
-  parseRow(row: SourceRow): unknown;
+  parseRow(row: SourceRow, importDate: CalendarDate): unknown;
 }
 
 export type AnySource = RowSource | RasterSource | GridSource;

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { openFile } from './files/open-file';
 import { openArcGis } from './services/arcgis';
 import { openSocrata } from './services/socrata';
@@ -14,6 +15,8 @@ export interface SourceContents extends SourceMetadata {
    * `SourceError`, possibly after the last row, unless the source was read whole.
    */
   rows: AsyncIterable<SourceRow>;
+  /** The date of the ZIP member that `rows` came from, once they are read. Null for other sources. */
+  getArchiveDate(): CalendarDate | null;
 }
 
 function openReader(location: SourceLocation, options: ReadSourceOptions): Promise<SourceReader> {
@@ -96,5 +99,6 @@ export async function readSource(
     fields,
     fingerprint: fingerprint && hashFingerprint(location, fingerprint),
     rows: readRows(reader, options),
+    getArchiveDate: () => reader.getArchiveDate?.() ?? null,
   };
 }

@@ -1,6 +1,7 @@
 import type { ClaimRecord } from '@mining-claims/core/claims/claim';
 import type { FeatureRecord } from '@mining-claims/core/features/feature';
 import type { Geometry } from '@mining-claims/core/geometry/types';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 
 /** One row as a reader yields it. */
 export interface SourceRow {
@@ -43,6 +44,11 @@ export type TenureRow = Omit<
 >;
 
 export interface TenureSource extends SourceDefinition {
+  /**
+   * True for a short list whose length varies freely. The guard does not count its rows, and its
+   * failure postpones open ground without failing its layer.
+   */
+  isAuxiliary?: boolean;
   /** Returns the row's tenure ID, also when the rest of the row cannot be read. */
   readTenureId(row: SourceRow): string | null;
   /** Returns null for a terminated title. Throws for a row that cannot be read. */
@@ -53,7 +59,7 @@ export type FeatureRow = Omit<FeatureRecord, 'province' | 'layerId'>;
 
 export interface FeatureSource extends SourceDefinition {
   /** Returns null for a row that the layer leaves out. Throws for a row that cannot be read. */
-  parseRow(row: SourceRow): FeatureRow | null;
+  parseRow(row: SourceRow, importDate: CalendarDate): FeatureRow | null;
 }
 
 /** Images that the server streams. `urlTemplate` has a `{bbox-epsg-3857}` placeholder. */

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { SourceAccess } from './source-access';
 import type { SourceRow } from './source-definition';
 
@@ -24,4 +25,5 @@ export interface SourceReader extends SourceMetadata {
   readBatches(): AsyncIterable<SourceRow[]>;
   /** Asks the service again after the last row, since it may have been reloaded meanwhile. */
   recountRows?(): Promise<number | null>;
+  getArchiveDate?(): CalendarDate | null;
 }

@@ -111,8 +111,6 @@ export function readLayerSnapshot<Result>(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
-      // The planner's cost for PostGIS functions triggers JIT, which takes longer than the query.
-      await sql`set local jit = off`.execute(snapshot);
       const version = await snapshot
         .selectFrom('layerVersions')
         .selectAll()

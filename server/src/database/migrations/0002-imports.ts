@@ -15,6 +15,11 @@ export const importsMigration = `
     import_date date not null
   );
 
+  create table source_archives (
+    source_id text primary key,
+    archive_date date not null
+  );
+
   -- The structure method joins overlapping parts, where the default would cut the overlap out.
   -- A polygon without area becomes empty.
   create function repair_geometry(geometry) returns geometry

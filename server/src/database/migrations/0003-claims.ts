@@ -29,7 +29,16 @@ export const claimsMigration = `
     tenure_right text not null,
     cell_key integer not null,
     former_tenure_id text collate "C" not null,
+    vacated_at date not null,
     primary key (province, tenure_right, cell_key)
+  );
+
+  create table unlocated_titles (
+    province text not null,
+    source_id text not null,
+    tenure_id text collate "C" not null,
+    first_seen_date date not null,
+    primary key (source_id, tenure_id)
   );
 
   create table opened_cells (

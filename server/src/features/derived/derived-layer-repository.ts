@@ -31,6 +31,26 @@ export function streamTitleCells(
     .stream(CURSOR_ROW_COUNT);
 }
 
+/** The cells that await a complete tenure import, and those that opened on or after `since`. */
+export async function listReleasedCellKeys(
+  { database, province }: DerivationContext,
+  since: CalendarDate,
+): Promise<CellKey[]> {
+  const rows = await database
+    .selectFrom('vacatedCells')
+    .select('cellKey')
+    .where('province', '=', province)
+    .unionAll(
+      database
+        .selectFrom('openedCells')
+        .select('cellKey')
+        .where('province', '=', province)
+        .where('lapsedAt', '>=', since),
+    )
+    .execute();
+  return rows.map((row) => row.cellKey);
+}
+
 /** The listed titles that need not follow the grid, and so can reach into a cell without holding it. */
 export function streamOffGridTitles({
   database,

@@ -10,6 +10,7 @@ import { generateBlockFeatures } from './cell-blocks';
 import { CellRaster } from './cell-raster';
 import type { Derivation, DerivationContext } from './derivation';
 import {
+  listReleasedCellKeys,
   streamLayerGeometries,
   streamOffGridTitles,
   streamTitleCells,
@@ -25,7 +26,7 @@ const TOUCH_MARGIN_CELLS = -0.008;
 /** Where the reopening rule is unknown, ground is conditional for this long after a lapse. */
 const DEFAULT_REOPENING_DAYS = 15;
 
-/** Marks held cells unavailable, and cells that the registry may not have reopened yet conditional. */
+/** Marks held cells unavailable, and those that may still be held or not yet reopened conditional. */
 async function createTenureRaster(context: DerivationContext): Promise<CellRaster> {
   const { database, province, today } = context;
   const { grid, bounds, reopening } = PROVINCES[province];
@@ -36,6 +37,7 @@ async function createTenureRaster(context: DerivationContext): Promise<CellRaste
   const since = addDays(oldestImportDate, -(reopening?.daysAfterDueDate ?? DEFAULT_REOPENING_DAYS));
   for await (const { isListed, cellKeys } of streamTitleCells(context, since))
     raster.markCells(cellKeys, isListed ? UNAVAILABLE : CONDITIONAL);
+  raster.markCells(await listReleasedCellKeys(context, since), CONDITIONAL);
   return raster;
 }
 

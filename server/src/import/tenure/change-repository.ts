@@ -11,6 +11,7 @@ export interface ChangeScope {
   province: ProvinceCode;
   importDate: CalendarDate;
   layerIds: string[];
+  readSourceIds: string[];
   unreadSourceIds: string[];
 }
 
@@ -52,7 +53,9 @@ export async function findChangedTitles(
       and not ${differsFromClaim}
   `.execute(database);
   const { rows } = await sql<{ layerId: string }>`
-    delete from title_changes where ST_IsEmpty(geometry) returning layer_id
+    with collapsed as (delete from title_changes where ST_IsEmpty(geometry) returning tenure_id)
+    update staged_titles set cell_keys = null
+    where tenure_id in (table collapsed) returning layer_id
   `.execute(database);
   return rows.map((row) => row.layerId);
 }

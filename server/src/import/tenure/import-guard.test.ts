@@ -106,6 +106,47 @@ describe('the guard', () => {
   });
 });
 
+describe('older data', () => {
+  async function importArchive(registry, archiveDate, options?) {
+    registry.publish('on-claims', buildBackgroundRows('ON', 3), { archiveDate });
+    const [result] = await registry.importNight(options);
+    return result;
+  }
+
+  test('is rejected when its date is before that of the last import', async () => {
+    const registry = await createLoadedRegistry(3);
+
+    const results = await registry.importNight({
+      importDate: '2027-01-09',
+      allowRowCountDecrease: true,
+    });
+
+    expect(results).toMatchObject([
+      { status: 'rejected', message: expect.stringContaining('(2027-01-10), received 2027-01-09') },
+    ]);
+  });
+
+  test("an import dated in the future does not block today's", async () => {
+    const registry = await createLoadedRegistry(3);
+    await registry.importNight({ importDate: '2072-01-11' });
+    registry.backend.clock.setNow('2027-01-12T17:00:00Z');
+
+    expect(await registry.importNight()).toMatchObject([{ status: 'unchanged' }]);
+  });
+
+  test.each([
+    ['2027-01-09', '2027-01-08', {}, 'rejected'],
+    ['2027-01-09', '2027-01-08', { allowRowCountDecrease: true }, 'unchanged'],
+    ['2027-01-09', '2027-01-09', {}, 'unchanged'],
+    ['2072-01-09', '2027-01-11', {}, 'unchanged'],
+  ])('after an archive of %s, one of %s with %j is %s', async (first, second, options, status) => {
+    const registry = await createTenureRegistry('ON');
+    await importArchive(registry, first);
+
+    expect(await importArchive(registry, second, options)).toMatchObject({ status });
+  });
+});
+
 describe('concurrency', () => {
   async function terminateBlockedSession(database) {
     for (;;) {

@@ -11,7 +11,7 @@ import { findSkipReason } from '../source-refresh';
 import { analyzeClaims } from './change-repository';
 import { commitTenure, type TenureCoverage } from './commit-tenure';
 import { CLAIMS_LAYER_ID, stageLayer, type StagedLayer, type TenureLayer } from './stage-layer';
-import { createStagingTable, discardStagedLayer } from './staging-repository';
+import { createStagingTable, discardStagedSources } from './staging-repository';
 
 type TenureDependencies = Pick<Dependencies, 'settings' | 'clock' | 'logger' | 'sourceAccess'>;
 
@@ -81,11 +81,11 @@ async function stageAndCommit(
       continue;
     }
     try {
-      layers.push(await stageLayer({ session, sourceAccess, logger }, request, layer));
+      layers.push(await stageLayer({ session, sourceAccess, logger, clock }, request, layer));
     } catch (error) {
       hasFailure = true;
       results.push({ province, layerId, ...describeFailure(error) });
-      await discardStagedLayer(database, layerId);
+      await discardStagedSources(database, layer.sources);
     }
     signal?.throwIfAborted();
   }
@@ -97,7 +97,7 @@ async function stageAndCommit(
     .execute((transaction) =>
       commitTenure(transaction, request, { layers, coverage, now: clock.getNow() }),
     );
-  results.push(...committedResults);
+  results.push(...committedResults, ...layers.flatMap((layer) => layer.sourceFailures));
   // Autovacuum keeps up with a night's changes, but the builds cannot wait for it after a bulk load.
   if (committedResults.some(({ addedClaimCount = 0, rowCount }) => addedClaimCount > rowCount / 10))
     await analyzeClaims(database);
@@ -131,7 +131,8 @@ export async function importTenure(
       layerId,
       ...describeFailure(sessionError),
     };
-  return layerIds
-    .map(findResult)
-    .filter(({ layerId, status }) => status !== 'skipped' || isLayerRequested(request, layerId));
+  const sourceFailures = results.filter((result) => !layerIds.includes(result.layerId));
+  return [...layerIds.map(findResult), ...sourceFailures].filter(
+    ({ layerId, status }) => status !== 'skipped' || isLayerRequested(request, layerId),
+  );
 }

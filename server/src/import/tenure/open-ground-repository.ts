@@ -1,7 +1,8 @@
 import { getCellCentre } from '@mining-claims/core/grids/staking-grid';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { sql } from 'kysely';
-import type { VacatedCellTable } from '../../claims/tables';
+import type { FormerTitleCell } from '../../claims/tables';
 import type { Database } from '../../database/database';
 import type { ChangeScope } from './change-repository';
 
@@ -11,7 +12,7 @@ import type { ChangeScope } from './change-repository';
  */
 export async function recordVacatedCells(
   database: Database,
-  { province }: ChangeScope,
+  { province, importDate }: ChangeScope,
 ): Promise<void> {
   await sql`
     with successors (tenure_id, tenure_right, cell_keys) as (
@@ -20,25 +21,30 @@ export async function recordVacatedCells(
       select tenure_id, tenure_right, cell_keys from title_changes
       where not is_new and not is_returning
     )
-    insert into vacated_cells (province, tenure_right, cell_key, former_tenure_id)
+    insert into vacated_cells (province, tenure_right, cell_key, former_tenure_id, vacated_at)
     select distinct on (claims.tenure_right, cell_key)
-      province, claims.tenure_right, cell_key, tenure_id
+      province, claims.tenure_right, cell_key, tenure_id, ${importDate}::date
     from successors join claims using (tenure_id), unnest(claims.cell_keys) as cell_key
     where province = ${province} and claims.tenure_right = any(${PROVINCES[province].tenureRights})
       and not (cell_key = any(successors.cell_keys) and successors.tenure_right = claims.tenure_right)
     order by claims.tenure_right, cell_key, expires_at desc nulls last, tenure_id
     on conflict (province, tenure_right, cell_key)
-      do update set former_tenure_id = excluded.former_tenure_id
+      do update set former_tenure_id = excluded.former_tenure_id, vacated_at = excluded.vacated_at
   `.execute(database);
 }
 
-/** Empties the province's vacated cells, and returns those that no title holds. */
+/** Deletes the cells vacated up to `lastVacatedDate`, and returns those that no title holds. */
 async function takeUnheldCells(
   database: Database,
   { province }: ChangeScope,
-): Promise<Omit<VacatedCellTable, 'province'>[]> {
-  const { rows } = await sql<Omit<VacatedCellTable, 'province'>>`
-    with vacated as (delete from vacated_cells where province = ${province} returning *),
+  lastVacatedDate: CalendarDate | null,
+): Promise<Omit<FormerTitleCell, 'province'>[]> {
+  const { rows } = await sql<Omit<FormerTitleCell, 'province'>>`
+    with vacated as (
+      delete from vacated_cells
+      where province = ${province} and vacated_at <= ${lastVacatedDate ?? 'infinity'}
+      returning *
+    ),
     unheld as (
       select tenure_right, cell_key from vacated
       except
@@ -52,10 +58,17 @@ async function takeUnheldCells(
   return rows;
 }
 
-/** Records the vacated cells that no title holds as opened. Returns their number. */
-export async function recordOpenedCells(database: Database, scope: ChangeScope): Promise<number> {
+/**
+ * Records the vacated cells that no title holds as opened, and returns their number. Those vacated
+ * after `lastVacatedDate`, unless it is null, wait for a later import.
+ */
+export async function recordOpenedCells(
+  database: Database,
+  scope: ChangeScope,
+  lastVacatedDate: CalendarDate | null,
+): Promise<number> {
   const { grid } = PROVINCES[scope.province];
-  const cells = (await takeUnheldCells(database, scope)).map((cell) => ({
+  const cells = (await takeUnheldCells(database, scope, lastVacatedDate)).map((cell) => ({
     ...cell,
     ...getCellCentre(grid, cell.cellKey),
   }));

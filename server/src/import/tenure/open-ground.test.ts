@@ -1,6 +1,8 @@
+import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { describe, expect, test } from 'vitest';
 import { buildTitleRow, createTenureRegistry } from '../../../../test/support/tenure-registry';
 import { findClaimRecord } from '../../claims/claim-repository';
+import { createPostgisGeodataStore } from '../../features/postgis-geodata-store';
 
 /** Imports each list of claims on a night of its own, and returns the opened cells. */
 async function importNights(province, ...nights) {
@@ -116,6 +118,82 @@ describe('opened cells', () => {
   });
 });
 
+describe('a lapse while a new title has no usable polygon', () => {
+  const lapsed = buildTitleRow('NS', '1', { cellCount: 2 });
+  const located = buildTitleRow('NS', '2');
+  const unlocated = { ...located, geometry: null };
+  const [first, second] = located.geometry.coordinates[0];
+  const line = { type: 'Polygon', coordinates: [[first, second, second, first]] };
+
+  test.each([
+    ['no geometry', unlocated],
+    ['no area', { ...located, geometry: line }],
+    ['no geometry and no number', { ...buildTitleRow('NS', null), geometry: null }],
+  ])('opens no cell that night when it has %s', async (_, row) => {
+    expect(await importNights('NS', [lapsed], [row])).toEqual([]);
+  });
+
+  test('opens only the cells outside the polygon once that is published', async () => {
+    const openedCells = await importNights('NS', [lapsed], [unlocated], [located]);
+
+    expect(openedCells).toMatchObject([{ cellIndex: 1, lapsedAt: '2027-01-12' }]);
+  });
+
+  test('opens its cells after 5 days, although further such titles appear', async () => {
+    const nights = ['2', '3', '4', '5', '6', '7'].map((tenureId) => [
+      { ...buildTitleRow('NS', tenureId), geometry: null },
+    ]);
+
+    const openedCells = await importNights('NS', [lapsed], ...nights);
+
+    expect(openedCells.map((cell) => cell.lapsedAt)).toEqual(['2027-01-16', '2027-01-16']);
+  });
+
+  test('opens its cells at once when the title has been listed for 5 days', async () => {
+    const nights = Array.from({ length: 5 }, () => [lapsed, unlocated]);
+
+    expect(await importNights('NS', ...nights, [unlocated])).toHaveLength(2);
+  });
+});
+
+describe("Nova Scotia's pending expired licences", () => {
+  const licence = buildTitleRow('NS', '1');
+
+  /** On the second night, licence 1 has left the licence layer and `rows` are pending. */
+  async function prepareExpiry(rows) {
+    const registry = await createTenureRegistry('NS');
+    registry.publishClaims([licence]);
+    await registry.importNight();
+    registry.publishClaims([]);
+    registry.publish('ns-pending-expiries', rows);
+    return registry;
+  }
+
+  test.each([
+    ["the licence layer's fields", licence.attributes],
+    ['a final status', { ...licence.attributes, MINERAL_TENURE_STATUS_CODE: 'TERMINATED' }],
+    ['unknown fields', { LABEL: 'EL 1' }],
+  ])('with %s hold their cells until they leave that layer', async (_, attributes) => {
+    const registry = await prepareExpiry([{ ...licence, attributes }]);
+    await registry.importNight();
+    registry.publish('ns-pending-expiries', []);
+
+    await registry.importNight();
+
+    expect(await registry.listOpenedCells()).toMatchObject([{ lapsedAt: '2027-01-12' }]);
+  });
+
+  test('that cannot be read postpone open ground, and the licences still import', async () => {
+    const registry = await prepareExpiry([licence]);
+    registry.registries.injectFault({ id: 'ns-pending-expiries' }, { kind: 'error-body' });
+
+    expect(await registry.importNight()).toMatchObject([
+      { layerId: 'claims', status: 'succeeded', openedCellCount: 0 },
+      { layerId: 'ns-pending-expiries', status: 'failed' },
+    ]);
+  });
+});
+
 describe('with claims and leases in separate layers', () => {
   /** On the second night, claim 1 has become a lease and claim 2 has lapsed. */
   async function prepareConversionAndLapse() {
@@ -197,6 +275,16 @@ describe('with claims and leases in separate layers', () => {
       removedAt: null,
       lastSeenImport: '2027-01-10',
     });
+  });
+
+  test('a claim whose cells await the leases stays a recent lapse at any age', async () => {
+    const registry = await prepareConversionAndLapse();
+    await importWithoutLeases(registry, 'skipped');
+    const store = createPostgisGeodataStore(registry.backend.database, 'ON');
+
+    const claims = await store.listRemovedClaims(PROVINCES.ON.bounds, '2027-06-01');
+
+    expect(claims.map((claim) => claim.tenureId).sort()).toEqual(['1', '2']);
   });
 
   test('while the leases are not permitted, missing claims are removed', async () => {

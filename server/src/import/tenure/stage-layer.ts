@@ -1,13 +1,22 @@
 import type { Dependencies } from '../../dependencies';
 import type { TenureSource } from '../../sources/source-definition';
 import type { CopyRow } from '../copy-format';
-import { assertRowCountKept, BrokenRowCounter, ImportRejectedError } from '../import-guard';
+import { assertArchivesInOrder, assertImportDateInOrder } from '../data-date-guard';
+import {
+  assertRowCountKept,
+  BrokenRowCounter,
+  describeFailure,
+  ImportRejectedError,
+} from '../import-guard';
 import { isLayerRequested, openSource, type ImportRequest } from '../import-request';
 import type { ImportSession } from '../import-session';
+import type { LayerImportResult } from '../layer-import-result';
+import type { SourceArchiveTable } from '../tables';
 import { readStagedTitle } from './read-staged-title';
 import {
   countListedTitles,
   countStagedTitles,
+  discardStagedSources,
   mergeDuplicateTitles,
   STAGING_TABLE,
   toStagingRow,
@@ -29,18 +38,24 @@ export interface TenureLayer {
 export interface StagedLayer extends TenureLayer {
   rowCount: number;
   brokenRowCount: number;
+  archives: SourceArchiveTable[];
+  /** One for each auxiliary source that failed, with the source's ID as its layer ID. */
+  sourceFailures: LayerImportResult[];
 }
 
-type StagingContext = Pick<Dependencies, 'sourceAccess' | 'logger'> & { session: ImportSession };
+type StagedSource = Pick<StagedLayer, 'brokenRowCount' | 'archives'>;
 
-/** Returns the number of rows that could not be read. */
+type StagingContext = Pick<Dependencies, 'sourceAccess' | 'logger' | 'clock'> & {
+  session: ImportSession;
+};
+
 async function stageSource(
   { session, sourceAccess, logger }: StagingContext,
   request: ImportRequest,
   source: TenureSource,
-): Promise<number> {
+): Promise<StagedSource> {
   logger.info({ sourceId: source.id }, 'Reading a tenure source');
-  const { rows } = await openSource(source, sourceAccess, request);
+  const { rows, getArchiveDate } = await openSource(source, sourceAccess, request);
   const brokenRows = new BrokenRowCounter();
   let rowCount = 0;
   async function* convertRows(): AsyncGenerator<CopyRow> {
@@ -56,7 +71,43 @@ async function stageSource(
   brokenRows.assertMinority(rowCount);
   if (brokenRows.count > 0)
     logger.warn({ sourceId: source.id, brokenRows }, 'Some tenure rows cannot be read');
-  return brokenRows.count;
+  const archiveDate = getArchiveDate();
+  return {
+    brokenRowCount: brokenRows.count,
+    archives: archiveDate ? [{ sourceId: source.id, archiveDate }] : [],
+  };
+}
+
+/** An auxiliary source that fails becomes an unread source, and the layer's others still import. */
+async function stageSources(
+  context: StagingContext,
+  request: ImportRequest,
+  layer: TenureLayer,
+): Promise<Omit<StagedLayer, 'rowCount'>> {
+  const stagedSources = new Map<TenureSource, StagedSource>();
+  const sourceFailures: LayerImportResult[] = [];
+  for (const source of layer.sources) {
+    try {
+      stagedSources.set(source, await stageSource(context, request, source));
+    } catch (error) {
+      if (!source.isAuxiliary) throw error;
+      sourceFailures.push({
+        province: request.province,
+        layerId: source.id,
+        ...describeFailure(error),
+      });
+      await discardStagedSources(context.session.database, [source]);
+    }
+  }
+  const reads = [...stagedSources.values()];
+  return {
+    layerId: layer.layerId,
+    sources: [...stagedSources.keys()],
+    unreadSourceIds: [...layer.unreadSourceIds, ...sourceFailures.map(({ layerId }) => layerId)],
+    brokenRowCount: reads.reduce((sum, read) => sum + read.brokenRowCount, 0),
+    archives: reads.flatMap((read) => read.archives),
+    sourceFailures,
+  };
 }
 
 function sumRows(counts: SourceRowCount[], isIncluded: (id: string | null) => boolean): number {
@@ -72,9 +123,11 @@ function assertTitlesKept(
     previousRowCount: sumRows(listedCounts, isIncluded),
     rowCount: sumRows(stagedCounts, isIncluded),
   });
-  const layerCounts = compareCounts((sourceId) => !unreadSourceIds.includes(sourceId ?? ''));
+  const auxiliaryIds = sources.filter((source) => source.isAuxiliary).map((source) => source.id);
+  const uncountedIds = [...unreadSourceIds, ...auxiliaryIds];
+  const layerCounts = compareCounts((sourceId) => !uncountedIds.includes(sourceId ?? ''));
   assertRowCountKept(layerId, layerCounts);
-  for (const { id } of sources) {
+  for (const { id } of sources.filter((source) => !source.isAuxiliary)) {
     const sourceCounts = compareCounts((sourceId) => sourceId === id);
     assertRowCountKept(id, sourceCounts, MAX_SOURCE_DECREASE_PERCENT);
   }
@@ -89,14 +142,19 @@ export async function stageLayer(
   layer: TenureLayer,
 ): Promise<StagedLayer> {
   const { database } = context.session;
-  let brokenRowCount = 0;
-  for (const source of layer.sources) brokenRowCount += await stageSource(context, request, source);
+  await assertImportDateInOrder(
+    database,
+    { ...request, layerId: layer.layerId },
+    context.clock.getNow(),
+  );
+  const stagedLayer = await stageSources(context, request, layer);
   await mergeDuplicateTitles(database, layer.layerId);
 
   const stagedCounts = await countStagedTitles(database, layer.layerId);
   if (!(request.allowRowCountDecrease && isLayerRequested(request, layer.layerId))) {
+    await assertArchivesInOrder(database, stagedLayer.archives);
     const listedCounts = await countListedTitles(database, request.province, layer.layerId);
-    assertTitlesKept(layer, listedCounts, stagedCounts);
+    assertTitlesKept(stagedLayer, listedCounts, stagedCounts);
   }
-  return { ...layer, rowCount: sumRows(stagedCounts, () => true), brokenRowCount };
+  return { ...stagedLayer, rowCount: sumRows(stagedCounts, () => true) };
 }

@@ -63,8 +63,12 @@ export function toStagingRow(
   ];
 }
 
-export async function discardStagedLayer(database: Database, layerId: string): Promise<void> {
-  await sql`delete from staged_titles where layer_id = ${layerId}`.execute(database);
+export async function discardStagedSources(
+  database: Database,
+  sources: TenureSource[],
+): Promise<void> {
+  const sourceIds = sources.map((source) => source.id);
+  await sql`delete from staged_titles where source_id = any(${sourceIds})`.execute(database);
 }
 
 /** Joins the rows of one tenure ID into one title, with the fields of the latest to expire. */

@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies';
 import type { SourceContents } from '../../sources/read-source';
 import type { TitleHistorySource } from '../../sources/tenure/title-history-source';
 import type { CopyRow } from '../copy-format';
+import { assertImportDateInOrder } from '../data-date-guard';
 import { assertRowCountKept, BrokenRowCounter, describeFailure } from '../import-guard';
 import { openSource, type ImportRequest } from '../import-request';
 import { avoidNestedLoops, withImportSession, type ImportSession } from '../import-session';
@@ -56,6 +57,7 @@ async function refreshHistory(
   const { province, importDate } = request;
   const { layerId } = source;
   const { database } = session;
+  await assertImportDateInOrder(database, { province, layerId, importDate }, clock.getNow());
   const previousRowCount = (await findLayerVersion(database, province, layerId))?.rowCount ?? 0;
   const { fingerprint, rows } = await openSource(source, sourceAccess, request);
   const read = { sourceId: source.id, fingerprint, importDate };

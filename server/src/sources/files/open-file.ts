@@ -1,12 +1,13 @@
 import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { describeUrl, requestSource, retryRequest } from '../request-source';
 import type { SourceLocation, SourceRow } from '../source-definition';
 import { getErrorMessage, SourceError, TransientSourceError } from '../source-error';
 import type { ReadSourceOptions, SourceReader } from '../source-reader';
 import { openDownloadCache } from './download-cache';
-import { detectFormat, readFileRows } from './read-file';
+import { detectFormat, readFileRows, type FileOptions } from './read-file';
 
 type FileLocation = Extract<SourceLocation, { protocol: 'file' }>;
 
@@ -58,9 +59,11 @@ async function* readBatches(
   { url, memberPattern, encoding }: FileLocation,
   fingerprint: string | null,
   options: ReadSourceOptions,
+  onMember: FileOptions['onMember'],
 ): AsyncGenerator<SourceRow[]> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'mining-claims-source-'));
-  const fileOptions = { memberPattern, encoding, isTable: options.isTable, temporaryDirectory };
+  const { isTable } = options;
+  const fileOptions = { memberPattern, encoding, isTable, temporaryDirectory, onMember };
   const { downloadDirectory } = options.sourceAccess;
   // Several sources are members of one large archive, which is downloaded once for all of them.
   const cache =
@@ -92,10 +95,15 @@ export async function openFile(
   const fingerprint = isHttpUrl(url)
     ? await getRemoteFingerprint(url, options)
     : await getLocalFingerprint(url);
+  let archiveDate: CalendarDate | null = null;
   return {
     rowCount: null,
     fields: null,
     fingerprint,
-    readBatches: () => readBatches(location, fingerprint, options),
+    readBatches: () =>
+      readBatches(location, fingerprint, options, (member) => {
+        archiveDate = member.modifiedDate;
+      }),
+    getArchiveDate: () => archiveDate,
   };
 }

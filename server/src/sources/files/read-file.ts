@@ -35,6 +35,8 @@ export interface FileOptions extends CsvOptions {
   memberPattern?: RegExp;
   /** For unpacked files. The caller removes it. */
   temporaryDirectory: string;
+  /** Called for each archive member whose rows are read. */
+  onMember(member: ZipMember): void;
 }
 
 export async function detectFormat(
@@ -72,6 +74,7 @@ async function* readMembers(
   }
 
   for (const member of selectParts(layers, memberPattern)) {
+    options.onMember(member);
     if (/\.shp$/i.test(member.name)) yield* readShapefile(member, members, encoding);
     else if (/\.csv$/i.test(member.name)) yield* readCsv(member.readBytes(), options);
     else yield* readGeoJson(member.readBytes());

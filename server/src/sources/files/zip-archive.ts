@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 import { getErrorMessage, SourceError } from '../source-error';
 import type { ByteStream } from './decode-text';
@@ -8,6 +9,8 @@ import type { ByteStream } from './decode-text';
 export interface ZipMember {
   /** The path inside the archive. */
   name: string;
+  /** The member's modification date, in UTC. */
+  modifiedDate: CalendarDate;
   readBytes(): ByteStream;
 }
 
@@ -50,7 +53,11 @@ export async function openZipArchive(filePath: string): Promise<ZipArchive> {
     zipFile = openFile;
     const members = (await listEntries(openFile))
       .filter(({ fileName }) => !fileName.startsWith('__MACOSX/'))
-      .map((entry) => ({ name: entry.fileName, readBytes: () => readEntry(openFile, entry) }));
+      .map((entry) => ({
+        name: entry.fileName,
+        modifiedDate: entry.getLastModDate().toISOString().slice(0, 10),
+        readBytes: () => readEntry(openFile, entry),
+      }));
     return { members, close: () => openFile.close() };
   } catch (error) {
     zipFile?.close();

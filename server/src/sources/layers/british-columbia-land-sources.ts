@@ -155,8 +155,8 @@ export const BRITISH_COLUMBIA_LAND_SOURCES: FeatureSource[] = [
       location: locateBritishColumbiaLayer(`WHSE_BASEMAPPING.FWA_${kind.toUpperCase()}_POLY`),
       idField: 'WATERBODY_POLY_ID',
       idPrefix: `${kind}-`,
-      describeFeature: (values, row) => ({
-        ...describeWater(values, row),
+      describeFeature: (values, row, importDate) => ({
+        ...describeWater(values, row, importDate),
         attributes: { AREA_HA: formatRounded(values.AREA_HA) },
       }),
     }),

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { DEFAULT_CATEGORY } from '@mining-claims/core/layers/define-layer';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { FeatureRow, FeatureSource, SourceDefinition, SourceRow } from '../source-definition';
 import { toDisplayValues, toTitleCase } from './display-values';
 
@@ -16,7 +17,11 @@ export interface FeatureDescription extends Partial<
 }
 
 /** Returns null for a row that the layer leaves out. Throws for a row that cannot be read. */
-export type FeatureDescriber = (values: DisplayValues, row: SourceRow) => FeatureDescription | null;
+export type FeatureDescriber = (
+  values: DisplayValues,
+  row: SourceRow,
+  importDate: CalendarDate,
+) => FeatureDescription | null;
 
 export interface FeatureSourceOptions
   extends
@@ -90,9 +95,9 @@ export function defineFeatureSource(options: FeatureSourceOptions): FeatureSourc
     requiredFields: options.requiredFields ?? [],
     needsPermission: options.needsPermission ?? false,
     isConfirmed: options.isConfirmed ?? false,
-    parseRow(row) {
+    parseRow(row, importDate) {
       const values = toDisplayValues(row.attributes);
-      const description = describeFeature ? describeFeature(values, row) : {};
+      const description = describeFeature ? describeFeature(values, row, importDate) : {};
       if (description === null) return null;
       if (!row.geometry) throw new Error('The row has no readable geometry');
       const nameField = description.name === undefined ? findNameField(values) : undefined;

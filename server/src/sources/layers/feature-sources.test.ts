@@ -9,8 +9,11 @@ import { listRasterSources } from './raster-sources';
 const ALL_SOURCES = PROVINCE_CODES.flatMap(listFeatureSources);
 const POINT = { type: 'Point', coordinates: [-81.33, 48.51] };
 
-function parseRow(sourceId, attributes) {
-  return ALL_SOURCES.find(({ id }) => id === sourceId).parseRow({ attributes, geometry: POINT });
+function parseRow(sourceId, attributes, importDate = '2027-01-10') {
+  return ALL_SOURCES.find(({ id }) => id === sourceId).parseRow(
+    { attributes, geometry: POINT },
+    importDate,
+  );
 }
 
 function listLayerIds(province, symbolKinds) {
@@ -113,6 +116,12 @@ test("drops a drill hole's out-of-range values", () => {
   const attributes = { HOLE_IDENT: 1, AZIMUTH: 900, DIP: -990, LENGTH: -289, YEAR_DRILLED: 2034 };
 
   expect(parseRow('on-drill-holes', attributes).attributes).toEqual({ HOLE_IDENT: '1' });
+});
+
+test('keeps a drill year once the import date has reached it', () => {
+  const hole = parseRow('on-drill-holes', { YEAR_DRILLED: 2034 }, '2034-01-01');
+
+  expect(hole.attributes.YEAR_DRILLED).toBe('2034');
 });
 
 test.each([

@@ -72,11 +72,11 @@ export const NOVA_SCOTIA_LAND_SOURCES: FeatureSource[] = [
       layerId: 'water',
       location: locateNovaScotiaPortal(resourceId),
       isConfirmed: true,
-      describeFeature: (values, row) =>
+      describeFeature: (values, row, importDate) =>
         MARINE_STRUCTURE.test(values.FEAT_DESC ?? '')
           ? null
           : {
-              ...describeWater(values, row),
+              ...describeWater(values, row, importDate),
               attributes: { FEAT_CODE: null, ZVALUE: null },
             },
     }),

@@ -22,8 +22,6 @@ const INVENTORY_RECORD_URL =
 
 const MAX_HOLE_LENGTH_METRES = 6000;
 const MIN_DRILL_YEAR = 1850;
-/** The database has typing errors such as 2034. Raise this bound before that year. */
-const MAX_DRILL_YEAR = 2030;
 
 const LAND_USE_RULES: [string, RegExp][] = [
   ['general', /general use/i],
@@ -56,7 +54,9 @@ const describeInventoryRecord: FeatureDescriber = (values) => {
   };
 };
 
-const describeDrillHole: FeatureDescriber = (values) => {
+const describeDrillHole: FeatureDescriber = (values, _row, importDate) => {
+  // The database has typing errors that put a hole in the future.
+  const maxYear = Number(importDate.slice(0, 4));
   const metresPerUnit = /^f/i.test(values.LENGTH_UNIT ?? '') ? METRES_PER_FOOT : 1;
   const formatLength = (length: string | undefined): string | null =>
     formatInRange((toNumber(length) ?? 0) * metresPerUnit, 0.05, MAX_HOLE_LENGTH_METRES);
@@ -71,7 +71,7 @@ const describeDrillHole: FeatureDescriber = (values) => {
       OVERBURDEN: formatLength(values.OVERBURDEN),
       AZIMUTH: formatInRange(values.AZIMUTH, 0, 360),
       DIP: formatInRange(values.DIP, -90, 90),
-      YEAR_DRILLED: formatInRange(values.YEAR_DRILLED, MIN_DRILL_YEAR, MAX_DRILL_YEAR),
+      YEAR_DRILLED: formatInRange(values.YEAR_DRILLED, MIN_DRILL_YEAR, maxYear),
       COMPANY_HOLE_IDENT: null,
       ELEMENTS: null,
       HOLE_TYPE_CODE: null,

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { SourceLocation, SourceRow, TenureRow, TenureSource } from '../source-definition';
 import { readDate, readText, requireAreaGeometry, requireText } from './tenure-fields';
 import { TITLE_HISTORY_LAYER_ID, type TitleHistorySource } from './title-history-source';
@@ -55,6 +56,18 @@ function parseTitle(row: SourceRow, isLease: boolean): TenureRow | null {
   };
 }
 
+/** A row without the number field is identified by its polygon. */
+function readPendingExpiryId(row: SourceRow): string {
+  const geometryHash = createHash('sha1').update(JSON.stringify(row.geometry)).digest('hex');
+  return readText(row, ID_FIELD) ?? `PENDING-${geometryHash.slice(0, 8).toUpperCase()}`;
+}
+
+/** The registry has not released the ground of any row of this layer, whatever its fields say. */
+function parsePendingExpiry(row: SourceRow): TenureRow | null {
+  const overrides = { [ID_FIELD]: readPendingExpiryId(row), [STATUS_FIELD]: 'PEND_EXPIRY' };
+  return parseTitle({ ...row, attributes: { ...row.attributes, ...overrides } }, false);
+}
+
 const SHARED_DEFINITION = {
   layerId: 'claims',
   requiredFields: [ID_FIELD, STATUS_FIELD, 'EXPIRY_DATE'],
@@ -75,6 +88,15 @@ export const NOVA_SCOTIA_TENURE_SOURCES: TenureSource[] = [
     id: 'ns-leases',
     location: locateLayer(7, 'Mineral Leases'),
     parseRow: (row) => parseTitle(row, true),
+  },
+  {
+    ...SHARED_DEFINITION,
+    id: 'ns-pending-expiries',
+    location: locateLayer(2, 'Pending Expired Licences'),
+    requiredFields: [],
+    isConfirmed: false,
+    isAuxiliary: true,
+    parseRow: parsePendingExpiry,
   },
 ];
 
