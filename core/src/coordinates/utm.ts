@@ -10,20 +10,25 @@ export interface UtmCoordinate {
   northing: number;
 }
 
-export const UTM_BANDS = 'CDEFGHJKLMNPQRSTUVWX';
+const UTM_BANDS = 'CDEFGHJKLMNPQRSTUVWX';
 export const UTM_ZONE_COUNT = 60;
 
 const SOUTHERN_LIMIT_DEGREES = -80;
 const BAND_HEIGHT_DEGREES = 8;
 const ZONE_WIDTH_DEGREES = 6;
 
-function createConverter(zone: number, band: string): Converter {
-  const hemisphere = band < 'N' ? ' +south' : '';
-  return proj4(`+proj=utm +zone=${zone}${hemisphere} +datum=NAD83 +units=m`);
+const convertersByDefinition = new Map<string, Converter>();
+
+/** Converters are cached, because creating one costs far more than a conversion. */
+function getConverter(zone: number, band: string): Converter {
+  const definition = `+proj=utm +zone=${zone}${band < 'N' ? ' +south' : ''} +datum=NAD83 +units=m`;
+  const converter = convertersByDefinition.get(definition) ?? proj4(definition);
+  convertersByDefinition.set(definition, converter);
+  return converter;
 }
 
 /** Latitudes beyond 80°S and 84°N take the outermost band. */
-export function getUtmBand(lat: number): string {
+function getUtmBand(lat: number): string {
   const bandIndex = Math.floor((lat - SOUTHERN_LIMIT_DEGREES) / BAND_HEIGHT_DEGREES);
   return UTM_BANDS.charAt(Math.min(UTM_BANDS.length - 1, Math.max(0, bandIndex)));
 }
@@ -31,10 +36,10 @@ export function getUtmBand(lat: number): string {
 export function toUtm(point: LatLon): UtmCoordinate {
   const zone = Math.min(UTM_ZONE_COUNT, Math.floor((point.lon + 180) / ZONE_WIDTH_DEGREES) + 1);
   const band = getUtmBand(point.lat);
-  const [easting, northing] = createConverter(zone, band).forward(toPosition(point));
+  const [easting, northing] = getConverter(zone, band).forward(toPosition(point));
   return { zone, band, easting, northing };
 }
 
 export function fromUtm({ zone, band, easting, northing }: UtmCoordinate): LatLon {
-  return toLatLon(createConverter(zone, band).inverse([easting, northing]));
+  return toLatLon(getConverter(zone, band).inverse([easting, northing]));
 }

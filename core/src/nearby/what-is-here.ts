@@ -8,9 +8,10 @@ import type { LatLon } from '../geometry/types';
 import { getCellKeyAt } from '../grids/staking-grid';
 import { compareTitles, titleSummarySchema, toTitleSummary } from '../ground/cell-conditions';
 import { listLayerIdsByRole } from '../layers/catalog';
+import { isClearlyInProvince } from '../provinces/province-border';
 import { PROVINCES } from '../provinces/provinces';
 import { compareText } from '../search/rank-candidates';
-import { getGroundStatus, groundStatusSchema } from './ground-status';
+import { getCellStatus, cellStatusSchema } from './cell-status';
 
 export const NEARBY_RADIUS_METRES = 500;
 /** A drilled deposit has hundreds of holes within the radius. */
@@ -37,7 +38,7 @@ export type FeatureGroup = z.infer<typeof featureGroupSchema>;
 
 export const pointReportSchema = z.object({
   /** The cell for each right that can be staked. Empty outside the province. */
-  ground: z.array(groundStatusSchema),
+  ground: z.array(cellStatusSchema),
   /** The titles of every right whose polygons contain the point. */
   titlesAtPoint: z.array(titleSummarySchema),
   /** The bedrock and the surficial unit under the point. */
@@ -90,11 +91,6 @@ export async function getPointReport(
     .filter((claim) => containsPoint(claim.geometry, point))
     .map(toTitleSummary)
     .sort(compareTitles);
-  const ground = await Promise.all(
-    (intersectsBounds(provinceBounds, pointBounds) ? tenureRights : []).map((tenureRight) =>
-      getGroundStatus(store, getCellKeyAt(grid, point), tenureRight, titlesAtPoint, now),
-    ),
-  );
   const features = measureFeatures(point, [
     ...unitRecords.filter((unit) => containsPoint(unit.geometry, point)),
     ...removeCopiedOriginals(nearbyRecords),
@@ -111,6 +107,15 @@ export async function getPointReport(
     };
   }
 
+  const evidence = {
+    titlesAtPoint,
+    isPossiblyOutsideProvince: !isClearlyInProvince(province, point),
+  };
+  const ground = await Promise.all(
+    (intersectsBounds(provinceBounds, pointBounds) ? tenureRights : []).map((tenureRight) =>
+      getCellStatus(store, getCellKeyAt(grid, point), tenureRight, evidence, now),
+    ),
+  );
   return {
     ground,
     titlesAtPoint,

@@ -49,9 +49,11 @@ export function toEntryCandidate(
     const kind = layerId === HOLDERS_LAYER_ID ? 'holder' : 'settlement';
     return { result: createResult({ kind, id, name, detail }, bounds), match, weight };
   }
+  const subtitle = getFeatureSubtitle(layer, entry);
+  const isSubtitleRedundant = subtitle === name || (layerId === PLACE_NAMES_LAYER_ID && detail);
   const fullDetail = joinDetails([
-    layerId === PLACE_NAMES_LAYER_ID && detail ? null : getFeatureSubtitle(layer, entry),
-    listOtherCommodities(entry.commodities, getFeatureSubtitle(layer, entry)),
+    isSubtitleRedundant ? null : subtitle,
+    listOtherCommodities(entry.commodities, subtitle),
     detail,
   ]);
   return {
@@ -80,14 +82,21 @@ export function toFeatureCandidate(feature: FeatureRecord, match: Match): Candid
   return { ...toEntryCandidate(province, entry, match), geometry };
 }
 
+export function formatTitleName({
+  tenureId,
+  name,
+}: Pick<LayeredClaim, 'tenureId' | 'name'>): string {
+  return name === null ? tenureId : `${name} (${tenureId})`;
+}
+
 export function toClaimCandidate(claim: LayeredClaim, match: Match): Candidate {
-  const { layerId, tenureId, name, geometry } = claim;
+  const { layerId, tenureId, geometry } = claim;
   const result = createResult(
     {
       kind: 'claim',
       layerId,
       id: tenureId,
-      name: name === null ? tenureId : `${name} (${tenureId})`,
+      name: formatTitleName(claim),
       detail: joinDetails([claim.typeLabel, claim.holder]),
       title: toTitleSummary(claim),
     },

@@ -6,7 +6,12 @@ import type { Bounds, LatLon } from '../geometry/types';
 import type { LayerDefinition } from '../layers/layer-definition';
 import { formatCount, formatNumber } from '../text/format-number';
 import type { IndexedEntry } from './search-entry';
-import { HOLDERS_LAYER_ID, PLACE_NAMES_LAYER_ID, SETTLEMENTS_LAYER_ID } from './search-layers';
+import {
+  HOLDERS_LAYER_ID,
+  isSampleLayer,
+  PLACE_NAMES_LAYER_ID,
+  SETTLEMENTS_LAYER_ID,
+} from './search-layers';
 
 /** A town of the bundled gazetteer. */
 export interface Settlement extends LatLon {
@@ -32,11 +37,6 @@ export function joinDetails(details: (string | null | undefined)[]): string | nu
   return details.filter(Boolean).join(' · ') || null;
 }
 
-/** Drill holes and samples are the most numerous, and are named by a code. */
-function isSampleLayer({ role }: LayerDefinition): boolean {
-  return role === 'drill-holes' || role === 'geochemistry';
-}
-
 function getFeatureWeight(layer: LayerDefinition, importance: number): number {
   if (isSampleLayer(layer)) return Math.round(20 * importance);
   if (layer.id === PLACE_NAMES_LAYER_ID) return Math.round(45 + 45 * importance);
@@ -45,8 +45,12 @@ function getFeatureWeight(layer: LayerDefinition, importance: number): number {
   return Math.round(25 + 15 * importance);
 }
 
-/** Returns text such as `12 km north of Timmins`, or null when `settlements` is empty. */
-function describeLocality(point: LatLon, settlements: Settlement[]): string | null {
+/** Returns text such as `12 km north of Timmins`. Null for the town itself, or without `settlements`. */
+function describeLocality(
+  { name, bounds }: FeatureSummary,
+  settlements: Settlement[],
+): string | null {
+  const point = getBoundsCentre(bounds);
   const lonScale = Math.cos((point.lat * Math.PI) / 180);
   let nearestSettlement: Settlement | undefined;
   let nearestSquaredDistance = Infinity;
@@ -57,7 +61,7 @@ function describeLocality(point: LatLon, settlements: Settlement[]): string | nu
     nearestSettlement = settlement;
     nearestSquaredDistance = squaredDistance;
   }
-  if (!nearestSettlement) return null;
+  if (!nearestSettlement || nearestSettlement.name === name) return null;
   const { distanceMetres, bearingDegrees } = measureCourse(nearestSettlement, point);
   if (distanceMetres < SAME_TOWN_METRES) return `near ${nearestSettlement.name}`;
   return `${formatNumber(distanceMetres / 1000)} km ${formatCompassPoint(bearingDegrees)} of ${nearestSettlement.name}`;
@@ -88,7 +92,7 @@ export function createFeatureEntry(
     detail: joinDetails([
       placeValues['GENERIC TERM'],
       placeValues.LOCATION,
-      isSampleLayer(layer) ? null : describeLocality(getBoundsCentre(bounds), settlements),
+      isSampleLayer(layer) ? null : describeLocality(feature, settlements),
     ]),
     weight: getFeatureWeight(layer, feature.importance),
     bounds,

@@ -25,8 +25,8 @@ const NUMBER_LABELS = [
   'no',
   'number',
 ];
-/** Above this many rows, one word is as poor a starting point as another. */
-const COMMON_TERM_COUNT = 3000;
+/** Words in any order are not sought when each of them starts this many terms. */
+const MAX_SCANNED_ROW_COUNT = 15_000;
 const MAX_ANY_ORDER_WORD_COUNT = 8;
 
 /** The index may be older than the last import, so a title is read again from its own table. */
@@ -55,10 +55,10 @@ function listTermRows(
   store: SearchStore,
   { indexLayerIds, commodity, area, candidateLimit }: SearchScope,
   prefix: string,
-  otherPrefixes: string[] = [],
+  requiredPrefixes: string[] = [],
 ): Promise<TermRow[]> {
   const selection = { layerIds: indexLayerIds, commodity, area, limit: candidateLimit };
-  return store.listTermRows({ ...selection, prefix, otherPrefixes });
+  return store.listTermRows({ ...selection, prefix, requiredPrefixes });
 }
 
 /** Finds the names in which consecutive words start with `term`. */
@@ -80,15 +80,19 @@ async function matchAnyOrder(
   scope: SearchScope,
   words: string[],
 ): Promise<Candidate[]> {
-  const prefixes = words.map((word) => joinWords([word]));
-  const counts = await store.countTerms(prefixes, scope.indexLayerIds, COMMON_TERM_COUNT);
-  const [rarest, ...others] = prefixes
-    .map((prefix, index) => ({ prefix, index, count: counts[index] ?? 0 }))
-    .sort((a, b) => a.count - b.count || b.prefix.length - a.prefix.length || a.index - b.index);
-  if (!rarest?.count) return [];
-  const otherPrefixes = others.map(({ prefix }) => prefix);
-  const rows = await listTermRows(store, scope, rarest.prefix, otherPrefixes);
-  return toCandidates(store, scope, rows, () => ({ quality: MATCH_QUALITY.anyOrder, tier: 0 }));
+  const counts = await store.countTerms(words, scope.indexLayerIds, MAX_SCANNED_ROW_COUNT);
+  const startWords = words
+    .map((word, index) => ({ word, index, count: counts[index] ?? 0 }))
+    .filter(({ count }) => count > 0 && count < MAX_SCANNED_ROW_COUNT)
+    .sort((a, b) => a.count - b.count || a.index - b.index)
+    // The rarest word may be a district, which starts no row of its places. The first is a name's.
+    .filter(({ index }, rank) => rank === 0 || index === 0);
+  for (const { word } of startWords) {
+    const rows = await listTermRows(store, scope, word, words);
+    if (rows.length > 0)
+      return toCandidates(store, scope, rows, () => ({ quality: MATCH_QUALITY.anyOrder, tier: 0 }));
+  }
+  return [];
 }
 
 async function matchTenureNumber(
@@ -131,7 +135,8 @@ export async function matchWords(
   const triesAnyOrder =
     words.length > 1 &&
     words.length <= MAX_ANY_ORDER_WORD_COUNT &&
-    candidates.length < scope.candidateLimit;
+    candidates.length < scope.candidateLimit &&
+    !candidates.some(({ match }) => match.quality === MATCH_QUALITY.exact);
   return triesAnyOrder
     ? [...candidates, ...(await matchAnyOrder(store, scope, words))]
     : candidates;

@@ -10,6 +10,7 @@ const TRANSLITERATIONS: Record<string, string> = {
   θ: 'th',
   ł: 'l',
   ɬ: 'l',
+  ƚ: 'l',
   ƛ: 'tl',
   ŧ: 't',
   ⱦ: 't',
@@ -46,4 +47,12 @@ export function joinWords(words: string[]): string {
 
 export function normalizeText(text: string): string {
   return joinWords(splitWords(text));
+}
+
+/** Splits a query at spaces and commas only, so that a code such as `DDH-87-12` stays one word. */
+export function splitQuery(text: string): string[] {
+  return text
+    .split(/[\s,]+/)
+    .map(normalizeText)
+    .filter((word) => word !== '');
 }

@@ -21,7 +21,7 @@ export interface SearchEntry {
 export interface IndexedEntry extends SearchEntry {
   /** Identifiers that match like the whole name. */
   aliases: string[];
-  /** Words that narrow a search, such as a district. They rank last on their own. */
+  /** Words that narrow a search, such as a district. They find nothing on their own. */
   context: string;
 }
 
@@ -31,7 +31,7 @@ export interface TermRow extends SearchEntry {
   term: string;
   /** Results rank by tier, and each tier is truncated on its own. */
   tier: number;
-  /** Every term of the entry, each after a space. */
+  /** Every term of the entry and of its context, each after a space. */
   allTerms: string;
 }
 
@@ -41,8 +41,9 @@ const TIERS_BY_WEIGHT = [
   { minWeight: 25, startTier: 1, innerTier: 3 },
   { minWeight: 0, startTier: 4, innerTier: 5 },
 ] as const;
-const LAST_TIER = 5;
-export const TIERS = [0, 1, 2, 3, 4, LAST_TIER];
+export const TIERS = [0, 1, 2, 3, 4, 5];
+/** Only drill holes and samples weigh so little. A store may skip these tiers for other layers. */
+export const SAMPLE_TIERS = [4, 5];
 
 /** Later words, as in the description that names a rock unit, start no term. */
 const MAX_TERM_COUNT = 10;
@@ -61,10 +62,9 @@ export function listTermRows({ aliases, context, ...entry }: IndexedEntry): Term
     TIERS_BY_WEIGHT.find(({ minWeight }) => entry.weight >= minWeight) ?? TIERS_BY_WEIGHT[2];
   const [nameTerm = '', ...innerTerms] = listSuffixTerms(entry.name);
   const tiersByTerm = new Map<string, number>();
-  for (const term of listSuffixTerms(context)) tiersByTerm.set(term, LAST_TIER);
   for (const term of innerTerms) tiersByTerm.set(term, innerTier);
   for (const term of [nameTerm, ...aliases.map(normalizeText)]) tiersByTerm.set(term, startTier);
   tiersByTerm.delete('');
-  const allTerms = ` ${[...tiersByTerm.keys()].join(' ')}`;
+  const allTerms = ` ${[...tiersByTerm.keys(), ...listSuffixTerms(context)].join(' ')}`;
   return [...tiersByTerm].map(([term, tier]) => ({ term, tier, allTerms, ...entry }));
 }

@@ -18,6 +18,11 @@ export function isTenureLayer(layer: LayerDefinition): boolean {
   return layer.symbol.kind === 'tenure';
 }
 
+/** Drill holes and samples are the most numerous features, and are named by a code. */
+export function isSampleLayer({ role }: LayerDefinition): boolean {
+  return role === 'drill-holes' || role === 'geochemistry';
+}
+
 /** Returns the layers that have records to find. Rasters, the grid and summaries have none. */
 export function listSearchableLayers(province: ProvinceCode): LayerDefinition[] {
   return listLayers(province).filter(

@@ -7,8 +7,8 @@ import { rankCandidates } from './rank-candidates';
 import type { SearchScope } from './search-scope';
 import { createSearchArea, type SearchStore } from './search-store';
 
-const FIRST_RADIUS_METRES = 1000;
-const RADIUS_GROWTH_FACTOR = 4;
+const FIRST_RADIUS_METRES = 2000;
+const MAX_RADIUS_GROWTH_FACTOR = 6;
 
 /** A feature's result moves to its nearest part: the middle of a long fault may be far away. */
 function measureCandidate(origin: LatLon, candidate: Candidate, geometry: Geometry): Candidate {
@@ -82,12 +82,18 @@ export async function listNearestCandidates(
   maxRadiusMetres: number,
   resultLimit: number,
 ): Promise<Candidate[]> {
-  for (let radius = FIRST_RADIUS_METRES; ; radius *= RADIUS_GROWTH_FACTOR) {
-    const radiusMetres = Math.min(radius, maxRadiusMetres);
+  let radiusMetres = Math.min(FIRST_RADIUS_METRES, maxRadiusMetres);
+  for (;;) {
     const area = createSearchArea(origin, radiusMetres);
     const candidates = await listRecordCandidates(store, { ...scope, area });
     const nearCandidates = await keepWithinRadius(store, candidates, origin, radiusMetres);
-    const isFull = rankCandidates(store.province, nearCandidates).length > resultLimit;
-    if (isFull || radiusMetres === maxRadiusMetres) return nearCandidates;
+    const resultCount = rankCandidates(store.province, nearCandidates).length;
+    if (resultCount > resultLimit || radiusMetres === maxRadiusMetres) return nearCandidates;
+    // At the density found so far, the next circle holds two pages.
+    const growthFactor = Math.min(
+      MAX_RADIUS_GROWTH_FACTOR,
+      Math.sqrt((2 * resultLimit) / resultCount),
+    );
+    radiusMetres = Math.min(radiusMetres * growthFactor, maxRadiusMetres);
   }
 }

@@ -3,7 +3,7 @@ import { latLonSchema } from '../geometry/types';
 import type { ProvinceCode } from '../provinces/province-config';
 import type { Candidate } from './candidate';
 import { matchTypo, matchWords } from './match-text';
-import { splitWords } from './normalize-text';
+import { splitQuery } from './normalize-text';
 import { compareCandidates, rankCandidates } from './rank-candidates';
 import { PLACE_NAMES_LAYER_ID } from './search-layers';
 import { createSearchScope } from './search-scope';
@@ -30,7 +30,7 @@ export async function searchPlaces(
   text: string,
   limit: number,
 ): Promise<Place[]> {
-  const allWords = splitWords(text);
+  const allWords = splitQuery(text);
   const namedStore =
     allWords.length > 1 &&
     stores.find(({ province }) => province.toLowerCase() === allWords.at(-1));

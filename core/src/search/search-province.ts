@@ -2,7 +2,7 @@ import { parseCoordinate } from '../coordinates/parse-coordinate';
 import type { Candidate } from './candidate';
 import { matchCell, toCoordinateCandidate } from './match-location';
 import { matchPrefix, matchTypo, matchWords } from './match-text';
-import { splitWords } from './normalize-text';
+import { splitQuery } from './normalize-text';
 import { rankCandidates } from './rank-candidates';
 import { keepWithinRadius, listNearestCandidates, listRecordCandidates } from './search-nearby';
 import type { SearchRequest, SearchResponse } from './search-request';
@@ -30,7 +30,7 @@ export async function searchProvince(
   const { province } = store;
   const { text, near, limit } = request;
   const scope = createSearchScope(province, request);
-  const words = splitWords(text);
+  const words = splitQuery(text);
   const coordinate = parseCoordinate(text);
   // A typed location is shown whatever the filters.
   const locations =

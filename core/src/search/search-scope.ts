@@ -25,12 +25,15 @@ export interface SearchScope {
 
 export function createSearchScope(
   province: ProvinceCode,
-  { layerId, commodity, near, limit, includesProLayers }: SearchRequest,
+  { text, layerId, commodity, near, limit, includesProLayers }: SearchRequest,
 ): SearchScope {
+  // Rock units and land-use areas surround every position, and would head every Near me list.
+  const omitsAreas = near !== undefined && layerId === undefined && text.trim() === '';
   const layers = listSearchableLayers(province).filter(
     (layer) =>
       (includesProLayers || !layer.isPro) &&
       (commodity === undefined || !isTenureLayer(layer)) &&
+      !(omitsAreas && layer.symbol.kind === 'area') &&
       // Of the layers that copy occurrences, only the mines say more than the original.
       (layerId ? layer.id === layerId : !layer.copiedFromLayerId || layer.role === 'mines'),
   );

@@ -33,7 +33,7 @@ export interface TermSelection extends Selection {
   /** The start of `term`. Like every normalised text, it has only `a-z` and `0-9`. */
   prefix: string;
   /** Each must follow a space in `allTerms`. */
-  otherPrefixes: string[];
+  requiredPrefixes: string[];
   commodity?: string;
 }
 
@@ -59,6 +59,9 @@ export interface SearchStore {
   listTermRows(selection: TermSelection): Promise<TermRow[]>;
   /** The first `limit` listed titles, by distance if there is an `area`, then by tenure ID. */
   listClaims(selection: RecordSelection): Promise<LayeredClaim[]>;
-  /** The first `limit` features, by distance if there is an `area`, then by layer and ID. */
+  /**
+   * The first `limit` features, by distance if there is an `area`, then by layer and ID. A large
+   * geometry may be clipped just beyond the area.
+   */
   listFeatures(selection: RecordSelection & { commodity?: string }): Promise<FeatureRecord[]>;
 }

@@ -1,5 +1,8 @@
+import type { Bounds } from '@mining-claims/core/geometry/types';
+import { listLayers } from '@mining-claims/core/layers/catalog';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import { TIERS, type TermRow } from '@mining-claims/core/search/search-entry';
+import { isSampleLayer } from '@mining-claims/core/search/search-layers';
+import { SAMPLE_TIERS, TIERS, type TermRow } from '@mining-claims/core/search/search-entry';
 import type {
   RecordSelection,
   SearchArea,
@@ -10,7 +13,11 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectClaimRecords } from '../claims/claim-repository';
 import type { Database } from '../database/database';
 import { matchBounds } from '../database/geometry-sql';
-import { selectFeatureRecords } from '../features/feature-repository';
+import {
+  hasCoordinates,
+  selectClippedGeoJson,
+  selectFeatureRecords,
+} from '../features/feature-repository';
 import { TERM_ROW_COLUMNS } from './search-index-repository';
 
 type Condition = RawBuilder<SqlBool>;
@@ -56,40 +63,50 @@ function matchRecords(
   ]);
 }
 
+/**
+ * `= any(layerIds)` would scan the term range once for each layer, and lose the order of the index.
+ * A range narrows the one scan, and `array_position` is applied as a filter.
+ */
+function matchTermLayers(layerIds: string[]): Condition {
+  const sortedIds = [...layerIds].sort();
+  return sql<SqlBool>`layer_id between ${sortedIds[0] ?? ''} and ${sortedIds.at(-1) ?? ''}
+    and array_position(${layerIds}::text[], layer_id) is not null`;
+}
+
+function listTiers(province: ProvinceCode, layerIds: string[]): number[] {
+  const hasSamples = listLayers(province).some(
+    (layer) => isSampleLayer(layer) && layerIds.includes(layer.id),
+  );
+  return hasSamples ? TIERS : TIERS.filter((tier) => !SAMPLE_TIERS.includes(tier));
+}
+
+function matchTermBounds([west, south, east, north]: Bounds): Condition {
+  return sql<SqlBool>`south <= ${north} and north >= ${south} and west <= ${east} and east >= ${west}`;
+}
+
 async function listTermRows(
   database: Database,
   province: ProvinceCode,
-  { prefix, otherPrefixes, layerIds, commodity, area, limit }: TermSelection,
+  { prefix, requiredPrefixes, layerIds, commodity, area, limit }: TermSelection,
 ): Promise<TermRow[]> {
-  const query = database
-    .selectFrom('searchTerms')
-    .select(TERM_ROW_COLUMNS)
-    .where('province', '=', province)
-    .where(
-      matchAll([
-        matchPrefix('term', prefix),
-        sql<SqlBool>`layer_id = any(${layerIds})`,
-        ...otherPrefixes.map((other) => sql<SqlBool>`strpos(all_terms, ${` ${other}`}) > 0`),
-        matchCommodity(commodity),
-      ]),
-    )
-    .limit(limit);
-  if (area) {
-    const [west, south, east, north] = area.bounds;
-    return query
-      .where('tier', 'in', TIERS)
-      .where(
-        sql<SqlBool>`south <= ${north} and north >= ${south} and west <= ${east} and east >= ${west}`,
-      )
-      .orderBy(selectDistance(TERM_EDGES, area))
-      .orderBy(sql`layer_id, id, term`)
-      .execute();
-  }
-  const tierQuery = query
-    .where('tier', '=', sql<number>`tiers.number`)
-    .orderBy(sql`term, weight desc, layer_id, id`);
+  const condition = matchAll([
+    matchPrefix('term', prefix),
+    matchTermLayers(layerIds),
+    ...requiredPrefixes.map((required) => sql<SqlBool>`strpos(all_terms, ${` ${required}`}) > 0`),
+    matchCommodity(commodity),
+    area && matchTermBounds(area.bounds),
+  ]);
+  const order = area
+    ? sql`${selectDistance(TERM_EDGES, area)}, layer_id, id, term`
+    : sql`term, weight desc, layer_id, id`;
   const { rows } = await sql<TermRow>`
-    select terms.* from unnest(${TIERS}::smallint[]) as tiers (number), lateral ${tierQuery} as terms
+    select ${TERM_ROW_COLUMNS}
+    from unnest(${listTiers(province, layerIds)}::smallint[]) as tiers (number), lateral (
+      select * from search_terms
+      where province = ${province} and tier = tiers.number and ${condition}
+      order by ${order} limit ${limit}
+    ) as terms
+    ${area ? sql`order by ${order} limit ${limit}` : sql``}
   `.execute(database);
   return rows;
 }
@@ -103,9 +120,9 @@ export function createPostgresSearchStore(database: Database, province: Province
         select (
           select count(*) from (
             select from search_terms
-            where province = ${province} and tier = any(${TIERS}::smallint[])
+            where province = ${province} and tier = any(${listTiers(province, layerIds)}::smallint[])
               and term >= prefix and term < prefix || ${PREFIX_END}
-              and layer_id = any(${layerIds})
+              and ${matchTermLayers(layerIds)}
             limit ${maxCount}
           ) as matches
         ) as row_count
@@ -129,15 +146,17 @@ export function createPostgresSearchStore(database: Database, province: Province
         .execute();
     },
 
-    listFeatures(selection) {
+    async listFeatures(selection) {
       const { area, commodity, limit } = selection;
-      const query = selectFeatureRecords(database, province).where(
+      const geometry = area && selectClippedGeoJson(area.bounds);
+      const query = selectFeatureRecords(database, province, geometry).where(
         matchAll([matchRecords('features', 'id', selection), matchCommodity(commodity)]),
       );
-      return (area ? query.orderBy(selectDistance(GEOMETRY_EDGES, area)) : query)
+      const records = await (area ? query.orderBy(selectDistance(GEOMETRY_EDGES, area)) : query)
         .orderBy(sql`layer_id, id`)
         .limit(limit)
         .execute();
+      return records.filter(hasCoordinates);
     },
   };
 }

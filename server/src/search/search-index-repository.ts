@@ -184,30 +184,19 @@ export async function vacuumTerms(database: Database): Promise<void> {
   await sql`vacuum (analyze, index_cleanup off) search_terms`.execute(database);
 }
 
+/** The select list of a `TermRow`. */
+export const TERM_ROW_COLUMNS = sql`term, tier, all_terms, layer_id, id, name, category, commodities,
+  detail, weight, json_build_array(west, south, east, north) as bounds`;
+
 /** Streams the rows of `layerIds`, for a copy of the index. */
-export async function* streamTermRows(
+export function streamTermRows(
   database: Database,
   province: ProvinceCode,
   layerIds: string[],
-): AsyncGenerator<TermRow> {
-  yield* database
-    .selectFrom('searchTerms')
-    .select(TERM_ROW_COLUMNS)
-    .where('province', '=', province)
-    .where('layerId', '=', sql<string>`any(${layerIds})`)
-    .stream(STREAM_BATCH_SIZE);
+): AsyncIterable<TermRow> {
+  const terms = sql<TermRow>`(
+    select ${TERM_ROW_COLUMNS} from search_terms
+    where province = ${province} and layer_id = any(${layerIds})
+  )`;
+  return database.selectFrom(terms.as('terms')).selectAll().stream(STREAM_BATCH_SIZE);
 }
-
-export const TERM_ROW_COLUMNS = [
-  'term',
-  'tier',
-  'allTerms',
-  'layerId',
-  'id',
-  'name',
-  'category',
-  'commodities',
-  'detail',
-  'weight',
-  sql<Bounds>`json_build_array(west, south, east, north)`.as('bounds'),
-] as const;

@@ -10,47 +10,65 @@ import {
 } from '../ground/cell-conditions';
 
 /** In order of precedence. Only `unheld` says that nothing on record stands in the way. */
-export const groundVerdictSchema = z.enum([
+export const cellVerdictSchema = z.enum([
   'held',
   'closed',
   'outside-designated-area',
   'unknown',
   'recently-lapsed',
+  'possibly-outside-province',
   'conditional',
   'unheld',
 ]);
-export type GroundVerdict = z.infer<typeof groundVerdictSchema>;
+export type CellVerdict = z.infer<typeof cellVerdictSchema>;
 
-export const groundStatusSchema = cellConditionsSchema.shape.cells.element.extend({
+export const cellStatusSchema = cellConditionsSchema.shape.cells.element.extend({
   tenureRight: tenureRightSchema,
-  verdict: groundVerdictSchema,
+  verdict: cellVerdictSchema,
   missingLayerNames: z.array(z.string()),
 });
-export type GroundStatus = z.infer<typeof groundStatusSchema>;
+export type CellStatus = z.infer<typeof cellStatusSchema>;
 
-function getVerdict(cell: CellCondition, missingLayerNames: string[]): GroundVerdict {
+/** What is known of the point itself, as opposed to its cell. */
+export interface PointEvidence {
+  /** They count as holders too, since a title can cover a point and only a sliver of its cell. */
+  titlesAtPoint: TitleSummary[];
+  /** The registry of a neighbouring province may hold such a point. */
+  isPossiblyOutsideProvince: boolean;
+}
+
+function getVerdict(
+  cell: CellCondition,
+  missingLayerNames: string[],
+  evidence: PointEvidence,
+): CellVerdict {
   if (cell.heldBy.length > 0) return 'held';
   if (cell.restrictions.some(({ effect }) => effect === 'closed')) return 'closed';
   if (cell.isOutsideDesignatedArea) return 'outside-designated-area';
   if (missingLayerNames.length > 0) return 'unknown';
   if (cell.recentLapse) return 'recently-lapsed';
+  if (evidence.isPossiblyOutsideProvince) return 'possibly-outside-province';
   return cell.restrictions.length > 0 ? 'conditional' : 'unheld';
 }
 
-/** `titlesAtPoint` count as holders too, since a title can cover a point and only a sliver of its cell. */
-export async function getGroundStatus(
+export async function getCellStatus(
   store: GeodataStore,
   cellKey: CellKey,
   tenureRight: TenureRight,
-  titlesAtPoint: TitleSummary[],
+  evidence: PointEvidence,
   now: Date,
-): Promise<GroundStatus> {
+): Promise<CellStatus> {
   const { cells, missingLayerNames } = await getCellConditions(store, [cellKey], tenureRight, now);
   const condition = cells[0] as CellCondition;
-  const pointTitles = titlesAtPoint.filter((title) => title.tenureRight === tenureRight);
+  const pointTitles = evidence.titlesAtPoint.filter((title) => title.tenureRight === tenureRight);
   const otherTitles = condition.heldBy.filter(
     ({ tenureId }) => !pointTitles.some((title) => title.tenureId === tenureId),
   );
   const cell = { ...condition, heldBy: [...pointTitles, ...otherTitles] };
-  return { ...cell, tenureRight, verdict: getVerdict(cell, missingLayerNames), missingLayerNames };
+  return {
+    ...cell,
+    tenureRight,
+    verdict: getVerdict(cell, missingLayerNames, evidence),
+    missingLayerNames,
+  };
 }
