@@ -1,0 +1,138 @@
+import type { SavedItem } from '@mining-claims/core/saved-items/saved-item';
+import { buildFavourite, buildNote, insertSavedItems } from '../../../test/support/saved-items';
+import type { Scene, SceneContext } from '../scene';
+
+function buildSampleItems(): SavedItem[] {
+  return [
+    buildNote({
+      title: 'Old trench by the beaver dam',
+      body: 'About 12 m long, caved at the north end. Pyrite on the dump.',
+      point: { lat: 48.522, lon: -81.309 },
+      accuracyMetres: 4,
+    }),
+    buildFavourite({
+      label: 'Mining claim 612847',
+      record: { layerId: 'claims', featureId: '612847' },
+      point: { lat: 48.533, lon: -81.362 },
+      createdAt: '2027-01-06T18:00:00.000Z',
+    }),
+    buildNote({
+      title: 'Access: park at the second culvert, the road is washed out past the gravel pit',
+      body: '',
+      point: { lat: 48.488, lon: -81.35 },
+      createdAt: '2026-10-14T18:00:00.000Z',
+    }),
+    buildNote({
+      title: 'Black sand on the inside bend',
+      body: 'Six colours in three pans.',
+      province: 'BC',
+      point: { lat: 53.07, lon: -121.52 },
+      createdAt: '2026-08-21T18:00:00.000Z',
+    }),
+  ];
+}
+
+const insertSampleItems = ({ backend, userId }: SceneContext): Promise<void> =>
+  insertSavedItems(backend, userId, buildSampleItems());
+
+async function writeNote({ press, fill }: SceneContext, photoCount: number): Promise<void> {
+  await press('At my position');
+  await fill('Title', 'Rusty quartz vein');
+  await fill(
+    'Note',
+    '30 cm wide in sheared basalt, strike 040, dip 75 SE. Took samples A-101 to A-103 across it.',
+  );
+  for (let index = 0; index < photoCount; index++) await press('Camera');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'saved-signed-out',
+    async run({ page, press, fill, capture }) {
+      await press('Saved');
+      await capture('saved-empty');
+      await press('Write a note');
+      await capture('note-placement');
+      await page.evaluate(`window.standIns.location.permission = 'denied'`);
+      await press('At my position');
+      await capture('note-placement-denied');
+      await press('At the crosshair');
+      await fill('Note', 'Flagged the corner post.');
+      await press('Save note');
+      await capture('note-editor-invalid');
+      await fill('Title', 'Corner post');
+      await press('Save note');
+      await page.getByText('Note saved').waitFor();
+      await page.reload();
+      await press('Saved');
+      await capture('saved-signed-out');
+    },
+  },
+  {
+    name: 'saved-pro',
+    user: 'pro',
+    prepare: insertSampleItems,
+    async run(context) {
+      const { page, press, fill, capture, setOnline } = context;
+      await press('Saved');
+      await press('New note');
+      await writeNote(context, 3);
+      await capture('note-editor');
+      await press('Open photo 2');
+      await capture('photo-viewer');
+      await press('Close');
+      await setOnline(false);
+      await press('Save note');
+      await press('Saved');
+      await capture('saved-offline');
+      await page.route('**/media/**', (route) => route.abort());
+      await setOnline(true);
+      await page.getByText('Sync failed').waitFor();
+      await capture('saved-failed');
+      await page.unroute('**/media/**');
+      await press('Retry');
+      await page.getByText('Pending').waitFor({ state: 'detached' });
+      await capture('saved');
+      await press(/^Rusty quartz vein/);
+      await capture('saved-note-panel');
+      await press('Close');
+      await press('Saved');
+      await fill('Search saved items', 'platinum');
+      await capture('saved-no-match');
+      await press('Export');
+      await capture('export');
+    },
+  },
+  {
+    name: 'saved-free',
+    user: 'free',
+    prepare: insertSampleItems,
+    async run(context) {
+      const { press, capture } = context;
+      await capture('saved-on-map');
+      await press('Saved');
+      await press('New note');
+      await writeNote(context, 0);
+      await capture('note-editor-limit');
+      await press('Close');
+      await capture('note-keep-draft');
+      await press('Keep draft');
+      await press('Saved');
+      await press('More for Old trench');
+      await capture('saved-menu');
+      await press('Delete');
+      await capture('saved-draft-undo');
+      await press(/^Mining claim/);
+      await capture('saved-favourite-panel');
+    },
+  },
+  {
+    name: 'export-empty',
+    user: 'pro',
+    async run({ press, capture }) {
+      await press('Tools');
+      await press('Export');
+      await capture('export-empty');
+    },
+  },
+];
