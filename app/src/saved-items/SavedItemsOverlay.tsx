@@ -89,19 +89,19 @@ function createChoice(item: PlacedItem, open: () => void): MapChoice {
 export function SavedItemsOverlay(): ReactNode {
   const items = useAtomValue(placedItemsAtom);
   const { colors } = useTheme();
-  const { openPanel } = useMapPanels();
+  const { pushPanel } = useMapPanels();
   useMapOverlay(
     useMemo((): MapOverlay | null => {
       if (items.length === 0) return null;
       function toChoice({ itemId }: Record<string, unknown>): MapChoice | null {
         const item = items.find(({ id }) => id === itemId);
-        return item ? createChoice(item, () => openPanel('SavedItem', { itemId: item.id })) : null;
+        return item ? createChoice(item, () => pushPanel('SavedItem', { itemId: item.id })) : null;
       }
       return {
         ...buildMarkers(items, colors),
         pressTargets: [{ layerIds: [MARKER_LAYER_ID], hasTolerance: true, toChoice }],
       };
-    }, [items, colors, openPanel]),
+    }, [items, colors, pushPanel]),
   );
   return null;
 }
