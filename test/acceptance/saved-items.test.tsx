@@ -1,6 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { storeSession } from '@mining-claims/app/src/account/session';
+import { createAppStore } from '@mining-claims/app/src/create-app-store';
+import { deleteLocalUserData } from '@mining-claims/app/src/saved-items/delete-local-user-data';
 import { FlashList } from '@shopify/flash-list';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
@@ -111,6 +113,20 @@ describe('favourites', () => {
     await waitFor(async () => expect(await listServerItems('favourite')).toHaveLength(4));
   });
 
+  test('renames a favourite', async () => {
+    const { listServerItems } = await launchWithItems('free', [buildFavourite()]);
+    await press('Saved');
+    await press('More for Sample Showing');
+    await press('Rename');
+
+    await fill('Name', 'Worth a second look');
+    await press('Save name');
+
+    await waitFor(async () =>
+      expect(await listServerItems('favourite')).toMatchObject([{ label: 'Worth a second look' }]),
+    );
+  });
+
   test('opens the claim of a favourite that is tapped on the map', async () => {
     const favourite = buildFavourite({ record: CLAIM_RECORD });
     const { phone } = await launchWithItems('free', [favourite]);
@@ -188,6 +204,16 @@ describe('notes', () => {
         { title: 'Mining claim 612847', record: CLAIM_RECORD },
       ]),
     );
+  });
+
+  test('leaves no draft once a note is saved', async () => {
+    const { phone } = await launchWithItems(null);
+    await startNote('Outcrop');
+
+    await saveNote();
+
+    expect(await screen.findByText('On this phone')).toBeOnTheScreen();
+    expect(await phone.services.settingsStorage.read('note-drafts')).toBe('[]');
   });
 
   test('restores a draft and the photo that was being taken when the app was killed', async () => {
@@ -309,6 +335,23 @@ describe('the Saved tab', () => {
     expect(await screen.findByText('Synced')).toBeOnTheScreen();
     expect(screen.getByText('Secret showing')).toBeOnTheScreen();
   });
+});
+
+test('deletes the notes, drafts and photos of a deleted account from the phone', async () => {
+  const { phone } = await launchWithItems('pro', [buildNote()]);
+  await startNote('Half typed');
+  await press('Camera');
+  await screen.findByLabelText('Open photo 1');
+  screen.unmount();
+  const { sqlite, settingsStorage, fileStorage } = phone.services;
+
+  await deleteLocalUserData(await createAppStore(phone.services), phone.session.user.id);
+
+  expect(
+    await (await sqlite.openDatabase('saved-items.db')).selectRows('select id from records'),
+  ).toHaveLength(0);
+  expect(await settingsStorage.read('note-drafts')).toBe('[]');
+  expect(await fileStorage.listFiles('photos')).toHaveLength(0);
 });
 
 describe('export', () => {

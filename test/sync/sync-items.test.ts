@@ -125,6 +125,17 @@ test('keeps notes pending while the token is expired, and syncs them with a new 
   expect(await listServerNotes()).toHaveLength(2);
 });
 
+test('marks a note failed when the server answers its push with 500', async () => {
+  const { phone } = await setUpPhones();
+  await phone.save(buildNote());
+  phone.intercept = ({ method }, send) =>
+    method === 'POST' ? Response.json({}, { status: 500 }) : send();
+
+  await phone.sync();
+
+  expect(await phone.listQueue()).toEqual(['server_error']);
+});
+
 test('sends nothing to an account that signed in during the sync', async () => {
   const { backend, phone } = await setUpPhones();
   const otherUser = await createTestUser(backend);

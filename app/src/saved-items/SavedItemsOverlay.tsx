@@ -13,13 +13,21 @@ import { placedItemsAtom } from './saved-item-state';
 const SOURCE_ID = 'saved-items';
 const MARKER_LAYER_ID = 'saved-items-marker';
 const LABEL_MIN_ZOOM = 11;
+const MAX_LABEL_LENGTH = 32;
+
+function shortenTitle(title: string): string {
+  const characters = [...title];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
+    : title;
+}
 
 function buildMarkers(items: PlacedItem[], colors: Colors): MapContent {
   const features = items.map((item) => ({
     type: 'Feature' as const,
     properties: {
       itemId: item.id,
-      title: getItemTitle(item),
+      title: shortenTitle(getItemTitle(item)),
       color: colors[KIND_STYLES[item.kind].tone],
     },
     geometry: { type: 'Point' as const, coordinates: toPosition(item.point) },

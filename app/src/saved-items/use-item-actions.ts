@@ -17,6 +17,9 @@ const DELETION_MESSAGES: Record<ItemKind, string> = {
   'work-entry': 'Entry deleted',
 };
 
+/** Longer than a toast with Undo stays on the screen. */
+const UNDO_PERIOD_MS = 10_000;
+
 export const STORAGE_ERROR_MESSAGE =
   'Couldn’t save on this phone. Free up some space and try again.';
 
@@ -51,8 +54,10 @@ function createItemActions(store: AppStore): ItemActions {
         onPress: () => void actions.restoreItem(item).catch(showStorageError),
       };
       store.set(toastAtom, { message: DELETION_MESSAGES[item.kind], action: undo });
+      // Once synced, a deletion by a user whose Pro has lapsed may be refused its undo.
+      if (findRequiredFeature(store, item)) setTimeout(() => void retrySync(store), UNDO_PERIOD_MS);
       // The deletion may make room for an item that the free limit kept on the phone.
-      void retrySync(store);
+      else void retrySync(store);
     },
     async restoreItem(item) {
       await restoreItem(getSyncContext(store), store.get(ownerIdAtom), item);

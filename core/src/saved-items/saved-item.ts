@@ -34,7 +34,11 @@ function createItemSchema<Kind extends keyof typeof MAX_PHOTO_COUNTS>(kind: Kind
 }
 
 export const favouriteSchema = createItemSchema('favourite').extend({
-  label: z.string().min(1).max(MAX_LABEL_LENGTH),
+  label: z
+    .string()
+    .trim()
+    .min(1, 'Give the favourite a name.')
+    .max(MAX_LABEL_LENGTH, 'Keep the name to 500 characters.'),
   point: latLonSchema,
   record: recordKeySchema.nullable(),
 });

@@ -124,6 +124,8 @@ export const scenes: Scene[] = [
       await capture('saved-draft-undo');
       await press(/^Mining claim/);
       await capture('saved-favourite-panel');
+      await press('Rename');
+      await capture('saved-rename');
     },
   },
   {

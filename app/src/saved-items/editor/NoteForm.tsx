@@ -58,9 +58,14 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
   const isFree = useAtomValue(entitlementAtom) === 'free';
   const otherNoteCount = useSavedItems('note').filter(({ id }) => id !== input.id).length;
 
+  function close(): void {
+    setIsConfirmingClose(false);
+    navigation.goBack();
+  }
+
   function closeWithoutDraft(): void {
     deleteDraft(store, input.id).catch(console.error);
-    navigation.goBack();
+    close();
   }
 
   async function saveNote(values: NoteFormValues): Promise<void> {
@@ -81,7 +86,7 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
   function requestClose(): void {
     if (store.get(draftsAtom).some((draft) => draft.input.id === input.id))
       setIsConfirmingClose(true);
-    else navigation.goBack();
+    else close();
   }
 
   return (
@@ -136,7 +141,7 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
       </PositionSection>
       {isConfirmingClose && (
         <CloseSheet
-          onKeep={navigation.goBack}
+          onKeep={close}
           onDiscard={closeWithoutDraft}
           onCancel={() => setIsConfirmingClose(false)}
         />

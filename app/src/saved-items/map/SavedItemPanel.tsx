@@ -9,7 +9,7 @@ import { useAtomValue } from 'jotai';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useCourseText } from '../../field-tools/use-course-text';
 import { useMapPanels } from '../../map/map-panels';
 import { MapSheet } from '../../map/MapSheet';
@@ -18,12 +18,14 @@ import { useRecordOnMap } from '../../records/use-record-on-map';
 import { ActionTile } from '../../ui/ActionTile';
 import { Card } from '../../ui/Card';
 import { ValueRow } from '../../ui/ListRow';
+import { ModalSheet } from '../../ui/ModalSheet';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { formatCreationDate, KIND_STYLES } from '../describe-item';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { PositionSection } from '../PositionSection';
 import { isTenureRecord } from '../record-address';
+import { RenameForm } from '../RenameForm';
 import { placedItemsAtom } from '../saved-item-state';
 import { ItemSyncNotices, SyncBadge } from '../SyncBadge';
 import { useItemActions } from '../use-item-actions';
@@ -32,6 +34,7 @@ function SavedItemSheet({ item }: { item: PlacedItem }): ReactNode {
   const navigation = useNavigation();
   const { pushPanel } = useMapPanels();
   const { deleteItem } = useItemActions();
+  const [isRenaming, setIsRenaming] = useState(false);
   const { province, record, point } = item;
   const { lat, lon } = point;
   const note = item.kind === 'note' ? item : null;
@@ -73,6 +76,7 @@ function SavedItemSheet({ item }: { item: PlacedItem }): ReactNode {
             onPress={() => openRecord(record)}
           />
         )}
+        {!note && <ActionTile icon={Pencil} label="Rename" onPress={() => setIsRenaming(true)} />}
         <ShareAction lines={[getItemTitle(item), note?.body || null]} point={point} url={null} />
         <ActionTile
           icon={Trash2}
@@ -90,6 +94,11 @@ function SavedItemSheet({ item }: { item: PlacedItem }): ReactNode {
         {courseText && <ValueRow label="From you" value={courseText} />}
         {note?.record && <ValueRow label="About" value={note.record.label} />}
       </PositionSection>
+      {isRenaming && item.kind === 'favourite' && (
+        <ModalSheet title="Rename" onClose={() => setIsRenaming(false)}>
+          <RenameForm favourite={item} onSaved={() => setIsRenaming(false)} />
+        </ModalSheet>
+      )}
     </MapSheet>
   );
 }

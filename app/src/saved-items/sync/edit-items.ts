@@ -99,22 +99,22 @@ export function requeueFailedItems({ itemStore }: EditContext, ownerId: string):
   }));
 }
 
-/** Two phones can each add a favourite of one subject. Every phone keeps the one with the lowest ID. */
+/** Two phones can each add the same favourite. Every phone keeps the one with the lowest ID. */
 export function deleteDuplicateFavourites(
   { itemStore, createId }: EditContext,
   ownerId: string,
 ): Promise<void> {
   return itemStore.update((state) => {
-    const subjectKeys = new Set<string>();
+    const seenKeys = new Set<string>();
     const duplicates: LocalRecord[] = [];
     const favouriteRecords = listRecords(state, ownerId).filter(
       ({ item }) => item?.kind === 'favourite',
     );
     for (const record of favouriteRecords.sort((a, b) => (a.id < b.id ? -1 : 1))) {
       if (record.item?.kind !== 'favourite') continue;
-      const subjectKey = getSubjectKey(record.item);
-      if (subjectKeys.has(subjectKey)) duplicates.push(changeRecord(record, null, createId()));
-      subjectKeys.add(subjectKey);
+      const duplicateKey = `${getSubjectKey(record.item)} ${record.item.label}`;
+      if (seenKeys.has(duplicateKey)) duplicates.push(changeRecord(record, null, createId()));
+      seenKeys.add(duplicateKey);
     }
     return toPendingUpdate(duplicates);
   });

@@ -102,11 +102,12 @@ async function pushBatch(
       timeoutMs: REQUEST_TIMEOUT_MS,
     })
     .catch(async (error: unknown) => {
-      if (!isInterruption(error))
-        await itemStore.update((state) => ({
-          outcomes: batch.flatMap((record) => toOutcomes(state, record, 'server_error')),
-        }));
-      throw error;
+      if (isInterruption(error)) throw error;
+      await itemStore.update((state) => ({
+        outcomes: batch.flatMap((record) => toOutcomes(state, record, 'server_error')),
+      }));
+      // The other batches still get their turn.
+      return { results: [] };
     });
 
   const answers = batch.flatMap((record, index) => {
