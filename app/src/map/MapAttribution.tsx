@@ -15,7 +15,8 @@ export function MapAttribution({ layers }: { layers: MapLayers }): ReactNode {
     layers.drawnLayers.map(({ layer }) => [layer.licence.attribution, layer.licence.name]),
   );
   const dataLabel = layers.layerList?.dataLabel;
-  const publisher = layers.drawnLayers[0]?.layer.publisher;
+  const publisher = layers.drawnLayers.find(({ layer }) => layer.symbol.kind !== 'grid')?.layer
+    .publisher;
   if (!publisher) return null;
   return (
     <>

@@ -1,5 +1,6 @@
 import { formatDayAndMonth } from '@mining-claims/core/time/calendar-date';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -48,6 +49,8 @@ export function DataNotice({ layers, onRetry }: { layers: MapLayers; onRetry(): 
         detail="Blank ground may be held."
       />
     );
+  if (claims && !layers.drawnLayers.some(({ layer }) => layer.id === 'claims'))
+    return <MapBanner icon={EyeOff} title="Claims are hidden" />;
   if (
     claims?.updatedAt &&
     clock.getNow().getTime() - Date.parse(claims.updatedAt) > STALE_AFTER_MS

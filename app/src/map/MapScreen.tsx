@@ -7,6 +7,7 @@ import { AccountNotice } from '../account/AccountNotice';
 import { AreaWatchOverlay } from '../alerts/AreaWatchOverlay';
 import { useFollowMode } from '../field-tools/use-follow-mode';
 import { usePositionOverlay } from '../field-tools/use-position-overlay';
+import { layerChoicesAtom } from '../layers/layer-settings';
 import { PANELS } from '../navigation/panels';
 import type { MapViewHandle } from '../platform/map-view';
 import { SavedItemsOverlay } from '../saved-items/SavedItemsOverlay';
@@ -41,6 +42,7 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const panel = useAtomValue(panelStackAtom).at(-1);
+  const layerChoices = useAtomValue(layerChoicesAtom);
   const sheetHeight = useAtomValue(sheetHeightAtom);
   const mapRef = useRef<MapViewHandle>(null);
   const [hasTileError, setHasTileError] = useState(false);
@@ -57,7 +59,8 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
   useEffect(() => {
     if (isMapLoaded) moveCamera({ pitch: is3d ? TILT_DEGREES : 0 });
   }, [is3d, isMapLoaded, moveCamera]);
-  useEffect(() => setHasTileError(false), [isOnline]);
+  // The failing source may be one that the user has just turned off.
+  useEffect(() => setHasTileError(false), [isOnline, layerChoices]);
 
   function retry(): void {
     layers.reloadLayerList();

@@ -60,15 +60,21 @@ export function MapToolSheet({ footer, children }: MapToolSheetProps): ReactNode
   );
 }
 
+/** What fits across a 320 pt screen in the title size. */
+const MAX_TITLE_CHARACTER_COUNT = 18;
+
 /** Large live totals side by side. */
 export function ToolTotals({ totals }: { totals: { value: string; label: string }[] }): ReactNode {
   const styles = useStyles();
+  const hasLongValue = totals.some(
+    ({ value }) => value.length * totals.length > MAX_TITLE_CHARACTER_COUNT,
+  );
   return (
     <Row align="stretch" aria-live="polite">
       {totals.map(({ value, label }, index) => (
         <Column key={index} isFlexible align="center" style={index > 0 && styles.dividedTotal}>
           <Text
-            variant={value.length > 7 ? 'subtitle' : 'title'}
+            variant={hasLongValue ? 'subtitle' : 'title'}
             isTabular
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -3,13 +3,12 @@ import { MeasurePanel } from '../field-tools/MeasurePanel';
 import { LayersPanel } from '../layers/LayersPanel';
 import type { PanelDefinitions } from '../navigation/definitions';
 import { FeaturePanel, type FeaturePanelParams } from '../records/FeaturePanel';
-import { ChoicePanel } from './ChoicePanel';
-import type { MapChoice } from './map-overlays';
+import { ChoicePanel, type ChoicePanelParams } from './ChoicePanel';
 
 export type MapPanelParams = {
   Claim: { tenureId: string };
   Feature: FeaturePanelParams;
-  Choice: { choices: MapChoice[] };
+  Choice: ChoicePanelParams;
   Layers: undefined;
   Measure: undefined;
 };

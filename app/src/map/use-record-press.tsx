@@ -22,7 +22,6 @@ const TAP_RADIUS = 14;
 const AREA_TAP_RADIUS = 0.5;
 const MAX_CHOICE_COUNT = 30;
 const OVERVIEW_ZOOM_STEP = 2.5;
-const RECORD_SYMBOL_KINDS = ['tenure', 'point', 'line', 'area'];
 
 function toRecordChoice(
   layer: LayerDefinition,
@@ -54,63 +53,93 @@ function toRecordChoice(
   };
 }
 
+function listStyleLayerIds({ content }: MapLayers, layer: LayerDefinition): string[] {
+  // A title is hit by its area, and not by its outline or label.
+  return content.layers
+    .filter(
+      ({ source, type }) =>
+        source === layer.id && (type === 'fill' || layer.symbol.kind !== 'tenure'),
+    )
+    .map(({ id }) => id);
+}
+
+/** Returns a choice for each feature of `targets` at the tap, or null for one that has no record. */
+async function queryTargets(
+  map: MapViewHandle | null,
+  targets: PressTarget[],
+  { x, y }: ScreenPoint,
+): Promise<(MapChoice | null)[]> {
+  const hits = await Promise.all(
+    targets.map(async ({ layerIds, hasTolerance, toChoice }) => {
+      const radius = hasTolerance ? TAP_RADIUS : AREA_TAP_RADIUS;
+      const features = await map?.queryFeatures(
+        [x - radius, y - radius, x + radius, y + radius],
+        layerIds,
+      );
+      return features?.map(toChoice) ?? [];
+    }),
+  );
+  return hits.flat();
+}
+
 /** Returns the handler that opens what is under a tap, lists it, or zooms in on an overview. */
 export function useRecordPress(
   mapRef: RefObject<MapViewHandle | null>,
-  { drawnLayers, content }: MapLayers,
+  layers: MapLayers,
   moveCamera: (camera: Partial<Camera>) => void,
 ): (point: LatLon, screenPoint: ScreenPoint) => Promise<void> {
   const store = useStore();
   const panels = useMapPanels();
   const { system } = useServices();
 
-  return async (point, { x, y }) => {
+  return async (point, screenPoint) => {
     const zoom = store.get(viewportAtom)?.zoom ?? 0;
-    const isOverviewZoom = zoom < MAX_OVERVIEW_ZOOM + 1;
-    const layerTargets = drawnLayers
-      .filter(({ layer }) => RECORD_SYMBOL_KINDS.includes(layer.symbol.kind))
-      .map(({ layer }): PressTarget => ({
-        layerIds: content.layers
-          .filter(
-            (styleLayer) =>
-              styleLayer.source === layer.id &&
-              (styleLayer.type === 'fill' || layer.symbol.kind !== 'tenure'),
-          )
-          .map(({ id }) => id),
-        hasTolerance:
-          layer.symbol.kind === 'tenure' ? isOverviewZoom : layer.symbol.kind !== 'area',
-        toChoice: (properties) => toRecordChoice(layer, properties, point, panels),
-      }));
+    const listTargets = (
+      kind: LayerDefinition['symbol']['kind'],
+      hasTolerance: boolean,
+    ): PressTarget[] =>
+      layers.drawnLayers
+        .filter(({ layer }) => layer.symbol.kind === kind)
+        .map(({ layer }) => ({
+          layerIds: listStyleLayerIds(layers, layer),
+          hasTolerance,
+          toChoice: (properties) => toRecordChoice(layer, properties, point, panels),
+        }));
     const overlayTargets = Object.values(store.get(overlaysAtom)).flatMap(
       (overlay) => overlay?.pressTargets ?? [],
     );
-    const queryTarget = async (target: PressTarget): Promise<(MapChoice | null)[]> => {
-      const radius = target.hasTolerance ? TAP_RADIUS : AREA_TAP_RADIUS;
-      const features =
-        (await mapRef.current?.queryFeatures(
-          [x - radius, y - radius, x + radius, y + radius],
-          target.layerIds,
-        )) ?? [];
-      return features.map((properties) => target.toChoice(properties));
-    };
-    const [overlayHits, layerHits] = await Promise.all([
-      Promise.all(overlayTargets.map(queryTarget)),
-      Promise.all(layerTargets.map(queryTarget)),
+    const [overlayHits, titleHits, featureHits] = await Promise.all([
+      queryTargets(mapRef.current, overlayTargets, screenPoint),
+      queryTargets(
+        mapRef.current,
+        listTargets('tenure', zoom < MAX_OVERVIEW_ZOOM + 1),
+        screenPoint,
+      ),
+      queryTargets(
+        mapRef.current,
+        [
+          ...listTargets('point', true),
+          ...listTargets('line', true),
+          ...listTargets('area', false),
+        ],
+        screenPoint,
+      ),
     ]);
 
-    const overlayChoices = overlayHits.flat().filter((choice) => choice !== null);
-    if (overlayChoices.length === 0 && layerHits.flat().includes(null)) {
-      moveCamera({ centre: point, zoom: zoom + OVERVIEW_ZOOM_STEP });
-      return;
-    }
-    const allChoices = [...overlayChoices, ...layerHits.flat().filter((choice) => choice !== null)];
-    const choices = [...new Map(allChoices.map((choice) => [choice.key, choice])).values()].slice(
+    const hits = [...overlayHits, ...titleHits, ...featureHits].filter((choice) => choice !== null);
+    const choices = [...new Map(hits.map((choice) => [choice.key, choice])).values()].slice(
       0,
       MAX_CHOICE_COUNT,
     );
+    const isOverview =
+      titleHits.includes(null) || (choices.length === 0 && featureHits.includes(null));
+    if (isOverview && overlayHits.length === 0) {
+      moveCamera({ centre: point, zoom: zoom + OVERVIEW_ZOOM_STEP });
+      return;
+    }
     panels.closeAllPanels();
     if (choices.length > 0) system.playSelectionHaptic();
-    if (choices.length > 1) panels.pushPanel('Choice', { choices });
+    if (choices.length > 1) panels.pushPanel('Choice', { choices, tapPoint: point });
     else choices[0]?.open();
   };
 }

@@ -34,7 +34,7 @@ export interface MapContentRequest extends Pick<StyleContext, 'scheme' | 'today'
 
 const RASTER_TILE_SIZE = 256;
 
-/** From the bottom up. An area layer is ranked by its fill. */
+/** From the bottom up. Areas are ranked by fill and points by shape. An upper symbol wins a collision. */
 const STACKING_ORDER = [
   'terrain',
   'hillshade',
@@ -49,12 +49,19 @@ const STACKING_ORDER = [
   'grid',
   'line',
   'tenure',
+  'ring',
+  'circle',
+  'arrow',
+  'triangle',
+  'square',
+  'diamond',
+  'picks',
   'labels',
-  'point',
 ] as const;
 
 function getStackingRank({ id, symbol }: LayerDefinition): number {
   if (id === 'water') return STACKING_ORDER.indexOf('water');
+  if (symbol.kind === 'point') return STACKING_ORDER.indexOf(symbol.shape);
   return STACKING_ORDER.indexOf(symbol.kind === 'area' ? symbol.fill : symbol.kind);
 }
 

@@ -232,7 +232,7 @@ export function buildPlaceLabelLayers({ from, scheme }: StyleContext): MapLayer[
       layout: {
         'text-field': ['get', 'name'],
         'text-size': ['case', isSettlement, 12.5, 11],
-        'text-padding': 16,
+        'text-padding': 12,
         'text-max-width': 8,
         'symbol-sort-key': BY_FALLING_IMPORTANCE,
       },
