@@ -49,7 +49,10 @@ function findUnheldBlock(heldKeys: Set<CellKey>): CellKey[] {
 }
 
 /** Stores a claim that lapsed last night on `cellKeys`. It changes nothing that the map draws. */
-async function storeLapse({ backend: { database } }: SceneContext, cellKeys: CellKey[]): Promise<void> {
+async function storeLapse(
+  { backend: { database } }: SceneContext,
+  cellKeys: CellKey[],
+): Promise<void> {
   const bounds = mergeBounds(cellKeys.map((cellKey) => getCellBounds(grid, cellKey)));
   const holder = 'Sample Gold Corp.';
   const ground = { province: 'ON', tenureRight: 'mineral' } as const;
@@ -80,7 +83,13 @@ async function storeLapse({ backend: { database } }: SceneContext, cellKeys: Cel
       cellKeys.map((cellKey) => {
         const { lat, lon } = getCellCentre(grid, cellKey);
         const point = toPostgisGeometry({ type: 'Point', coordinates: [lon, lat] });
-        return { ...ground, cellKey, formerTenureId: LAPSED_TENURE_ID, lapsedAt: TODAY, centre: point };
+        return {
+          ...ground,
+          cellKey,
+          formerTenureId: LAPSED_TENURE_ID,
+          lapsedAt: TODAY,
+          centre: point,
+        };
       }),
     )
     .execute();
@@ -100,7 +109,8 @@ export async function seedWatches(context: SceneContext, claimCount = 3): Promis
     const [claim] = nearbyClaims
       .filter(({ expiresAt }) => expiresAt !== null && expiresAt >= dueDate)
       .sort((a, b) => String(a.expiresAt).localeCompare(String(b.expiresAt)));
-    if (claim) await insertClaimWatches(database, userId, { province: 'ON', tenureId: claim.tenureId }, now);
+    if (claim)
+      await insertClaimWatches(database, userId, { province: 'ON', tenureId: claim.tenureId }, now);
   }
 
   const cellKeys = findUnheldBlock(new Set(nearbyClaims.flatMap((claim) => claim.cellKeys)));

@@ -66,7 +66,9 @@ test('acceptance 6: a claim removed before its expiry makes an alert and is remo
 });
 
 test('acceptance 7: a lapse in a watched area makes a push, and the ledger lists its cells', async () => {
-  const { phone, runNight, pushes } = await startWatchingArea([buildRow({ dueDate: '2027-01-09' })]);
+  const { phone, runNight, pushes } = await startWatchingArea([
+    buildRow({ dueDate: '2027-01-09' }),
+  ]);
 
   await runNight([]);
   await tapPush(phone, pushes[0]);
@@ -99,6 +101,37 @@ describe('a push', () => {
         await backend.database.selectFrom('pushRegistrations').select('token').execute(),
       ).toEqual([{ token: phone.services.push.token.token }]),
     );
+  });
+});
+
+describe('a sign-out without a signal', () => {
+  async function signOutOffline() {
+    const flow = await startWatchingClaim();
+    await waitForEventDates(flow.phone, ['2027-02-09']);
+    await flow.phone.setOnline(false);
+    await press('Tools');
+    await press(/^Settings/);
+    await press(/^Sign out/);
+    await press('Sign out');
+    return flow;
+  }
+
+  test('unregisters the phone at its next start with a signal', async () => {
+    const { backend, phone, runNight, pushes } = await signOutOffline();
+    screen.unmount();
+
+    await phone.setOnline(true);
+    await launchApp(phone);
+
+    await waitForRegistrations(backend, 0);
+    await runNight([buildRow()]);
+    expect(pushes).toEqual([]);
+  });
+
+  test('removes the calendar events at once', async () => {
+    const { phone } = await signOutOffline();
+
+    await waitForEventDates(phone, []);
   });
 });
 
@@ -201,6 +234,16 @@ test('a row of adjoining expiring claims opens them on the map', async () => {
   await press(/2 adjoining claims/);
 
   expect(await screen.findByText('612848')).toBeOnTheScreen();
+});
+
+test('"Watch all" watches every claim of a holder', async () => {
+  const { phone } = await startAlertFlow();
+  await openClaim(phone);
+  await press(/^Holder/);
+
+  await press('Watch all');
+
+  expect(await screen.findByText('You watch 41 claims of this holder.')).toBeOnTheScreen();
 });
 
 test('staking history lists the former claim and says from when it is known', async () => {

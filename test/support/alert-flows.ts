@@ -4,6 +4,7 @@ import { buildAreaPoints } from './area-points';
 import { buildClaim, TEST_POINTS } from './records';
 
 const { importTenure } = loadNodeModule('server/src/import/tenure/import-tenure.ts');
+const { buildTiles } = loadNodeModule('server/src/tiles/build-tiles.ts');
 const { recordReminders } = loadNodeModule('server/src/alerts/record-reminders.ts');
 const { deliverAlerts } = loadNodeModule('server/src/alerts/deliver-alerts.ts');
 const { listTenureSources } = loadNodeModule('server/src/sources/tenure/tenure-sources.ts');
@@ -27,7 +28,11 @@ export function buildRow({ tenureId = '612847', dueDate = '2027-02-09', ...groun
 
 /** Distant claims, so that the removal of one stays within the import's row count guard. */
 const OTHER_ROWS = Array.from({ length: 40 }, (_, index) =>
-  buildRow({ tenureId: `${index}`, dueDate: '2029-01-01', point: { lat: 49, lon: -82 - index / 50 } }),
+  buildRow({
+    tenureId: `${index}`,
+    dueDate: '2029-01-01',
+    point: { lat: 49, lon: -82 - index / 50 },
+  }),
 );
 
 /** Imports `rows` through the production import, and starts the app as a Pro user. */
@@ -50,6 +55,7 @@ export async function startAlertFlow(rows = [buildRow()], preparePhone?) {
   }
 
   await runNight(rows);
+  await buildTiles(backend, 'ON');
   const phone = await createPhone(backend, { user: 'pro' });
   preparePhone?.(phone);
   await launchApp(phone);

@@ -33,7 +33,12 @@ function buildAreaOverlay(areas: AreaWatch[], colors: Colors, panels: MapPanels)
         type: 'symbol',
         source: SOURCE_ID,
         minzoom: LABEL_MIN_ZOOM,
-        layout: { 'symbol-placement': 'line', 'text-field': ['get', 'name'], 'text-size': 12 },
+        layout: {
+          'symbol-placement': 'line',
+          'text-field': ['get', 'name'],
+          'text-size': 12,
+          'text-offset': [0, -1],
+        },
         paint: {
           'text-color': colors.primary,
           'text-halo-color': colors.surface,

@@ -52,6 +52,7 @@ export function PagedList<Item>({
   async function refresh(): Promise<void> {
     setIsRefreshing(true);
     await setSize(1);
+    await mutate();
     setIsRefreshing(false);
   }
 

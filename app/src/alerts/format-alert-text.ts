@@ -1,3 +1,5 @@
+import type { ClaimRecord } from '@mining-claims/core/claims/claim';
+import { getClaimStatus } from '@mining-claims/core/claims/claim-status';
 import { METRES_PER_MILE, type UnitSystem } from '@mining-claims/core/text/format-measure';
 import { formatNumber } from '@mining-claims/core/text/format-number';
 import {
@@ -6,10 +8,18 @@ import {
   formatDayAndMonth,
   type CalendarDate,
 } from '@mining-claims/core/time/calendar-date';
+import { describeClaimStatus } from '../claims/describe-claim';
 
-/** Joins the parts of a subtitle, without those that are absent. */
+/** Long enough for a date or a distance, and short enough for a narrow row at 200% text size. */
+const MAX_UNBROKEN_LENGTH = 12;
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Joins the parts of a subtitle, without those that are absent. A short part stays on one line. */
 export function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts
+    .flatMap((part) => part || [])
+    .map((part) => (part.length > MAX_UNBROKEN_LENGTH ? part : part.replace(/ /g, NO_BREAK_SPACE)))
+    .join(' · ');
 }
 
 /** Leaves out the year when it is the current one. */
@@ -34,4 +44,16 @@ export function formatRadius(radiusKm: number, units: UnitSystem): string {
   return units === 'imperial'
     ? `${formatNumber((radiusKm * 1000) / METRES_PER_MILE)} mi`
     : `${radiusKm} km`;
+}
+
+/** Returns the due date to go beside a `DaysWell`, or the status where no date lies ahead. */
+export function describeClaimDate(
+  claim: Pick<ClaimRecord, 'kind' | 'expiresAt' | 'removedAt'>,
+  today: CalendarDate,
+): string {
+  const status = getClaimStatus(claim, today);
+  if (status === 'removed' && claim.removedAt !== null)
+    return `Left the registry early, ${formatNearDate(claim.removedAt, today)}`;
+  if (status === 'expired' || claim.expiresAt === null) return describeClaimStatus(claim, today);
+  return formatNearDate(claim.expiresAt, today);
 }

@@ -1,3 +1,5 @@
+import { lapsedGroundSchema } from '@mining-claims/core/alerts/ledger';
+import type { Route } from 'playwright-core';
 import { getShowcaseDistrict } from '../../sample-data/districts';
 import type { Scene, SceneContext } from '../scene';
 import { seedWatches } from '../seed-watches';
@@ -8,6 +10,19 @@ async function setPermissions({ page }: SceneContext, status: string): Promise<v
   await page.evaluate(
     `window.standIns.push.permission = window.standIns.calendar.permission = '${status}'`,
   );
+}
+
+/** Rewrites a ledger entry so that two cells are in a park and four are staked again. */
+async function restrictCells(route: Route): Promise<void> {
+  const response = await route.fetch();
+  const ground = lapsedGroundSchema.parse(await response.json());
+  const cells = ground.lapses.flatMap((lapse) => lapse.cells);
+  const park = { layerId: '', featureId: '', name: 'Sample Lake', label: 'Provincial park' };
+  const title = { tenureId: '704112', typeLabel: '', holder: null, expiresAt: null };
+  for (const cell of cells.slice(0, 2)) cell.restrictions.push({ ...park, effect: 'closed' });
+  for (const cell of cells.slice(-4))
+    cell.heldBy.push({ ...title, kind: 'claim', tenureRight: 'mineral', isLegacy: false });
+  await route.fulfill({ response, json: ground });
 }
 
 export const scenes: Scene[] = [
@@ -35,6 +50,20 @@ export const scenes: Scene[] = [
       await press('Alerts');
       await press('Open ground ledger');
       await capture('alerts-ledger');
+    },
+  },
+  {
+    name: 'alerts-ledger-restricted',
+    user: 'pro',
+    async prepare(context) {
+      await seedWatches(context);
+      await context.page.route('**/ledger/*/*', restrictCells);
+    },
+    async run({ page, press, capture }) {
+      await press('Alerts');
+      await press('Open ledger');
+      await page.getByText('From claim').waitFor();
+      await capture('alerts-ledger-restricted');
     },
   },
   {
@@ -118,12 +147,17 @@ export const scenes: Scene[] = [
   {
     name: 'alerts-history',
     user: 'pro',
-    async run({ press, pressMap, capture }) {
+    async run({ page, press, pressMap, capture }) {
       await pressMap(FEATURED_CLAIM);
       await press(/^Watch$/);
       await capture('alerts-claim-watched');
       await press('Staking history');
       await capture('alerts-staking-history');
+      await press('Back');
+      await press(/^Holder/);
+      await press('Watch all');
+      await page.getByText('of this holder').first().waitFor();
+      await capture('alerts-watch-all');
     },
   },
   {

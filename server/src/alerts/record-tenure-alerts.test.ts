@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { buildAreaPoints } from '../../../test/support/area-points';
 import { insertFeatures } from '../../../test/support/insert-records';
 import { buildFeature } from '../../../test/support/records';
 import { buildTitleRow, createTenureRegistry } from '../../../test/support/tenure-registry';
@@ -153,9 +152,9 @@ describe('a watched area', () => {
 });
 
 describe('the ledger', () => {
-  async function lapseClaim() {
-    const registry = await startRegistry('ON', [TWO_CELL_CLAIM]);
-    const areaId = await registry.watcher.watchArea({ points: buildAreaPoints('ON') });
+  async function lapseClaim(row = TWO_CELL_CLAIM) {
+    const registry = await startRegistry('ON', [row]);
+    const areaId = await registry.watcher.watchArea();
     await registry.importRows([]);
     return { ...registry, entryUrl: `/ledger/${areaId}/2027-01-11` };
   }
@@ -185,6 +184,14 @@ describe('the ledger', () => {
       { restrictions: [] },
     ]);
     expect(missingLayerNames).toContain('Withdrawn lands');
+  });
+
+  test('gives no reopening for a claim that stayed listed long after its date', async () => {
+    const { watcher, entryUrl } = await lapseClaim(
+      buildTitleRow('ON', '1', { CLAIM_DUE_: '2026-10-01' }),
+    );
+
+    expect((await watcher.get(entryUrl)).lapses).toMatchObject([{ reopening: null }]);
   });
 
   test('is closed to another user', async () => {

@@ -53,8 +53,9 @@ describe.runIf(process.env.SAMPLES_DIRECTORY)('areas over two Nova Scotia snapsh
   test('get exactly the opened cells inside them, and none of the regrouped ones', async () => {
     const [before, after] = await Promise.all(['2026-08-31', '2026-09-09'].map(readHeldCells));
     const openedKeys = [...before.keys()].filter((cellKey) => !after.has(cellKey));
-    const regroupedKeys = [...before.keys()].filter((cellKey) =>
-      ['55235', '55672'].includes(before.get(cellKey)) && after.get(cellKey) === '58247',
+    const regroupedKeys = [...before.keys()].filter(
+      (cellKey) =>
+        ['55235', '55672'].includes(before.get(cellKey)) && after.get(cellKey) === '58247',
     );
     const nameArea = (cellKey) => JSON.stringify(getBoundsCentre(getAreaBounds(cellKey)));
     const boundsByName = new Map(

@@ -21,10 +21,10 @@ import { unitsAtom } from '../../settings/preferences';
 import { useProvince } from '../../state/province';
 import { useServices } from '../../state/services';
 import { Button } from '../../ui/Button';
+import { SectionTitle } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Column, Row } from '../../ui/Stack';
 import { formatLargeArea } from '../format-alert-text';
 import { useWatchActions } from '../watches/use-watch-actions';
 import { AreaNameSheet } from './AreaNameSheet';
@@ -81,15 +81,15 @@ function SaveAreaSheet({ points, onClose }: { points: LatLon[]; onClose(): void 
       onClose={onClose}
     >
       {province.tenureRights.length > 1 && (
-        <>
-          <Text color="textSecondary">Mineral and placer ground are held separately. Watch:</Text>
+        <Column gap="sm">
+          <SectionTitle>Ground to watch</SectionTitle>
           <SegmentedControl
             label="Ground to watch"
             options={RIGHT_OPTIONS}
             value={tenureRights}
             onChange={setTenureRights}
           />
-        </>
+        </Column>
       )}
     </AreaNameSheet>
   );

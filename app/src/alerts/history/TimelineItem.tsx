@@ -65,7 +65,8 @@ export function TimelineItem({
   const details = joinParts(
     period.holder,
     isRightShown && period.tenureRight,
-    totalCellCount > 1 && `${formatNumber(cellCount)} of ${formatNumber(totalCellCount)} cells`,
+    cellCount < totalCellCount &&
+      `${formatNumber(cellCount)} of ${formatNumber(totalCellCount)} cells`,
   );
   return (
     <TimelineNode isCurrent={endReason === null}>

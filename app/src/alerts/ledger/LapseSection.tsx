@@ -1,4 +1,5 @@
 import type { Lapse } from '@mining-claims/core/alerts/ledger';
+import { formatReopening } from '@mining-claims/core/ground/reopening';
 import { formatArea } from '@mining-claims/core/text/format-measure';
 import { formatCount } from '@mining-claims/core/text/format-number';
 import { useAtomValue } from 'jotai';
@@ -13,7 +14,7 @@ import { ListRow, ValueRow } from '../../ui/ListRow';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { joinParts } from '../format-alert-text';
-import { describeReopening, groupCells } from './describe-lapses';
+import { groupCells } from './describe-lapses';
 import { CELL_TONES } from './use-lapsed-cells-overlay';
 
 /** One former claim, and the exact cells that it gave up. */
@@ -21,7 +22,8 @@ export function LapseSection({ lapse }: { lapse: Lapse }): ReactNode {
   const { code, tenureRights } = useProvince();
   const units = useAtomValue(unitsAtom);
   const { pushPanel } = useMapPanels();
-  const reopening = describeReopening(lapse, useToday(code));
+  const today = useToday(code);
+  const { reopening } = lapse;
   return (
     <Section>
       <ListRow
@@ -34,7 +36,12 @@ export function LapseSection({ lapse }: { lapse: Lapse }): ReactNode {
         )}
         onPress={() => pushPanel('Claim', { tenureId: lapse.tenureId })}
       />
-      {reopening && <ValueRow label="No staking before" value={reopening} />}
+      {reopening && (
+        <ValueRow
+          label={reopening.date >= today ? 'No staking before' : 'Reopening time was'}
+          value={formatReopening(reopening)}
+        />
+      )}
       {groupCells(lapse.cells).map(({ state, description, cellIds }) => (
         <Column key={description} gap="sm" style={{ padding: 14 }}>
           <Row>

@@ -1,4 +1,4 @@
-import type { Lapse, LapsedGround } from '@mining-claims/core/alerts/ledger';
+import type { LapsedGround } from '@mining-claims/core/alerts/ledger';
 import type { TenureRight } from '@mining-claims/core/claims/claim';
 import type { CellKey } from '@mining-claims/core/grids/staking-grid';
 import type { CellCondition } from '@mining-claims/core/ground/cell-conditions';
@@ -55,12 +55,6 @@ export function groupCells(cells: CellCondition[]): CellGroup[] {
   return [...groups.values()];
 }
 
-/** Returns null when no reopening is known and ahead, or when no cell is free to reopen. */
-export function describeReopening({ reopening, cells }: Lapse, today: CalendarDate): string | null {
-  const hasLapsedCell = cells.some((cell) => getCellState(cell) !== 'restaked');
-  return reopening && reopening.date >= today && hasLapsedCell ? formatReopening(reopening) : null;
-}
-
 /** Returns a few words on whether the ground can be staked. The gravest fact comes first. */
 export function summarizeGround(ground: LapsedGround, today: CalendarDate): string | null {
   const restakedCount = countCells(ground, 'restaked');
@@ -70,7 +64,9 @@ export function summarizeGround(ground: LapsedGround, today: CalendarDate): stri
   if (restakedCount > 0) return `${formatNumber(restakedCount)} staked again`;
   if (ground.missingLayerNames.length > 0) return 'restrictions not checked';
   const [reopening, ...others] = new Set(
-    ground.lapses.map((lapse) => describeReopening(lapse, today)),
+    ground.lapses.map((lapse) =>
+      lapse.reopening && lapse.reopening.date >= today ? formatReopening(lapse.reopening) : null,
+    ),
   );
   return reopening && others.length === 0 ? `reopens ${reopening}` : null;
 }

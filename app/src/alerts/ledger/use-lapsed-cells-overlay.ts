@@ -14,6 +14,8 @@ import { TONES, useTheme, type Colors, type Tone } from '../../ui/theme';
 import { getCellState, type CellState } from './describe-lapses';
 
 const SOURCE_ID = 'lapsed-cells';
+/** Leaves the neighbouring claims in view. */
+const MAX_ZOOM = 12;
 
 /** A cell has the same colour on the map and in the ledger. */
 export const CELL_TONES: Record<CellState, Tone> = {
@@ -26,7 +28,6 @@ function buildCellOverlay(grid: StakingGrid, cells: CellCondition[], colors: Col
   const features = cells.map((cell) => ({
     type: 'Feature' as const,
     properties: {
-      cellId: cell.cellId,
       color: colors[TONES[CELL_TONES[getCellState(cell)]].text],
     },
     geometry: getCellPolygon(grid, cell.cellKey),
@@ -38,7 +39,7 @@ function buildCellOverlay(grid: StakingGrid, cells: CellCondition[], colors: Col
         id: 'lapsed-cells-fill',
         type: 'fill',
         source: SOURCE_ID,
-        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.75 },
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.6 },
       },
       {
         id: 'lapsed-cells-line',
@@ -58,7 +59,7 @@ export function useLapsedCellsOverlay(ground: LapsedGround): void {
   const cells = useMemo(() => ground.lapses.flatMap((lapse) => lapse.cells), [ground]);
   useMapOverlay(useMemo(() => buildCellOverlay(grid, cells, colors), [grid, cells, colors]));
   useEffect(
-    () => showBounds(mergeBounds(cells.map((cell) => getCellBounds(grid, cell.cellKey)))),
+    () => showBounds(mergeBounds(cells.map((cell) => getCellBounds(grid, cell.cellKey))), MAX_ZOOM),
     [grid, cells, showBounds],
   );
 }

@@ -5,7 +5,6 @@ import { formatCount, formatNumber } from '@mining-claims/core/text/format-numbe
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { useMemo, type ReactNode } from 'react';
 import { QueryView } from '../../api/QueryView';
-import { describeClaimStatus } from '../../claims/describe-claim';
 import { useMapPanels } from '../../map/map-panels';
 import { MapSheet } from '../../map/MapSheet';
 import { useRecordOnMap } from '../../records/use-record-on-map';
@@ -16,7 +15,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Footnote } from '../../ui/Notice';
 import { SPACING } from '../../ui/theme';
 import { DaysWell } from '../DaysWell';
-import { joinParts } from '../format-alert-text';
+import { describeClaimDate, joinParts } from '../format-alert-text';
 import { useAlertQuery } from '../use-alert-query';
 
 /** The claims of an alert, or of a row of the expiring list. */
@@ -42,7 +41,7 @@ function GroupClaimList({ group: { claims, claimCount } }: { group: GroupClaims 
           <ListRow
             leading={<DaysWell claim={item} today={today} />}
             title={item.tenureId}
-            subtitle={joinParts(item.holder, describeClaimStatus(item, today))}
+            subtitle={joinParts(item.holder, describeClaimDate(item, today))}
             onPress={() => pushPanel('Claim', { tenureId: item.tenureId })}
           />
         </ListItemFrame>

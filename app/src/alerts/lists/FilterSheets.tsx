@@ -6,16 +6,14 @@ import { viewportAtom } from '../../map/map-camera';
 import { unitsAtom } from '../../settings/preferences';
 import { useServices } from '../../state/services';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { ModalSheet } from '../../ui/ModalSheet';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Column, Row } from '../../ui/Stack';
+import { Column } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
-import { SPACING } from '../../ui/theme';
 import { formatRadius } from '../format-alert-text';
 
-const RADII_KM = [10, 25, 50, 100, 250];
+const RADII_KM = [10, 25, 50, 100];
 const ORIGINS = [
   { value: 'position', label: 'From me' },
   { value: 'map', label: 'From map centre' },
@@ -64,16 +62,12 @@ export function DistanceFilterSheet({
         value={origin}
         onChange={setOrigin}
       />
-      <Row isWrapping style={{ columnGap: SPACING.sm }}>
-        {RADII_KM.map((radius) => (
-          <Chip
-            key={radius}
-            label={formatRadius(radius, units)}
-            isSelected={radius === radiusKm}
-            onPress={() => setRadiusKm(radius)}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label="Within"
+        options={RADII_KM.map((radius) => ({ value: radius, label: formatRadius(radius, units) }))}
+        value={radiusKm}
+        onChange={setRadiusKm}
+      />
       {status === 'denied' && (
         <Notice
           message="Location is off for this app. Allow it, or measure from the map centre."

@@ -1,27 +1,15 @@
 import { RENEWAL_PENDING_STATUS, type ClaimWatch } from '@mining-claims/core/alerts/claim-watch';
-import { getClaimStatus } from '@mining-claims/core/claims/claim-status';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeClaimStatus } from '../../claims/describe-claim';
 import { useMapPanels } from '../../map/map-panels';
 import { useProvince } from '../../state/province';
 import { useToday } from '../../state/use-today';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { DaysWell } from '../DaysWell';
-import { formatNearDate, joinParts } from '../format-alert-text';
-
-/** Computed on the phone, since a stored watch's `state` may be days old. */
-function describeWatchDate(watch: ClaimWatch, today: CalendarDate): string {
-  const status = getClaimStatus(watch, today);
-  if (status === 'removed' && watch.removedAt !== null)
-    return `Left the registry early, ${formatNearDate(watch.removedAt, today)}`;
-  if (status === 'expired' || watch.expiresAt === null) return describeClaimStatus(watch, today);
-  return formatNearDate(watch.expiresAt, today);
-}
+import { describeClaimDate, joinParts } from '../format-alert-text';
 
 interface ClaimWatchRowProps {
   watch: ClaimWatch;
@@ -41,7 +29,7 @@ export function ClaimWatchRow({ watch, isCalendarSynced }: ClaimWatchRowProps): 
       subtitle={joinParts(
         isInOtherProvince && PROVINCES[province].name,
         watch.holder,
-        describeWatchDate(watch, today),
+        describeClaimDate(watch, today),
         removedAt === null &&
           watch.registryStatus === RENEWAL_PENDING_STATUS &&
           RENEWAL_PENDING_STATUS,

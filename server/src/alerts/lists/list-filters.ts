@@ -19,7 +19,9 @@ export function selectDistance(
   { lat, lon }: ClaimListQuery,
 ): RawBuilder<number | null> {
   if (lat === undefined || lon === undefined) return sql`null::float8`;
-  return sql`ST_Distance(${sql.ref(column)}::geography, ST_Point(${lon}, ${lat}, 4326)::geography)`;
+  const point = sql`ST_Point(${lon}, ${lat}, 4326)`;
+  // Finding the nearest point on the plane is much faster than a geodesic distance to a polygon.
+  return sql`ST_Distance(ST_ClosestPoint(${sql.ref(column)}, ${point})::geography, ${point}::geography)`;
 }
 
 export function matchDistance(column: string, query: ClaimListQuery): RawBuilder<SqlBool> {
