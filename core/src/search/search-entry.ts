@@ -52,19 +52,37 @@ export function isStartTier(tier: number): boolean {
   return TIERS_BY_WEIGHT.some(({ startTier }) => startTier === tier);
 }
 
-function listSuffixTerms(text: string): string[] {
-  const words = splitWords(text);
-  return words.slice(0, MAX_TERM_COUNT).map((_word, index) => joinWords(words.slice(index)));
+function isNumber(word = ''): boolean {
+  return /^\d/.test(word);
 }
 
-export function listTermRows({ aliases, context, ...entry }: IndexedEntry): TermRow[] {
+/** A run of numbers, as in `DDH-87-12`, starts one term. */
+function listSuffixTerms(text: string): string[] {
+  const words = splitWords(text);
+  return words
+    .slice(0, MAX_TERM_COUNT)
+    .flatMap((word, index) =>
+      isNumber(word) && isNumber(words[index - 1]) ? [] : joinWords(words.slice(index)),
+    );
+}
+
+/** The values in which the rows of one entry differ from the entry. */
+export interface EntryTerms {
+  terms: string[];
+  /** The tier of each of `terms`. */
+  tiers: number[];
+  allTerms: string;
+}
+
+export function getEntryTerms({ name, weight, aliases, context }: IndexedEntry): EntryTerms {
   const { startTier, innerTier } =
-    TIERS_BY_WEIGHT.find(({ minWeight }) => entry.weight >= minWeight) ?? TIERS_BY_WEIGHT[2];
-  const [nameTerm = '', ...innerTerms] = listSuffixTerms(entry.name);
-  const tiersByTerm = new Map<string, number>();
-  for (const term of innerTerms) tiersByTerm.set(term, innerTier);
-  for (const term of [nameTerm, ...aliases.map(normalizeText)]) tiersByTerm.set(term, startTier);
-  tiersByTerm.delete('');
-  const allTerms = ` ${[...tiersByTerm.keys(), ...listSuffixTerms(context)].join(' ')}`;
-  return [...tiersByTerm].map(([term, tier]) => ({ term, tier, allTerms, ...entry }));
+    TIERS_BY_WEIGHT.find(({ minWeight }) => weight >= minWeight) ?? TIERS_BY_WEIGHT[2];
+  const [nameTerm = '', ...innerTerms] = listSuffixTerms(name);
+  const startTerms = [nameTerm, ...aliases.map(normalizeText)];
+  const terms = [...new Set([...startTerms, ...innerTerms])].filter((term) => term !== '');
+  return {
+    terms,
+    tiers: terms.map((term) => (startTerms.includes(term) ? startTier : innerTier)),
+    allTerms: ` ${[...terms, ...listSuffixTerms(context)].join(' ')}`,
+  };
 }

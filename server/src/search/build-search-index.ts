@@ -6,11 +6,7 @@ import {
   createHolderEntry,
   isFeatureIndexed,
 } from '@mining-claims/core/search/create-entries';
-import {
-  listTermRows,
-  SEARCH_INDEX_FORMAT,
-  type IndexedEntry,
-} from '@mining-claims/core/search/search-entry';
+import { SEARCH_INDEX_FORMAT, type IndexedEntry } from '@mining-claims/core/search/search-entry';
 import {
   HOLDERS_LAYER_ID,
   isTenureLayer,
@@ -23,17 +19,17 @@ import type { CopyRow } from '../import/copy-format';
 import { withImportSession, type ImportSession } from '../import/import-session';
 import { listBundledSettlements } from './bundled-settlements';
 import {
-  createStagedTerms,
+  createStagedEntries,
   deleteLayerTerms,
   deleteOutdatedClaimTerms,
-  insertStagedTerms,
+  insertStagedEntries,
   listHolders,
   listIndexVersions,
   listUnindexedClaims,
   recordIndexVersion,
-  STAGED_TERMS_TABLE,
+  STAGED_ENTRIES_TABLE,
   streamFeatureSummaries,
-  toCopyRow,
+  toStagedRow,
   vacuumTerms,
   type LayerKey,
 } from './search-index-repository';
@@ -112,29 +108,23 @@ async function listUpdates(database: Database, province: ProvinceCode): Promise<
   return [createHolderUpdate(province, tenureVersionSum), ...updates];
 }
 
+async function* generateStagedRows(entries: Entries): AsyncGenerator<CopyRow> {
+  for await (const entry of entries) yield toStagedRow(entry);
+}
+
 /** Applies `update` in one transaction, and returns the number of rows that it wrote. */
-async function applyUpdate(
+function applyUpdate(
   session: ImportSession,
   update: IndexUpdate,
   isSameFormat: boolean,
 ): Promise<number> {
-  let rowCount = 0;
-  async function* generateCopyRows(entries: Entries): AsyncGenerator<CopyRow> {
-    for await (const entry of entries) {
-      for (const row of listTermRows(entry)) {
-        rowCount++;
-        yield toCopyRow(update.province, row);
-      }
-    }
-  }
-  await session.database.transaction().execute(async (transaction) => {
+  return session.database.transaction().execute(async (transaction) => {
     const entries = await update.prepareEntries(transaction, isSameFormat);
-    await createStagedTerms(transaction);
-    await session.copyRows(STAGED_TERMS_TABLE, generateCopyRows(entries));
-    await insertStagedTerms(transaction);
+    await createStagedEntries(transaction);
+    await session.copyRows(STAGED_ENTRIES_TABLE, generateStagedRows(entries));
     await recordIndexVersion(transaction, update, update.dataVersion);
+    return insertStagedEntries(transaction, update.province);
   });
-  return rowCount;
 }
 
 /** Updates the index of each layer of `province` that is behind its data. */

@@ -1,12 +1,12 @@
 import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import { createSettlementEntry } from '@mining-claims/core/search/create-entries';
-import { listTermRows, SEARCH_INDEX_FORMAT } from '@mining-claims/core/search/search-entry';
+import { SEARCH_INDEX_FORMAT } from '@mining-claims/core/search/search-entry';
 import { SETTLEMENTS_LAYER_ID } from '@mining-claims/core/search/search-layers';
 import type { Database } from '../database/database';
 import { listBundledSettlements } from './bundled-settlements';
 import {
   deleteLayerTerms,
-  insertTermRows,
+  insertEntries,
   listIndexVersions,
   recordIndexVersion,
 } from './search-index-repository';
@@ -25,7 +25,7 @@ export async function indexSettlements(database: Database): Promise<void> {
       // Writing the version first makes a concurrent run wait for this one.
       await recordIndexVersion(transaction, key, 1);
       await deleteLayerTerms(transaction, key);
-      await insertTermRows(transaction, province, entries.flatMap(listTermRows));
+      await insertEntries(transaction, province, entries);
     });
   }
 }

@@ -4,7 +4,12 @@ import {
   PLAIN_TENURE_ID_PATTERN,
   type FeatureSummary,
 } from '@mining-claims/core/search/create-entries';
-import { SEARCH_INDEX_FORMAT, type TermRow } from '@mining-claims/core/search/search-entry';
+import {
+  getEntryTerms,
+  SEARCH_INDEX_FORMAT,
+  type IndexedEntry,
+  type TermRow,
+} from '@mining-claims/core/search/search-entry';
 import { PLACE_NAMES_LAYER_ID } from '@mining-claims/core/search/search-layers';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database';
@@ -16,7 +21,7 @@ export interface LayerKey {
   layerId: string;
 }
 
-export const STAGED_TERMS_TABLE = 'staged_terms';
+export const STAGED_ENTRIES_TABLE = 'staged_entries';
 const STREAM_BATCH_SIZE = 5000;
 
 function selectBounds(geometry: RawBuilder<unknown> = sql`geometry`): RawBuilder<Bounds> {
@@ -130,20 +135,25 @@ export async function deleteLayerTerms(
     .execute();
 }
 
-/** Call it in a transaction, which the table does not outlive. */
-export async function createStagedTerms(database: Database): Promise<void> {
-  await sql`create temporary table staged_terms (like search_terms) on commit drop`.execute(
-    database,
-  );
+/** The columns that an entry's rows share, after the province. */
+const ENTRY_COLUMNS = sql`weight, layer_id, id, all_terms, name, category, commodities, detail,
+  west, south, east, north`;
+
+/** The table has one row for each entry, and does not outlive the current transaction. */
+export async function createStagedEntries(database: Database): Promise<void> {
+  await sql`
+    create temporary table staged_entries on commit drop as
+    select array[tier] as tiers, array[term] as terms, ${ENTRY_COLUMNS} from search_terms
+    with no data
+  `.execute(database);
 }
 
-/** The values are in the column order of `search_terms`. */
-export function toCopyRow(province: ProvinceCode, row: TermRow): CopyRow {
-  const { tier, term, weight, layerId, id, allTerms, name, category, commodities, detail } = row;
+export function toStagedRow(entry: IndexedEntry): CopyRow {
+  const { tiers, terms, allTerms } = getEntryTerms(entry);
+  const { weight, layerId, id, name, category, commodities, detail, bounds } = entry;
   return [
-    province,
-    tier,
-    term,
+    tiers,
+    terms,
     weight,
     layerId,
     id,
@@ -152,31 +162,46 @@ export function toCopyRow(province: ProvinceCode, row: TermRow): CopyRow {
     category,
     commodities,
     detail,
-    ...row.bounds,
+    ...bounds,
   ];
 }
 
-/** Inserts in index order, so that the rows of one prefix share pages. */
-export async function insertStagedTerms(database: Database): Promise<void> {
-  await sql`insert into search_terms select * from staged_terms order by tier, term`.execute(
-    database,
-  );
-}
-
-export async function insertTermRows(
+/** Inserts in index order, so that the rows of one prefix share pages. Returns their number. */
+export async function insertStagedEntries(
   database: Database,
   province: ProvinceCode,
-  rows: TermRow[],
+): Promise<number> {
+  const { numAffectedRows = 0n } = await sql`
+    insert into search_terms (province, tier, term, ${ENTRY_COLUMNS})
+    select ${province}, tier, term, ${ENTRY_COLUMNS}
+    from staged_entries, unnest(tiers, terms) as entry_terms (tier, term)
+    order by tier, term collate "C"
+  `.execute(database);
+  return Number(numAffectedRows);
+}
+
+/** For a few entries, on a connection that cannot use COPY. */
+export async function insertEntries(
+  database: Database,
+  province: ProvinceCode,
+  entries: IndexedEntry[],
 ): Promise<void> {
-  const values = rows.map(({ bounds: [west, south, east, north], ...row }) => ({
-    ...row,
-    province,
-    west,
-    south,
-    east,
-    north,
-  }));
-  await database.insertInto('searchTerms').values(values).execute();
+  const rows = entries.flatMap((entry) => {
+    const { terms, tiers, allTerms } = getEntryTerms(entry);
+    const { weight, layerId, id, name, category, commodities, detail } = entry;
+    const [west, south, east, north] = entry.bounds;
+    const row = { province, weight, layerId, id, allTerms, name, category, commodities, detail };
+    return terms.map((term, index) => ({
+      ...row,
+      term,
+      tier: tiers[index] as number,
+      west,
+      south,
+      east,
+      north,
+    }));
+  });
+  await database.insertInto('searchTerms').values(rows).execute();
 }
 
 /** Updates the planner's statistics, and the visibility map that lets counts read the index alone. */
