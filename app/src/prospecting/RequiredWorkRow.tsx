@@ -1,5 +1,23 @@
-import type { ReactNode } from 'react';
 import type { Claim } from '@mining-claims/core/claims/claim';
+import { estimateRequiredWork } from '@mining-claims/core/staking/required-work';
+import { formatMoney } from '@mining-claims/core/text/format-number';
+import { formatDate } from '@mining-claims/core/time/calendar-date';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ValueRow } from '../ui/ListRow';
+import { useFeeTable } from './use-fee-table';
 
-/** The claim sheet's 'Work required' ValueRow, which opens the claim's work record. */
-export const RequiredWorkRow: (props: { claim: Claim }) => ReactNode = () => null;
+/** The claim sheet's estimate of the work that is due. It opens the claim's work record. */
+export function RequiredWorkRow({ claim }: { claim: Claim }): ReactNode {
+  const navigation = useNavigation();
+  const { province, tenureId } = claim;
+  const { feeTable } = useFeeTable(province);
+  const work = feeTable && estimateRequiredWork(feeTable, claim);
+  return (
+    <ValueRow
+      label="Work required"
+      value={work ? `About ${formatMoney(work.amountCents)} by ${formatDate(work.dueDate)}` : '–'}
+      onPress={() => navigation.navigate('WorkRecord', { province, tenureId })}
+    />
+  );
+}

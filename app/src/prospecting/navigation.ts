@@ -1,21 +1,28 @@
-import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import type { TenureRight } from '@mining-claims/core/claims/claim';
-import type { ScreenDefinitions, PanelDefinitions } from '../navigation/definitions';
+import type { PanelDefinitions, ScreenDefinitions } from '../navigation/definitions';
+import { AssessmentScreen, type AssessmentParams } from './assessment/AssessmentScreen';
+import { EvidencePanel, type EvidenceParams } from './assessment/EvidencePanel';
+import { CalculatorPanel, type CalculatorParams } from './calculator/CalculatorPanel';
+import { TargetPanel, type TargetParams } from './targets/TargetPanel';
+import { TargetsPanel } from './targets/TargetsPanel';
 
 export type ProspectingScreenParams = {
-  Assessment: { province: ProvinceCode; tenureId: string };
+  Assessment: AssessmentParams;
 };
 
 export const prospectingScreens: ScreenDefinitions<ProspectingScreenParams> = {
-  Assessment: { component: () => null },
+  Assessment: { component: AssessmentScreen },
 };
 
 export type ProspectingPanelParams = {
+  Evidence: EvidenceParams;
   Targets: undefined;
-  Calculator: { cellKeys?: number[]; tenureRight?: TenureRight };
+  Target: TargetParams;
+  Calculator: CalculatorParams;
 };
 
 export const prospectingPanels: PanelDefinitions<ProspectingPanelParams> = {
-  Targets: { component: () => null },
-  Calculator: { component: () => null },
+  Evidence: { component: EvidencePanel },
+  Targets: { component: TargetsPanel },
+  Target: { component: TargetPanel },
+  Calculator: { component: CalculatorPanel, isTool: true },
 };

@@ -1,5 +1,6 @@
 import { assessmentSchema, type Assessment } from '@mining-claims/core/assessment/assessment';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { feeTableSchema, type FeeTable } from '@mining-claims/core/staking/fee-table';
 import {
   targetPageSchema,
   type TargetPage,
@@ -7,10 +8,11 @@ import {
 } from '@mining-claims/core/targets/target';
 import type { ApiClient } from '../api/api-client';
 
-/** Each method is the `core/` function of the same name, which takes a store in place of `province`. */
+/** `assessClaim` and `listTargets` are the `core/` functions of those names, which take a store in place of `province`. */
 export interface ProspectingQueries {
   assessClaim(province: ProvinceCode, tenureId: string): Promise<Assessment>;
   listTargets(province: ProvinceCode, request: TargetRequest): Promise<TargetPage>;
+  getFeeTable(province: ProvinceCode): Promise<FeeTable>;
 }
 
 export function createHttpProspectingQueries(api: ApiClient): ProspectingQueries {
@@ -25,5 +27,7 @@ export function createHttpProspectingQueries(api: ApiClient): ProspectingQueries
         method: 'POST',
         body: request,
       }),
+    getFeeTable: (province) =>
+      api.request(`/provinces/${province}/fees`, feeTableSchema, { isAnonymous: true }),
   };
 }

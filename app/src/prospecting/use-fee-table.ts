@@ -6,7 +6,7 @@ import { feeTableSchema, type FeeTable } from '@mining-claims/core/staking/fee-t
 import { useAtom } from 'jotai';
 import useSWR from 'swr';
 import { z } from 'zod';
-import { useApi } from '../api/use-api';
+import { useGeodata } from '../api/use-api';
 import { createPersistedAtom } from '../state/persisted-atom';
 
 const storedFeeTablesAtom = createPersistedAtom(
@@ -16,7 +16,7 @@ const storedFeeTablesAtom = createPersistedAtom(
 );
 
 export interface FeeTableQuery {
-  /** The last table that the server sent, also offline. Undefined until the first one arrives. */
+  /** The last table that was read, also offline. Undefined until the first one arrives. */
   feeTable: FeeTable | undefined;
   /** The failure of the last request, whether or not a table is stored. */
   error: unknown;
@@ -24,12 +24,10 @@ export interface FeeTableQuery {
 }
 
 export function useFeeTable(province: ProvinceCode): FeeTableQuery {
-  const api = useApi();
+  const geodata = useGeodata();
   const [storedFeeTables, setStoredFeeTables] = useAtom(storedFeeTablesAtom);
   const { error, mutate } = useSWR<FeeTable, unknown>(['fee-table', province], async () => {
-    const feeTable = await api.request(`/provinces/${province}/fees`, feeTableSchema, {
-      isAnonymous: true,
-    });
+    const feeTable = await geodata.getFeeTable(province);
     await setStoredFeeTables((feeTables) => ({ ...feeTables, [province]: feeTable }));
     return feeTable;
   });

@@ -18,7 +18,8 @@ const evidenceSchema = featureRecordSchema
 export type Evidence = z.infer<typeof evidenceSchema>;
 
 const rockShareSchema = z.object({
-  /** The name of the legend class. */
+  /** The category and the name of the legend class. */
+  category: z.string(),
   label: z.string(),
   /** Of the claim's area, from 0 to 1. */
   share: z.number(),

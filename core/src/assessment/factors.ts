@@ -5,12 +5,12 @@ import type { ProvinceCode } from '../provinces/province-config';
 export const FACTOR_IDS = ['occurrences', 'geochemistry', 'faults', 'bedrock', 'workings'] as const;
 export type FactorId = (typeof FACTOR_IDS)[number];
 
-export const FACTORS: Record<FactorId, { name: string; maxPoints: number }> = {
-  occurrences: { name: 'Occurrences', maxPoints: 30 },
-  geochemistry: { name: 'Gold geochemistry', maxPoints: 25 },
-  faults: { name: 'Fault proximity', maxPoints: 15 },
-  bedrock: { name: 'Favourable bedrock', maxPoints: 15 },
-  workings: { name: 'Historic workings', maxPoints: 15 },
+export const FACTORS: Record<FactorId, { name: string; shortName: string; maxPoints: number }> = {
+  occurrences: { name: 'Occurrences', shortName: 'Occurrences', maxPoints: 30 },
+  geochemistry: { name: 'Gold geochemistry', shortName: 'Geochemistry', maxPoints: 25 },
+  faults: { name: 'Fault proximity', shortName: 'Faults', maxPoints: 15 },
+  bedrock: { name: 'Favourable bedrock', shortName: 'Bedrock', maxPoints: 15 },
+  workings: { name: 'Historic workings', shortName: 'Workings', maxPoints: 15 },
 };
 
 /** Mines are copies of occurrences, so they stand for workings only where no inventory of workings exists. */

@@ -50,6 +50,7 @@ export function measureRockShares(claim: ClaimRecord, units: FeatureRecord[]): R
     .map(([category, { layerId, pointCount }]) => {
       const layer = findLayer(claim.province, layerId);
       return {
+        category,
         label: (layer && findLegendClass(layer, category)?.label) ?? category,
         share: pointCount / points.length,
         favourability: rockFavourability[category] ?? 0,

@@ -1,0 +1,112 @@
+import type { LatLon } from '@mining-claims/core/geometry/types';
+import {
+  getCellCentre,
+  getCellKeyAt,
+  toCell,
+  toCellKey,
+} from '@mining-claims/core/grids/staking-grid';
+import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { PROVINCES } from '@mining-claims/core/provinces/provinces';
+import { DISTRICTS } from '../../sample-data/districts';
+import type { Scene, SceneContext } from '../scene';
+
+const FEATURED_CLAIM = { lat: 48.533, lon: -81.362 };
+/** Columns west and rows north of a first cell. */
+const CELL_OFFSETS = [0, 1, 2].map((row) => ({ column: 1, row })).concat({ column: 0, row: 0 });
+
+async function openTool({ press }: SceneContext, name: string): Promise<void> {
+  await press('Tools');
+  await press(name);
+}
+
+async function selectCells(
+  context: SceneContext,
+  province: ProvinceCode,
+  point: LatLon,
+): Promise<void> {
+  const { grid } = PROVINCES[province];
+  const { column, row } = toCell(getCellKeyAt(grid, point));
+  await context.moveMap({ lat: point.lat - 0.006, lon: point.lon }, 12.6);
+  for (const offset of CELL_OFFSETS) {
+    const cellKey = toCellKey({ column: column + offset.column, row: row + offset.row });
+    await context.pressMap(getCellCentre(grid, cellKey));
+  }
+  await context.page.getByText('Checking for claims').waitFor({ state: 'hidden' });
+}
+
+function getDistrictCentre(province: ProvinceCode): LatLon {
+  return DISTRICTS[province][0]?.centre ?? FEATURED_CLAIM;
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'prospecting-assessment',
+    user: 'pro',
+    async run({ press, pressMap, capture }) {
+      await pressMap(FEATURED_CLAIM);
+      await press('Assess');
+      await capture('assessment');
+      await press('Show the evidence on the map');
+      await capture('assessment-evidence');
+      await press(/^Bedrock$/);
+      await capture('assessment-evidence-bedrock');
+    },
+  },
+  {
+    name: 'prospecting-targets',
+    user: 'pro',
+    async run(context) {
+      const { press, capture } = context;
+      await openTool(context, 'Targets');
+      await capture('targets');
+      await press('Open ground only');
+      await capture('targets-open-ground');
+      await press(/1\. /);
+      await capture('target');
+      await press(/^Price/);
+      await capture('calculator-from-target');
+      await press('Close');
+      await press('Close');
+      await press('Commodity');
+      await capture('targets-commodity');
+      await press('Tin');
+      await capture('targets-empty');
+    },
+  },
+  {
+    name: 'prospecting-calculator',
+    user: 'pro',
+    async run(context) {
+      const { press, capture, setOnline, pressMap } = context;
+      await openTool(context, 'Staking calculator');
+      await capture('calculator-empty');
+      await selectCells(context, 'ON', FEATURED_CLAIM);
+      await capture('calculator');
+      await press(/of work within/);
+      await capture('calculator-details');
+      await press(/^Deselect/);
+      await setOnline(false);
+      await pressMap({ lat: FEATURED_CLAIM.lat, lon: FEATURED_CLAIM.lon + 0.007 });
+      await context.page.getByText('Couldn’t check this ground').waitFor();
+      await capture('calculator-offline');
+    },
+  },
+  {
+    name: 'prospecting-british-columbia',
+    user: 'pro',
+    province: 'BC',
+    async run(context) {
+      const { press, capture } = context;
+      await openTool(context, 'Targets');
+      await capture('targets-not-available');
+      await press('Back to the map');
+      await openTool(context, 'Staking calculator');
+      await press('First time applying?');
+      await capture('calculator-requirements');
+      await press('Close');
+      await press('Placer');
+      await selectCells(context, 'BC', getDistrictCentre('BC'));
+      await capture('calculator-placer');
+    },
+  },
+];
