@@ -308,6 +308,19 @@ describe('paywall', () => {
     await waitFor(() => expect(gateway.purchases).toMatchObject([{ isFinished: true }]));
   });
 
+  test('does not charge again while an earlier purchase is unconfirmed', async () => {
+    const { phone, gateway } = await preparePhone();
+    dropResponses(phone, '/billing/purchases', { isDelivered: false });
+    await gateway.purchasePlan('pro_monthly', phone.session.user.id);
+    await launchApp(phone);
+    await openPaywallFromSettings();
+
+    await press('Subscribe');
+
+    await screen.findByText('Your purchase is safe');
+    expect(gateway.purchases).toHaveLength(1);
+  });
+
   test('delivers at the next start a purchase that was paid when the app was killed', async () => {
     const { phone, gateway } = await preparePhone();
     await gateway.purchasePlan('pro_annual', phone.session.user.id);

@@ -6,8 +6,9 @@ import {
 } from '@mining-claims/core/accounts/credentials';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'jotai';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { Button } from '../ui/Button';
 import { Footnote, Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -62,6 +63,7 @@ export function CredentialsStep({
     resolver: zodResolver(CREDENTIALS_SCHEMAS[purpose]),
     defaultValues: initialRequest.credentials,
   });
+  const passwordInput = useRef<TextInput>(null);
   const isReset = purpose === 'password-reset';
 
   const submit = handleSubmit(async (credentials) => {
@@ -82,15 +84,13 @@ export function CredentialsStep({
     <HeroScreen
       {...HEADINGS[purpose]}
       onClose={navigation.goBack}
+      secondaryAction={isOnboarding ? { label: 'Continue without account', onPress: navigation.goBack } : undefined}
       footer={
         <>
           {formState.errors.root?.message && (
             <Notice tone="danger" message={formState.errors.root.message} />
           )}
           <Button label="Email me a code" isBusy={formState.isSubmitting} onPress={submit} />
-          {isOnboarding && (
-            <Button variant="plain" label="Continue without account" onPress={navigation.goBack} />
-          )}
         </>
       }
     >
@@ -112,8 +112,12 @@ export function CredentialsStep({
         autoCorrect={false}
         autoComplete="email"
         textContentType="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
       />
       <PasswordField
+        ref={passwordInput}
         control={control}
         name="password"
         label={isReset ? 'New password' : 'Password'}

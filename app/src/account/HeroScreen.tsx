@@ -6,7 +6,8 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimens
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ClaimsIllustration, ILLUSTRATION_BACKGROUND } from '../onboarding/ClaimsIllustration';
-import { IconButton } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
+import type { Action } from '../ui/Notice';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { createUseStyles, RADIUS, SPACING, THEMES, TOUCH_TARGET } from '../ui/theme';
@@ -18,7 +19,9 @@ interface HeroScreenProps {
   subtitle: string;
   onClose(): void;
   /** Stays above the keyboard and the home bar. */
-  footer?: ReactNode;
+  footer: ReactNode;
+  /** A button under `footer`. It gives its space to the keyboard. */
+  secondaryAction?: Action;
   children: ReactNode;
 }
 
@@ -59,6 +62,7 @@ export function HeroScreen({
   subtitle,
   onClose,
   footer,
+  secondaryAction,
   children,
 }: HeroScreenProps): ReactNode {
   const styles = useStyles();
@@ -97,7 +101,7 @@ export function HeroScreen({
           <IconButton icon={X} label="Close" isFilled onPress={onClose} />
         </View>
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={styles.footer}>{footer}{secondaryAction && !isCollapsed && <Button variant="plain" {...secondaryAction} />}</View>
       <View style={{ height: isCollapsed ? 0 : insets.bottom }} />
     </KeyboardAvoidingView>
   );

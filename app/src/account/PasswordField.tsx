@@ -1,12 +1,14 @@
 import { MIN_PASSWORD_LENGTH } from '@mining-claims/core/accounts/credentials';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { IconButton } from '../ui/Button';
 import { FormTextField } from '../ui/TextField';
 
 interface PasswordFieldProps<Values extends FieldValues> {
+  ref?: Ref<TextInput>;
   control: Control<Values>;
   name: FieldPath<Values>;
   label: string;

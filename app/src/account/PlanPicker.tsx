@@ -50,8 +50,7 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
               size={22}
               color={isSelected ? 'primary' : 'outline'}
             />
-            <Row gap="sm" justify="space-between" isFlexible isWrapping>
-              <Row gap="sm" isWrapping style={styles.name}>
+                          <Row isFlexible isWrapping style={styles.name}>
                 <Text variant="headline">{PLAN_LABELS[id].name}</Text>
                 {id === 'pro_annual' && savingPercent > 0 && (
                   <Badge tone="warning" label={`Save ${savingPercent}%`} />
@@ -65,7 +64,6 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
                   {PLAN_LABELS[id].period}
                 </Text>
               </Column>
-            </Row>
           </Touchable>
         );
       })}
@@ -86,5 +84,5 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary },
-  name: { flexShrink: 1 },
+  name: { columnGap: SPACING.sm, rowGap: SPACING.xs },
 }));

@@ -30,12 +30,13 @@ export interface Checkout {
 async function performTask(store: AppStore, task: CheckoutTask): Promise<CheckoutOutcome> {
   if (task.kind !== 'purchase')
     return (task.kind === 'restore' ? restorePurchases : submitUnfinishedPurchases)(store);
-  // Nobody is charged who already has Pro, or whose purchase could not be delivered now.
+  // Nobody is charged who already has Pro or has paid for it, or whose purchase could not be delivered now.
   try {
     await refreshAccount(store);
   } catch {
     return 'server-failed';
   }
+  if ((await submitUnfinishedPurchases(store)) === 'unconfirmed') return 'unconfirmed';
   return store.get(entitlementAtom) === 'pro' ? 'active' : purchasePlan(store, task.planId);
 }
 

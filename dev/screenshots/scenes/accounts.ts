@@ -24,7 +24,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-sign-up',
     province: null,
-    async run({ page, press, fill, capture }) {
+    run: async ({ page, press, fill, capture }) => {
       await press('Ontario');
       await capture('account-sign-up');
       await fill('Email', 'prospector@example');
@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'accounts-sign-in',
-    async run(context) {
+    run: async (context) => {
       const { page, press, fill, capture } = context;
       await openSettings(context);
       await capture('settings-signed-out');
@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-paywall',
     user: 'free',
-    async run(context) {
+    run: async (context) => {
       const { page, backend, press, capture } = context;
       await openPaywall(context);
       await page.getByText('Monthly').waitFor();
@@ -72,7 +72,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'accounts-paywall-offline',
-    async run(context) {
+    run: async (context) => {
       await context.setOnline(false);
       await openPaywall(context);
       await context.capture('paywall-offline');
@@ -81,7 +81,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-settings',
     user: 'free',
-    async run(context) {
+    run: async (context) => {
       const { page, press, capture } = context;
       await openSettings(context);
       await press('Get Pro');
@@ -104,7 +104,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-offline-entitlement',
     user: 'pro',
-    async run(context) {
+    run: async (context) => {
       await restartOffline(context, 60);
       await openSettings(context);
       await context.capture('settings-last-day');
@@ -116,10 +116,10 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-session-expired',
     user: 'free',
-    async prepare({ backend, userId }) {
+    prepare: async ({ backend, userId }) => {
       await backend.database.deleteFrom('users').where('id', '=', userId).execute();
     },
-    async run(context) {
+    run: async (context) => {
       await openSettings(context);
       await context.capture('settings-session-expired');
     },

@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -30,11 +31,20 @@ test('names the missing variables of a partly configured store', () => {
   );
 });
 
+test('names a key file that holds no key', async () => {
+  const filePath = await writeTemporaryFile('not a key');
+
+  expect(() => createStoreVerifiers({ APP_STORE_KEY_FILE: filePath }, { warn: vi.fn() })).toThrow(
+    `Cannot read ${filePath}`,
+  );
+});
+
 test('creates both verifiers from their variables', async () => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const serviceAccount = { client_email: 'api@example.com', private_key: 'unused' };
   const environment = {
     PUBLIC_URL: 'https://api.example.com',
-    APP_STORE_KEY_FILE: await writeTemporaryFile('unused'),
+    APP_STORE_KEY_FILE: await writeTemporaryFile(privateKey.export({ type: 'pkcs8', format: 'pem' })),
     APP_STORE_KEY_ID: 'ABC',
     APP_STORE_ISSUER_ID: 'issuer',
     APP_STORE_BUNDLE_ID: 'com.example.claims',

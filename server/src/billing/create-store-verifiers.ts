@@ -1,3 +1,4 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { OAuth2Client } from 'google-auth-library';
@@ -8,27 +9,39 @@ import { createAppStoreEnvironments, createAppStoreVerifier } from './app-store-
 import { createGooglePlayVerifier } from './google-play-verifier';
 import type { StoreVerifier, StoreVerifiers } from './store-verifier';
 
-/** Takes a path and gives the file's bytes. */
-const fileSchema = z.string().transform((filePath, context) => {
-  try {
-    return readFileSync(filePath);
-  } catch (error) {
-    context.addIssue({ code: 'custom', message: String(error) });
-    return z.NEVER;
-  }
-});
+/** Takes a path and gives the result of `parse`, so that a wrong file stops the server at startup. */
+function createFileSchema<Result>(parse: (bytes: Buffer) => Result): z.ZodType<Result, string> {
+  return z.string().transform((filePath, context) => {
+    try {
+      return parse(readFileSync(filePath));
+    } catch (error) {
+      context.addIssue({ code: 'custom', message: `Cannot read ${filePath}: ${String(error)}` });
+      return z.NEVER;
+    }
+  });
+}
+
+function parsePrivateKey(bytes: Buffer): string {
+  return createPrivateKey(bytes).export({ type: 'pkcs8', format: 'pem' }).toString();
+}
+
+function parseServiceAccount(bytes: Buffer): InstanceType<typeof auth.JWT> {
+  const client = new auth.JWT({ scopes: 'https://www.googleapis.com/auth/androidpublisher' });
+  client.fromJSON(JSON.parse(new TextDecoder().decode(bytes)));
+  return client;
+}
 
 const appStoreSchema = z.object({
-  APP_STORE_KEY_FILE: fileSchema,
+  APP_STORE_KEY_FILE: createFileSchema(parsePrivateKey),
   APP_STORE_KEY_ID: z.string(),
   APP_STORE_ISSUER_ID: z.string(),
   APP_STORE_BUNDLE_ID: z.string(),
   APP_STORE_APP_ID: z.coerce.number().int(),
-  APP_STORE_ROOT_CERTIFICATE_FILE: fileSchema,
+  APP_STORE_ROOT_CERTIFICATE_FILE: createFileSchema((bytes) => new X509Certificate(bytes).raw),
 });
 
 const googlePlaySchema = z.object({
-  GOOGLE_PLAY_KEY_FILE: fileSchema,
+  GOOGLE_PLAY_KEY_FILE: createFileSchema(parseServiceAccount),
   GOOGLE_PLAY_PACKAGE_NAME: z.string(),
   GOOGLE_PLAY_PUSH_EMAIL: z.email(),
 });
@@ -37,7 +50,7 @@ function configureAppStore(environment: NodeJS.ProcessEnv): StoreVerifier {
   const variables = parseEnvironment(appStoreSchema, environment);
   return createAppStoreVerifier(
     createAppStoreEnvironments({
-      privateKey: variables.APP_STORE_KEY_FILE.toString(),
+      privateKey: variables.APP_STORE_KEY_FILE,
       keyId: variables.APP_STORE_KEY_ID,
       issuerId: variables.APP_STORE_ISSUER_ID,
       bundleId: variables.APP_STORE_BUNDLE_ID,
@@ -49,10 +62,8 @@ function configureAppStore(environment: NodeJS.ProcessEnv): StoreVerifier {
 
 function configureGooglePlay(environment: NodeJS.ProcessEnv): StoreVerifier {
   const variables = parseEnvironment(googlePlaySchema.extend({ PUBLIC_URL: z.url() }), environment);
-  const client = new auth.JWT({ scopes: 'https://www.googleapis.com/auth/androidpublisher' });
-  client.fromJSON(JSON.parse(variables.GOOGLE_PLAY_KEY_FILE.toString()));
   return createGooglePlayVerifier({
-    publisher: androidpublisher({ version: 'v3', auth: client }),
+    publisher: androidpublisher({ version: 'v3', auth: variables.GOOGLE_PLAY_KEY_FILE }),
     idTokenClient: new OAuth2Client(),
     packageName: variables.GOOGLE_PLAY_PACKAGE_NAME,
     pushEmail: variables.GOOGLE_PLAY_PUSH_EMAIL,
