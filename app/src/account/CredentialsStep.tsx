@@ -84,7 +84,9 @@ export function CredentialsStep({
     <HeroScreen
       {...HEADINGS[purpose]}
       onClose={navigation.goBack}
-      secondaryAction={isOnboarding ? { label: 'Continue without account', onPress: navigation.goBack } : undefined}
+      secondaryAction={
+        isOnboarding ? { label: 'Continue without account', onPress: navigation.goBack } : undefined
+      }
       footer={
         <>
           {formState.errors.root?.message && (

@@ -2,7 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ClaimsIllustration, ILLUSTRATION_BACKGROUND } from '../onboarding/ClaimsIllustration';
@@ -101,7 +108,10 @@ export function HeroScreen({
           <IconButton icon={X} label="Close" isFilled onPress={onClose} />
         </View>
       </View>
-      <View style={styles.footer}>{footer}{secondaryAction && !isCollapsed && <Button variant="plain" {...secondaryAction} />}</View>
+      <View style={styles.footer}>
+        {footer}
+        {secondaryAction && !isCollapsed && <Button variant="plain" {...secondaryAction} />}
+      </View>
       <View style={{ height: isCollapsed ? 0 : insets.bottom }} />
     </KeyboardAvoidingView>
   );

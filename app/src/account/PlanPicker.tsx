@@ -50,20 +50,20 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
               size={22}
               color={isSelected ? 'primary' : 'outline'}
             />
-                          <Row isFlexible isWrapping style={styles.name}>
-                <Text variant="headline">{PLAN_LABELS[id].name}</Text>
-                {id === 'pro_annual' && savingPercent > 0 && (
-                  <Badge tone="warning" label={`Save ${savingPercent}%`} />
-                )}
-              </Row>
-              <Column align="flex-end">
-                <Text variant="headline" weight="bold" isTabular>
-                  {displayPrice}
-                </Text>
-                <Text variant="caption" color="textSecondary">
-                  {PLAN_LABELS[id].period}
-                </Text>
-              </Column>
+            <Row isFlexible isWrapping style={styles.name}>
+              <Text variant="headline">{PLAN_LABELS[id].name}</Text>
+              {id === 'pro_annual' && savingPercent > 0 && (
+                <Badge tone="warning" label={`Save ${savingPercent}%`} />
+              )}
+            </Row>
+            <Column align="flex-end">
+              <Text variant="headline" weight="bold" isTabular>
+                {displayPrice}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {PLAN_LABELS[id].period}
+              </Text>
+            </Column>
           </Touchable>
         );
       })}

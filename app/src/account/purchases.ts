@@ -46,7 +46,9 @@ async function submitPurchase(store: AppStore, purchase: StorePurchase): Promise
     await saveAccount(store, account);
     outcome = account.user.isPro ? 'active' : 'inactive';
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'purchase_bound')) return 'unconfirmed';
+    const code = error instanceof ApiError ? error.code : null;
+    if (code === 'verification_failed') return 'store-failed';
+    if (code !== 'purchase_bound') return 'unconfirmed';
     outcome = 'other-account';
   }
   // After a failure the purchase stays unfinished, and `submitUnfinishedPurchases` repeats this.
@@ -55,7 +57,7 @@ async function submitPurchase(store: AppStore, purchase: StorePurchase): Promise
 }
 
 /** With several purchases, the first of these that any of them has is the outcome. */
-const OUTCOME_PRIORITY = ['active', 'unconfirmed', 'other-account'] as const;
+const OUTCOME_PRIORITY = ['active', 'unconfirmed', 'other-account', 'store-failed'] as const;
 
 async function submitPurchases(
   store: AppStore,

@@ -3,7 +3,13 @@ import { createStore } from 'jotai';
 import { createKeyValueStorage } from '../../../dev/stand-ins/key-value-storage';
 import { apiAtom } from '../api/use-api';
 import { servicesAtom } from '../state/services';
-import { clearSession, createAuthenticator, loadSession, sessionAtom, startSession } from './session';
+import {
+  clearSession,
+  createAuthenticator,
+  loadSession,
+  sessionAtom,
+  startSession,
+} from './session';
 
 function buildSession(name, userId = 'first-user') {
   return { accessToken: `${name}-access`, refreshToken: `${name}-refresh`, user: { id: userId } };
@@ -22,7 +28,9 @@ async function createSignedInStore() {
 test('shares one refresh between the requests that were refused with the same token', async () => {
   const { authenticator, request } = await createSignedInStore();
 
-  const tokens = await Promise.all([1, 2].map(() => authenticator.refreshAccessToken('initial-access')));
+  const tokens = await Promise.all(
+    [1, 2].map(() => authenticator.refreshAccessToken('initial-access')),
+  );
   const lateToken = await authenticator.refreshAccessToken('initial-access');
 
   expect([...tokens, lateToken]).toEqual(['rotated-access', 'rotated-access', 'rotated-access']);

@@ -44,7 +44,9 @@ test('creates both verifiers from their variables', async () => {
   const serviceAccount = { client_email: 'api@example.com', private_key: 'unused' };
   const environment = {
     PUBLIC_URL: 'https://api.example.com',
-    APP_STORE_KEY_FILE: await writeTemporaryFile(privateKey.export({ type: 'pkcs8', format: 'pem' })),
+    APP_STORE_KEY_FILE: await writeTemporaryFile(
+      privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    ),
     APP_STORE_KEY_ID: 'ABC',
     APP_STORE_ISSUER_ID: 'issuer',
     APP_STORE_BUNDLE_ID: 'com.example.claims',
