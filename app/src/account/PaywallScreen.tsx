@@ -102,13 +102,13 @@ function ProOffer({ feature }: { feature: ProFeature | undefined }): ReactNode {
             onRetry={() => void plansQuery.mutate()}
           />
         )}
-      <Button
-        variant="plain"
-        label="Restore purchases"
-        isBusy={checkout.runningTask?.kind === 'restore'}
-        isDisabled={checkout.runningTask !== null}
-        onPress={() => checkout.startTask({ kind: 'restore' })}
-      />
+        <Button
+          variant="plain"
+          label="Restore purchases"
+          isBusy={checkout.runningTask?.kind === 'restore'}
+          isDisabled={checkout.runningTask !== null}
+          onPress={() => checkout.startTask({ kind: 'restore' })}
+        />
       </Column>
       <Section title={feature ? 'Also in Pro' : 'In Pro'}>
         {LISTED_FEATURES.filter((listedFeature) => listedFeature !== feature).map(

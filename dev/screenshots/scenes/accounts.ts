@@ -24,7 +24,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-sign-up',
     province: null,
-    run: async ({ page, press, fill, capture }) => {
+    async run({ page, press, fill, capture }: SceneContext): Promise<void> {
       await press('Ontario');
       await capture('account-sign-up');
       await fill('Email', 'prospector@example');
@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'accounts-sign-in',
-    run: async (context) => {
+    async run(context: SceneContext): Promise<void> {
       const { page, press, fill, capture } = context;
       await openSettings(context);
       await capture('settings-signed-out');
@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-paywall',
     user: 'free',
-    run: async (context) => {
+    async run(context: SceneContext): Promise<void> {
       const { page, backend, press, capture } = context;
       await openPaywall(context);
       await page.getByText('Monthly').waitFor();
@@ -72,7 +72,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'accounts-paywall-offline',
-    run: async (context) => {
+    async run(context: SceneContext): Promise<void> {
       await context.setOnline(false);
       await openPaywall(context);
       await context.capture('paywall-offline');
@@ -81,7 +81,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-settings',
     user: 'free',
-    run: async (context) => {
+    async run(context: SceneContext): Promise<void> {
       const { page, press, capture } = context;
       await openSettings(context);
       await press('Get Pro');
@@ -104,7 +104,7 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-offline-entitlement',
     user: 'pro',
-    run: async (context) => {
+    async run(context: SceneContext): Promise<void> {
       await restartOffline(context, 60);
       await openSettings(context);
       await context.capture('settings-last-day');
@@ -116,10 +116,10 @@ export const scenes: Scene[] = [
   {
     name: 'accounts-session-expired',
     user: 'free',
-    prepare: async ({ backend, userId }) => {
+    async prepare({ backend, userId }: SceneContext): Promise<void> {
       await backend.database.deleteFrom('users').where('id', '=', userId).execute();
     },
-    run: async (context) => {
+    async run(context: SceneContext): Promise<void> {
       await openSettings(context);
       await context.capture('settings-session-expired');
     },
