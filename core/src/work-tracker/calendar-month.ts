@@ -21,15 +21,17 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
   return fromEpochDay(Math.min(sameDay, lastDay));
 }
 
-/** Returns the month of `date` as six weeks from Sunday to Saturday, with null for the days of other months. */
+/** Returns the month of `date` as weeks from Sunday to Saturday, with null for the days of other months. */
 export function listMonthWeeks(date: CalendarDate): (CalendarDate | null)[][] {
   const monthStart = getMonthStart(date, 0);
   const dayCount = countDaysBetween(monthStart, getMonthStart(date, 1));
   const firstWeekday = new Date(`${monthStart}T00:00:00Z`).getUTCDay();
-  return Array.from({ length: 6 }, (_, weekIndex) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_, weekday) => {
-      const dayIndex = weekIndex * DAYS_PER_WEEK + weekday - firstWeekday;
-      return dayIndex >= 0 && dayIndex < dayCount ? addDays(monthStart, dayIndex) : null;
-    }),
+  return Array.from(
+    { length: Math.ceil((firstWeekday + dayCount) / DAYS_PER_WEEK) },
+    (_, weekIndex) =>
+      Array.from({ length: DAYS_PER_WEEK }, (_, weekday) => {
+        const dayIndex = weekIndex * DAYS_PER_WEEK + weekday - firstWeekday;
+        return dayIndex >= 0 && dayIndex < dayCount ? addDays(monthStart, dayIndex) : null;
+      }),
   );
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { workEntrySchema, type WorkEntry } from '../saved-items/saved-item';
 import { formatNumber } from '../text/format-number';
 import { parseCents, parseDecimal, type ParsedDecimal } from './parse-decimal';
+import { getCategory, type WorkRules } from './work-rules';
 
 const { shape } = workEntrySchema;
 
@@ -74,11 +75,12 @@ export function formatCentsField(cents: number): string {
   return (cents / 100).toFixed(2);
 }
 
-export function toEntryFormValues(entry: WorkEntry): EntryFormValues {
+export function toEntryFormValues(rules: WorkRules, entry: WorkEntry): EntryFormValues {
   return entryFormValuesSchema.parse({
     ...entry,
     cost: formatCentsField(entry.costCents),
     hours: entry.hours === 0 ? '' : String(entry.hours),
     quantity: entry.quantity === null ? '' : String(entry.quantity),
+    unit: entry.unit ?? getCategory(rules, entry.category).units[0] ?? null,
   });
 }

@@ -70,3 +70,11 @@ export function formatQuantities(entries: WorkEntry[]): string {
     )
     .join(', ');
 }
+
+/** Returns the quantities and the hours, such as `2 days · 15.5 h`, or an empty string. */
+export function formatEffort(entries: WorkEntry[]): string {
+  const hours = sumHours(entries);
+  return [formatQuantities(entries), hours > 0 && `${formatDecimal(hours)} h`]
+    .filter(Boolean)
+    .join(' · ');
+}

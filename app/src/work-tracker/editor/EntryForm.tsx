@@ -1,0 +1,210 @@
+import type { WorkEntry } from '@mining-claims/core/saved-items/saved-item';
+import type { EntryFields } from '@mining-claims/core/work-tracker/entry-form';
+import { WORK_RULES } from '@mining-claims/core/work-tracker/provinces/work-rules-by-province';
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'jotai';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { PhotoField } from '../../saved-items/photos/PhotoField';
+import { ItemSyncNotices } from '../../saved-items/SyncBadge';
+import {
+  STORAGE_ERROR_MESSAGE,
+  useItemActions,
+  useSaveGate,
+} from '../../saved-items/use-item-actions';
+import { useToday } from '../../state/use-today';
+import { Button, IconButton } from '../../ui/Button';
+import { ModalSheet } from '../../ui/ModalSheet';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { FormTextField } from '../../ui/TextField';
+import { useShowToast } from '../../ui/Toast';
+import { DateField } from '../DateField';
+import { deleteEntryDraft, entryDraftsAtom, type EntryDraft } from '../work-state';
+import { CategoryField, QuantityField } from './CategoryFields';
+import { useEntryForm, type EntryFormHandle } from './use-entry-form';
+
+function CostFields({ form: { control } }: { form: EntryFormHandle }): ReactNode {
+  return (
+    <Row gap="md" align="flex-start" isWrapping>
+      <View style={styles.cost}>
+        <FormTextField
+          control={control}
+          name="cost"
+          label="Cost"
+          icon={DollarSign}
+          inputMode="decimal"
+          placeholder="0.00"
+        />
+      </View>
+      <View style={styles.hours}>
+        <FormTextField
+          control={control}
+          name="hours"
+          label="Hours"
+          inputMode="decimal"
+          placeholder="0"
+        />
+      </View>
+    </Row>
+  );
+}
+
+function ReportFields({ form: { control } }: { form: EntryFormHandle }): ReactNode {
+  const fieldProps = { control, multiline: true, style: styles.textArea };
+  return (
+    <>
+      <FormTextField
+        {...fieldProps}
+        name="workers"
+        label="Workers"
+        hint="One person a line: name, then address."
+        autoCapitalize="words"
+      />
+      <FormTextField
+        {...fieldProps}
+        name="observations"
+        label="Observations"
+        placeholder="Rock types, veins, mineralisation"
+      />
+      <FormTextField
+        {...fieldProps}
+        name="samples"
+        label="Samples"
+        placeholder="Numbers, locations and assay results"
+        autoCorrect={false}
+      />
+    </>
+  );
+}
+
+export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }): ReactNode {
+  const { id, province, tenureId, original } = initialDraft;
+  const identity = { kind: 'work-entry', id, province, tenureId } as const;
+  const rules = WORK_RULES[province];
+  const store = useStore();
+  const navigation = useNavigation();
+  const today = useToday(province);
+  const showToast = useShowToast();
+  const { saveItem, deleteItem } = useItemActions();
+  const runIfAllowed = useSaveGate();
+  const { form, writeDraft, hasDraftFailed } = useEntryForm(initialDraft);
+  const [date, photoIds] = useWatch({ control: form.control, name: ['date', 'photoIds'] });
+  const [saveState, setSaveState] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
+
+  function closeWithoutDraft(): void {
+    deleteEntryDraft(store, id).catch(console.error);
+    navigation.goBack();
+  }
+
+  async function saveEntry(fields: EntryFields): Promise<void> {
+    setSaveState('saving');
+    try {
+      await saveItem({ ...identity, ...fields }, original);
+    } catch {
+      return setSaveState('failed');
+    }
+    closeWithoutDraft();
+    showToast({ message: 'Entry saved' });
+  }
+
+  function deleteEntry(entry: WorkEntry): void {
+    closeWithoutDraft();
+    void deleteItem(entry);
+  }
+
+  function requestClose(): void {
+    const hasDraft = store.get(entryDraftsAtom).some((draft) => draft.id === id);
+    if (hasDraft) setIsConfirmingClose(true);
+    else navigation.goBack();
+  }
+
+  const submit = form.handleSubmit((fields) =>
+    runIfAllowed({ ...identity, ...fields }, () => void saveEntry(fields)),
+  );
+
+  return (
+    <Screen
+      variant="modal"
+      title={original ? 'Edit entry' : 'New entry'}
+      onBack={requestClose}
+      headerAction={
+        original && (
+          <IconButton
+            icon={Trash}
+            label="Delete entry"
+            color="danger"
+            onPress={() => deleteEntry(original)}
+          />
+        )
+      }
+      footer={
+        <Column gap="sm">
+          {hasFieldErrors && (
+            <Notice tone="danger" message="Not saved yet. Check the fields in red." />
+          )}
+          {(saveState === 'failed' || hasDraftFailed) && (
+            <Notice tone="danger" message={STORAGE_ERROR_MESSAGE} />
+          )}
+          <Button
+            label="Save entry"
+            isBusy={saveState === 'saving'}
+            onPress={() => void submit()}
+          />
+        </Column>
+      }
+    >
+      {original && <ItemSyncNotices item={original} />}
+      <DateField
+        label="Date"
+        value={date}
+        today={today}
+        onChange={(value) => form.setValue('date', value)}
+      />
+      <CategoryField form={form} rules={rules} />
+      <CostFields form={form} />
+      <QuantityField form={form} rules={rules} />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label="Description"
+        placeholder="What was done, and where"
+        multiline
+        style={styles.textArea}
+      />
+      <PhotoField
+        label="Receipt"
+        item={identity}
+        photoIds={photoIds}
+        onChange={(changedIds) => form.setValue('photoIds', changedIds)}
+        onPickStart={writeDraft}
+      />
+      <ReportFields form={form} />
+      {isConfirmingClose && (
+        <ModalSheet title="Keep this draft?" onClose={() => setIsConfirmingClose(false)}>
+          <Text color="textSecondary">
+            A draft waits in this work record, on this phone only. It doesn’t count until you save
+            it.
+          </Text>
+          <Column gap="sm">
+            <Button label="Keep draft" onPress={navigation.goBack} />
+            <Button label="Discard" variant="danger" onPress={closeWithoutDraft} />
+          </Column>
+        </ModalSheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cost: { flexGrow: 3, flexBasis: 160 },
+  hours: { flexGrow: 2, flexBasis: 100 },
+  textArea: { minHeight: 76 },
+});

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  entryFormSchema,
+  type EntryFields,
+  type EntryFormValues,
+} from '@mining-claims/core/work-tracker/entry-form';
+import { useStore } from 'jotai';
+import { useCallback, useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { importPhotos } from '../../saved-items/photos/import-photos';
+import { useServices } from '../../state/services';
+import { entryDraftsAtom, storeEntryDraft, type EntryDraft } from '../work-state';
+
+export type EntryFormHandle = UseFormReturn<EntryFormValues, unknown, EntryFields>;
+
+interface EntryFormState {
+  form: EntryFormHandle;
+  /** Each change of the form calls it. */
+  writeDraft(): void;
+  hasDraftFailed: boolean;
+}
+
+/** A form whose values are kept as a draft, so that they survive the app being killed. */
+export function useEntryForm(initialDraft: EntryDraft): EntryFormState {
+  const store = useStore();
+  const services = useServices();
+  const [hasDraftFailed, setHasDraftFailed] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(entryFormSchema),
+    defaultValues: initialDraft.values,
+  });
+
+  const writeDraft = useCallback(() => {
+    storeEntryDraft(store, { ...initialDraft, values: form.getValues() }).then(
+      () => setHasDraftFailed(false),
+      () => setHasDraftFailed(true),
+    );
+  }, [store, form, initialDraft]);
+
+  useEffect(() => form.watch(writeDraft).unsubscribe, [form, writeDraft]);
+
+  // If Android ended the app while its camera was open, the photo belongs to the newest draft.
+  useEffect(() => {
+    if (store.get(entryDraftsAtom)[0]?.id !== initialDraft.id) return;
+    async function addRecoveredReceipt(): Promise<void> {
+      const uris = await services.photoPicker.recoverPhotos();
+      if (uris.length > 0)
+        form.setValue('photoIds', await importPhotos(services, uris.slice(0, 1)));
+    }
+    addRecoveredReceipt().catch(console.error);
+  }, [store, services, form, initialDraft.id]);
+
+  return { form, writeDraft, hasDraftFailed };
+}
