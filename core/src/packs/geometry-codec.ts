@@ -85,7 +85,7 @@ export function decodeGeometry(encoded: EncodedGeometry, west: number, south: nu
         type,
         coordinates: (coordinates as EncodedPath[][]).map((rings) => rings.map(decode)),
       };
-    case undefined:
+    default:
       throw new RangeError(`typeIndex must name a geometry type, received ${encoded[0]}`);
   }
 }

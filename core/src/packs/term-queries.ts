@@ -87,7 +87,7 @@ function matchArea({ bounds: [west, south, east, north] }: SearchArea): SqlFragm
 
 async function listFileTermRows(
   file: PackFile,
-  { prefix, otherPrefixes, layerIds, commodity, area, limit }: TermSelection,
+  { prefix, requiredPrefixes, layerIds, commodity, area, limit }: TermSelection,
 ): Promise<LayeredTermRow[]> {
   const { layerIndexes, tiers } = getTermScope(file, layerIds, commodity);
   if (tiers.length === 0) return [];
@@ -95,7 +95,7 @@ async function listFileTermRows(
     sql`term >= ${prefix} and term < ${prefix + PREFIX_END} and layer in ${layerIndexes}`,
     matchCommodity(commodity),
     area && matchArea(area),
-    ...otherPrefixes.map((otherPrefix) => sql`instr(all_terms, ${` ${otherPrefix}`}) > 0`),
+    ...requiredPrefixes.map((requiredPrefix) => sql`instr(all_terms, ${` ${requiredPrefix}`}) > 0`),
   ])}`;
   // Entries are numbered by descending weight, layer and ID.
   const selectTier = (tier: number): SqlFragment => sql`select * from (

@@ -98,7 +98,10 @@ async function selectMapFeatures(file: PackFile, source: SqlFragment): Promise<M
 }
 
 /** Lists the largest first, so that an area within another is drawn over it. */
-export function listAllFeatures(view: LayerView, rowSet: 'areas' | 'ranked'): Promise<MapFeature[]> {
+export function listAllFeatures(
+  view: LayerView,
+  rowSet: 'areas' | 'ranked',
+): Promise<MapFeature[]> {
   const source = sql`(select * from ${filterRows(view, rowSet)} order by width + height desc)`;
   return selectMapFeatures(view.file, source);
 }

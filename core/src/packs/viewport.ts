@@ -164,10 +164,7 @@ function buildGridFeature({ province }: Pack, bounds: Bounds): Feature {
   return { type: 'Feature', properties: {}, geometry: { type: 'MultiLineString', coordinates } };
 }
 
-async function listSelections(
-  definition: LayerDefinition,
-  view: LayerView,
-): Promise<Selection[]> {
+async function listSelections(definition: LayerDefinition, view: LayerView): Promise<Selection[]> {
   const selections = await Promise.all(
     listRowSets(definition, view).map(async (rowSet) => {
       const limit = rowSet === 'titles' ? MAX_TITLE_COUNT : MAX_LAYER_FEATURE_COUNT;

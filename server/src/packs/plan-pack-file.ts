@@ -33,10 +33,9 @@ const EXTRA_TERM_LAYER_IDS = { tenure: HOLDERS_LAYER_ID, geology: SETTLEMENTS_LA
 
 /** A pack is a copy, so it leaves out a layer that needs a permission which the operator lacks. */
 function mayCopyLayer(sourceAccess: SourceAccess, province: ProvinceCode, id: string): boolean {
-  return listSources(province).every(
-    (source) =>
-      source.layerId !== id || !source.needsPermission || sourceAccess.isPermitted(source.id),
-  );
+  return listSources(province)
+    .filter((source) => 'layerId' in source && source.layerId === id)
+    .every((source) => !source.needsPermission || sourceAccess.isPermitted(source.id));
 }
 
 /** Returns null when the province has no claims that may be packed: its map would read as open. */
@@ -58,7 +57,10 @@ export async function planPackFile(
   if (!claimsLayer) return null;
 
   const layers = storedLayers.filter(({ definition }) => getPackFileKind(definition) === kind);
-  const termLayerIds = [...layers.map(({ definition }) => definition.id), EXTRA_TERM_LAYER_IDS[kind]];
+  const termLayerIds = [
+    ...layers.map(({ definition }) => definition.id),
+    EXTRA_TERM_LAYER_IDS[kind],
+  ];
   // The claims are as old as the oldest layer of titles, and their date is part of each record.
   const titleDates = layers
     .filter(({ definition }) => isTenureLayer(definition))

@@ -24,7 +24,16 @@ function toDay(date: CalendarDate | null): number | null {
 function toProfile(claim: ClaimRecord): ClaimProfile {
   const { kind, tenureRight, typeLabel, holder, holderNames, registryStatus, isLegacy } = claim;
   const { lastSeenImport } = claim;
-  return { kind, tenureRight, typeLabel, holder, holderNames, registryStatus, isLegacy, lastSeenImport };
+  return {
+    kind,
+    tenureRight,
+    typeLabel,
+    holder,
+    holderNames,
+    registryStatus,
+    isLegacy,
+    lastSeenImport,
+  };
 }
 
 /** The layers that one writer writes share their profiles. */

@@ -39,6 +39,8 @@ export async function writeSearchIndex(
     }
     for (const commodity of commodities) addMissing(layer.commodities, commodity);
   }
-  writer.runScript('insert into search_terms select * from staged_terms order by tier, term, entry');
+  writer.runScript(
+    'insert into search_terms select * from staged_terms order by tier, term, entry',
+  );
   return [...layersById.values()];
 }
