@@ -12,7 +12,10 @@ import { importProvince } from '@mining-claims/server/import/import-province';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { extractServerPack, openPackInDirectory } from '../../dev/node/open-server-pack';
-import { publishSampleTenure, startSampleRegistries } from '../../dev/sample-data/sample-registries';
+import {
+  publishSampleTenure,
+  startSampleRegistries,
+} from '../../dev/sample-data/sample-registries';
 import { createTemporaryBackend } from '../../dev/server/create-temporary-backend';
 import { createUserSession } from '../../dev/server/create-user-session';
 import { startLoopbackServer } from '../../dev/server/start-loopback-server';
@@ -71,13 +74,13 @@ describe.each(['ON', 'BC'])('the %s pack, on the sample data', (province) => {
     const backend = await createTemporaryBackend(process.env.TEMPLATE_DATABASE_URL);
     cleanups.push(registries.close, backend.dispose);
     backend.sourceAccess = registries.sourceAccess;
+    const server = await startLoopbackServer(backend);
+    cleanups.push(() => server.close());
     // The second night leaves removed titles and opened cells.
     await importProvince(backend, province, { layerId: 'claims', importDate: sample.startDate });
     publishSampleTenure(registries, { ...sample, nightIndex: 1 });
     await importProvince(backend, province);
 
-    const server = await startLoopbackServer(backend);
-    cleanups.push(() => server.close());
     const { accessToken } = await createUserSession(backend, { isPro: true });
     const api = createApiClient(
       { apiUrl: backend.settings.publicUrl, fetch },
@@ -125,6 +128,19 @@ describe.each(['ON', 'BC'])('the %s pack, on the sample data', (province) => {
     );
   });
 
+  test('gives the same assessments', () =>
+    expectSameAnswers(
+      'assessClaim',
+      claims.map(({ id }) => [id]),
+    ));
+
+  test.runIf(province === 'ON')('ranks the same targets', () =>
+    expectSameAnswers('listTargets', [
+      [{ offset: 0, isOpenGroundOnly: false }],
+      [{ offset: 20, isOpenGroundOnly: false, commodity: 'Gold' }],
+    ]),
+  );
+
   test('summarises holders alike', () =>
     expectSameAnswers(
       'getHolderSummary',
@@ -162,17 +178,20 @@ describe.each(['ON', 'BC'])('the %s pack, on the sample data', (province) => {
       })),
     ));
 
-  test.each([3, 6, 8, 9, 10, 13])('covers held ground within the limit at zoom %d', async (zoom) => {
-    const layerIds = listLayers(province).map(({ id }) => id);
-    for (const { layerId, point } of claims.filter(({ removedAt }) => !removedAt).slice(0, 6)) {
-      const bounds = expandBounds(getPointBounds(point), 25_000_000 / 2 ** zoom);
+  test.each([3, 6, 8, 9, 10, 13])(
+    'covers held ground within the limit at zoom %d',
+    async (zoom) => {
+      const layerIds = listLayers(province).map(({ id }) => id);
+      for (const { layerId, point } of claims.filter(({ removedAt }) => !removedAt).slice(0, 6)) {
+        const bounds = expandBounds(getPointBounds(point), 25_000_000 / 2 ** zoom);
 
-      const collections = await queryViewport(pack, { layerIds, bounds, zoom, today: TODAY });
+        const collections = await queryViewport(pack, { layerIds, bounds, zoom, today: TODAY });
 
-      const drawnTitles = collections[layerId].features;
-      const allFeatures = Object.values(collections).flatMap((collection) => collection.features);
-      expect(drawnTitles.some(({ geometry }) => containsPoint(geometry, point))).toBe(true);
-      expect(allFeatures.length).toBeLessThanOrEqual(MAX_VIEWPORT_FEATURE_COUNT);
-    }
-  });
+        const drawnTitles = collections[layerId].features;
+        const allFeatures = Object.values(collections).flatMap((collection) => collection.features);
+        expect(drawnTitles.some(({ geometry }) => containsPoint(geometry, point))).toBe(true);
+        expect(allFeatures.length).toBeLessThanOrEqual(MAX_VIEWPORT_FEATURE_COUNT);
+      }
+    },
+  );
 });

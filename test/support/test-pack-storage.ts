@@ -1,7 +1,5 @@
-import type { PackStorage } from '@mining-claims/app/src/platform/pack-storage';
-import type { BaseStandIns } from '../../dev/stand-ins/create-base-stand-ins';
+import { loadNodeModule } from './load-node-module.cjs';
 
-export const createTestPackStorage: (
-  standIns: BaseStandIns,
-  directory: string,
-) => PackStorage = () => ({});
+export function createTestPackStorage(_standIns, directory) {
+  return loadNodeModule('dev/node/node-pack-storage.ts').createNodePackStorage(directory);
+}

@@ -1,11 +1,13 @@
 import type { ScreenDefinitions, PanelDefinitions } from '../navigation/definitions';
+import { LidarAreaPanel } from './LidarAreaPanel';
+import { OfflinePacksScreen } from './OfflinePacksScreen';
 
 export type OfflineScreenParams = {
   OfflinePacks: undefined;
 };
 
 export const offlineScreens: ScreenDefinitions<OfflineScreenParams> = {
-  OfflinePacks: { component: () => null },
+  OfflinePacks: { component: OfflinePacksScreen },
 };
 
 export type OfflinePanelParams = {
@@ -13,5 +15,5 @@ export type OfflinePanelParams = {
 };
 
 export const offlinePanels: PanelDefinitions<OfflinePanelParams> = {
-  LidarArea: { component: () => null },
+  LidarArea: { component: LidarAreaPanel, isTool: true },
 };

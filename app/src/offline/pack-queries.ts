@@ -1,4 +1,5 @@
 import { ApiError } from '@mining-claims/core/api/api-error';
+import { assessClaim } from '@mining-claims/core/assessment/assess-claim';
 import { toClaim } from '@mining-claims/core/claims/claim-status';
 import { getCellConditions } from '@mining-claims/core/ground/cell-conditions';
 import { getGroundStatus } from '@mining-claims/core/ground/ground-status';
@@ -9,12 +10,14 @@ import { createPackGeodataStore } from '@mining-claims/core/packs/pack-geodata-s
 import { createPackHolderStore } from '@mining-claims/core/packs/pack-holder-store';
 import { getPackLayerList } from '@mining-claims/core/packs/pack-layer-list';
 import { createPackSearchStore } from '@mining-claims/core/packs/pack-search-store';
+import { createPackTargetStore } from '@mining-claims/core/packs/pack-target-store';
 import { searchProvince } from '@mining-claims/core/search/search-province';
+import { listTargets } from '@mining-claims/core/targets/list-targets';
 import type { Clock } from '@mining-claims/core/time/clock';
 import type { GeodataRepository } from '../api/geodata-repository';
 
-/** Returns the methods that `pack` can answer, by the functions that the server's routes call. */
-export function createPackQueries(pack: Pack, clock: Clock): Partial<GeodataRepository> {
+/** Answers from `pack`, by the same functions that the server's routes call. */
+export function createPackQueries(pack: Pack, clock: Clock): GeodataRepository {
   const store = createPackGeodataStore(pack);
   const searchStore = createPackSearchStore(pack);
   const holderStore = createPackHolderStore(pack);
@@ -42,5 +45,8 @@ export function createPackQueries(pack: Pack, clock: Clock): Partial<GeodataRepo
     getHolderSummary: (_province, holderName) => getHolderSummary(holderStore, holderName),
     getHolderPage: (_province, holderName, offset, limit) =>
       getHolderPage(holderStore, holderName, offset, limit),
+    assessClaim: (_province, tenureId) => assessClaim(store, tenureId),
+    listTargets: (_province, request) =>
+      listTargets(createPackTargetStore(pack), request, clock.getNow()),
   };
 }
