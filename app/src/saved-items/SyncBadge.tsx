@@ -4,21 +4,25 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useProGate } from '../account/use-pro-gate';
 import { Badge } from '../ui/Badge';
+import { Icon, type IconComponent } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import type { Tone } from '../ui/theme';
 import { useSyncState, type SyncState } from './saved-item-state';
 import type { SyncFailure } from './sync/pending-queue';
 import { useItemActions } from './use-item-actions';
 
 const FAILED_BADGE = { label: 'Sync failed', tone: 'danger', icon: CloudAlert } as const;
 
-const BADGES: Record<SyncState, ComponentProps<typeof Badge>> = {
+/** A state without a tone needs no attention, and is drawn as plain text. */
+const BADGES: Record<SyncState, { label: string; icon: IconComponent; tone?: Tone }> = {
   local: { label: 'On this phone', icon: Smartphone },
   pending: { label: 'Pending', tone: 'info', icon: CloudUpload },
-  synced: { label: 'Synced', tone: 'primary', icon: CloudCheck },
+  synced: { label: 'Synced', icon: CloudCheck },
   limit_reached: { label: 'Over the free limit', tone: 'warning', icon: Smartphone },
   pro_required: { label: 'Needs Pro to sync', tone: 'warning', icon: Smartphone },
   quota_exceeded: FAILED_BADGE,
@@ -37,9 +41,19 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
 
 export function SyncBadge({ item }: { item: SavedItem }): ReactNode {
   const syncState = useSyncState(item.id);
+  const badge = BADGES[syncState];
   return (
     <Row gap="xs" isWrapping>
-      <Badge {...BADGES[syncState]} />
+      {badge.tone ? (
+        <Badge {...badge} />
+      ) : (
+        <Row gap="xs">
+          <Icon icon={badge.icon} size={14} color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            {badge.label}
+          </Text>
+        </Row>
+      )}
       {item.isConflictCopy && <Badge label="Second version" tone="warning" icon={Copy} />}
     </Row>
   );

@@ -4,7 +4,7 @@ import { getItemTitle, type PlacedItem } from '@mining-claims/core/saved-items/s
 import { formatCount } from '@mining-claims/core/text/format-number';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { unitsAtom } from '../../settings/preferences';
 import { useProvince } from '../../state/province';
 import { IconWell } from '../../ui/Icon';
@@ -54,9 +54,7 @@ export function SavedItemRow({ item, userPosition, onPress }: SavedItemRowProps)
         <Text variant="caption" color="textSecondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
-        <View style={styles.badge}>
-          <SyncBadge item={item} />
-        </View>
+        <SyncBadge item={item} />
       </Column>
     </Touchable>
   );
@@ -70,6 +68,5 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: SPACING.md,
   },
-  texts: { gap: 1 },
-  badge: { paddingTop: SPACING.xs },
+  texts: { gap: 2 },
 });
