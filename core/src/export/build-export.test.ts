@@ -137,6 +137,14 @@ test('gpx has its elements in the order of GPX 1.1', () => {
   expect(listChildNames(root.getElementsByTagName('trk')[0])).toEqual(['name', 'desc', 'trkseg']);
 });
 
+test('credits the publisher of a record', () => {
+  const layer = findLayer('ON', 'occurrences');
+
+  const [feature] = READERS.geojson([convertFeature(layer, buildFeature())]);
+
+  expect(feature.properties.source).toContain('Ontario');
+});
+
 test('says that a claim past its date is still held', () => {
   expect(buildClaimRow({ expiresAt: '2026-12-01' }).attributes.status).toBe(
     'Past its date, still held',

@@ -9,6 +9,7 @@ import {
 import { getBounds, getBoundsCentre } from '../geometry/bounds';
 import { containsPoint, findNearestPoint } from '../geometry/nearest-point';
 import { toPosition, type Geometry, type LatLon } from '../geometry/types';
+import { findLayer } from '../layers/catalog';
 import type { LayerDefinition } from '../layers/layer-definition';
 import type { PlacedItem } from '../saved-items/saved-item';
 import { roundDegrees } from './geometry';
@@ -91,6 +92,7 @@ export function convertClaim(claim: Claim): ExportRow {
       area_ha: Number(claim.areaHectares.toFixed(2)),
       cells: claim.cellIds.join(' '),
       data_date: claim.lastSeenImport,
+      source: findLayer(claim.province, 'claims')?.licence.attribution ?? null,
     },
   };
 }
@@ -116,6 +118,7 @@ export function convertFeature(layer: LayerDefinition, feature: FeatureRecord): 
         ]),
       ),
       url: feature.recordUrl,
+      source: layer.licence.attribution,
     },
   };
 }
