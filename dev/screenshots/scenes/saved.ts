@@ -48,7 +48,7 @@ async function writeNote({ press, fill }: SceneContext, photoCount: number): Pro
 export const scenes: Scene[] = [
   {
     name: 'saved-signed-out',
-    async run({ page, press, fill, capture }) {
+    async run({ page, press, fill, capture }: SceneContext): Promise<void> {
       await press('Saved');
       await capture('saved-empty');
       await press('Write a note');
@@ -72,7 +72,7 @@ export const scenes: Scene[] = [
     name: 'saved-pro',
     user: 'pro',
     prepare: insertSampleItems,
-    async run(context) {
+    async run(context: SceneContext): Promise<void> {
       const { page, press, fill, capture, setOnline } = context;
       await press('Saved');
       await press('New note');
@@ -107,7 +107,7 @@ export const scenes: Scene[] = [
     name: 'saved-free',
     user: 'free',
     prepare: insertSampleItems,
-    async run(context) {
+    async run(context: SceneContext): Promise<void> {
       const { press, capture } = context;
       await capture('saved-on-map');
       await press('Saved');
@@ -131,7 +131,7 @@ export const scenes: Scene[] = [
   {
     name: 'export-empty',
     user: 'pro',
-    async run({ press, capture }) {
+    async run({ press, capture }: SceneContext): Promise<void> {
       await press('Tools');
       await press('Export');
       await capture('export-empty');

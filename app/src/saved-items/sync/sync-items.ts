@@ -36,9 +36,9 @@ function toOutcomes(
   return record && getChangeId(record) === getChangeId(sentRecord) ? [[record.id, outcome]] : [];
 }
 
-/** True when the request says nothing about the item: it can be sent again as it is. */
+/** True when a failed push says nothing about its items. A 403 means that the account has changed. */
 function isInterruption(error: unknown): boolean {
-  return error instanceof ApiError ? [401, 429].includes(error.statusCode) : true;
+  return error instanceof ApiError ? [401, 403, 429].includes(error.statusCode) : true;
 }
 
 async function pullRevisions(
