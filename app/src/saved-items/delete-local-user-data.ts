@@ -1,5 +1,7 @@
 import type { AppStore } from '../state/services';
-import { allDraftsAtom, listDraftPhotoIds } from './note-drafts';
+import { deleteWorkData } from '../work-tracker/work-state';
+import { listDraftPhotoIds } from './list-draft-photo-ids';
+import { allDraftsAtom } from './note-drafts';
 import { getSyncContext } from './saved-item-state';
 import { deleteUnusedPhotos } from './sync/photo-files';
 
@@ -8,5 +10,6 @@ export async function deleteLocalUserData(store: AppStore, userId: string): Prom
   const { itemStore, fileStorage } = getSyncContext(store);
   await itemStore.deleteOwner(userId);
   await store.set(allDraftsAtom, (drafts) => drafts.filter(({ ownerId }) => ownerId !== userId));
+  await deleteWorkData(store, userId);
   await deleteUnusedPhotos(fileStorage, itemStore, listDraftPhotoIds(store));
 }

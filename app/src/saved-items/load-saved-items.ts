@@ -1,5 +1,5 @@
 import type { AppStore } from '../state/services';
-import { listDraftPhotoIds } from './note-drafts';
+import { listDraftPhotoIds } from './list-draft-photo-ids';
 import { getSyncContext, hasLoadFailedAtom } from './saved-item-state';
 import { deleteUnusedPhotos } from './sync/photo-files';
 

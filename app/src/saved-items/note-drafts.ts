@@ -49,7 +49,3 @@ export async function adoptGuestDrafts(store: AppStore): Promise<void> {
     drafts.map((draft) => (draft.ownerId === GUEST_ID ? { ...draft, ownerId } : draft)),
   );
 }
-
-export function listDraftPhotoIds(store: AppStore): string[] {
-  return store.get(allDraftsAtom).flatMap(({ input }) => input.photoIds);
-}
