@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import {
   createPhone,
   insertClaims,
@@ -159,4 +160,22 @@ test('a long-press gives a free user the coordinates but no report', async () =>
 
   expect(phone.services.system.copyText).toHaveBeenCalledWith('17U 475627 5373040');
   expect(screen.queryByText('Staking history')).toBeNull();
+});
+
+test('the map’s search bar puts the cursor in the field', async () => {
+  await launchWithData();
+  TextInput.prototype.focus.mockClear();
+
+  await press('Claim, place or coordinates');
+
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
+});
+
+test('results go to the Export screen', async () => {
+  await launchWithData({ user: 'pro' });
+  await search('sample ridge');
+
+  await press('Export results');
+
+  expect(await screen.findByText(/Search results/)).toBeOnTheScreen();
 });
