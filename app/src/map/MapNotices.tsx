@@ -26,6 +26,7 @@ export function DataNotice({ layers, onRetry }: { layers: MapLayers; onRetry(): 
       <MapBanner
         icon={CloudOff}
         title={`${isOnline ? 'No server' : 'Offline'} · using ${province.name} pack from ${formatDayAndMonth(layers.packDate)}`}
+        action={isOnline ? { label: 'Retry', onPress: onRetry } : undefined}
       />
     );
   }

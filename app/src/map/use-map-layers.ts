@@ -19,6 +19,7 @@ import {
   type DrawnLayer,
 } from '../layers/style/build-map-content';
 import { useLayerList } from '../layers/use-layer-list';
+import { useIsServerSlow } from '../offline/server-speed';
 import { usePackMapData } from '../offline/use-pack-map-data';
 import type { MapContent, Viewport } from '../platform/map-view';
 import { useIsOnline, useServices } from '../state/services';
@@ -52,7 +53,8 @@ export function useMapLayers(
   const rightFilter = useAtomValue(tenureRightFilterAtom);
   const baseMap = getAllowedBaseMap(useAtomValue(baseMapAtom), isPro);
   const { data: layerList, error, mutate } = useLayerList(province.code);
-  const isServerUnavailable = !useIsOnline() || error !== undefined || hasTileError;
+  const isServerSlow = useIsServerSlow();
+  const isServerUnavailable = !useIsOnline() || isServerSlow || error !== undefined || hasTileError;
 
   const visibleLayers = useMemo(
     () =>
