@@ -136,6 +136,11 @@ export default defineConfig(
     },
   },
   {
+    // The annotation `Scene[]` types these methods, which the rule does not follow into an array.
+    files: ['dev/screenshots/scenes/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
+  {
     files: ['app/src/navigation/params.ts'],
     rules: {
       '@typescript-eslint/no-namespace': 'off',

@@ -5,6 +5,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 import { ROOT_DIRECTORY } from '../expo-cli';
 import { startLoopbackServer } from '../server/start-loopback-server';
+import { setLargeText } from './large-text';
 import { openScene, PHONE_SIZE, waitUntilSettled } from './open-scene';
 import { startPreviewSite } from './preview-site';
 import { createSampleBackend } from './sample-backend';
@@ -17,6 +18,7 @@ const NARROW_SIZE = { width: 320, height: 568 };
 const VARIANTS = [
   { name: 'light', colorScheme: 'light', size: PHONE_SIZE },
   { name: 'dark', colorScheme: 'dark', size: PHONE_SIZE },
+  { name: 'large-text', colorScheme: 'light', size: PHONE_SIZE },
   { name: 'narrow-dark', colorScheme: 'dark', size: NARROW_SIZE },
   { name: 'narrow-light', colorScheme: 'light', size: NARROW_SIZE },
 ] as const;
@@ -68,10 +70,13 @@ async function captureVariants(page: Page, name: string): Promise<void> {
   for (const variant of variants) {
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.setViewportSize(variant.size);
+    await setLargeText(page, variant.name === 'large-text');
     await waitUntilSettled(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`) });
-    if (variant.size === PHONE_SIZE) await checkAccessibility(page, `${variant.name}/${name}`);
+    if (variant.name === variant.colorScheme)
+      await checkAccessibility(page, `${variant.name}/${name}`);
   }
+  await setLargeText(page, false);
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(PHONE_SIZE);
   console.log(`Captured ${name}`);
