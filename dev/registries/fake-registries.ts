@@ -34,13 +34,16 @@ const FIRST_MODIFIED_AT = Date.UTC(2020, 0, 1);
 export type PublishedSource = Pick<SourceDefinition, 'id' | 'location'> &
   Partial<Pick<SourceDefinition, 'requiredFields'>>;
 
+/** A function is called once, when the source is first requested. */
+type PublishedRows = SourceRow[] | (() => SourceRow[]);
+
 export interface FakeRegistries {
   /** Maps every publisher's URL to this server, permits every source and retries without waiting. */
   sourceAccess: SourceAccess;
   /** The publishers' URLs that were requested, oldest first. */
   requestUrls: string[];
   /** Replaces the source's rows. An `operator` source also gets an operator's URL. */
-  publish(source: PublishedSource, rows: SourceRow[], options?: PublishOptions): void;
+  publish(source: PublishedSource, rows: PublishedRows, options?: PublishOptions): void;
   /** Replaces the source's fault. It applies to pages, downloads and images, not to metadata. */
   injectFault(source: Pick<SourceDefinition, 'id'> | RasterSource, fault: Fault): void;
   clearFaults(): void;
@@ -58,11 +61,9 @@ function getOperatorUrl(sourceId: string): string {
   return `${OPERATOR_ORIGIN}/${sourceId}.geojson`;
 }
 
-function createPublication(source: PublishedSource, rows: SourceRow[]): Publication {
-  const location: SourceLocation =
-    source.location.protocol === 'operator'
-      ? { protocol: 'file', url: getOperatorUrl(source.id) }
-      : source.location;
+type Contents = Pick<Publication, 'rows' | 'fields' | 'modifiedAt'>;
+
+function describeRows(source: PublishedSource, rows: SourceRow[]): Contents {
   const fields = new Set(rows.length === 0 ? source.requiredFields : []);
   const hash = createHash('sha256');
   for (const row of rows) {
@@ -71,7 +72,35 @@ function createPublication(source: PublishedSource, rows: SourceRow[]): Publicat
   }
   // The time follows the content, so that a restart with the same rows is not a change.
   const modifiedAt = FIRST_MODIFIED_AT + (hash.digest().readUInt32LE() >>> 5) * 1000;
-  return { sourceId: source.id, location, rows, fields: [...fields], modifiedAt };
+  return { rows, fields: [...fields], modifiedAt };
+}
+
+function createPublication(
+  source: PublishedSource,
+  rows: PublishedRows,
+  options?: PublishOptions,
+): Publication {
+  const location: SourceLocation =
+    source.location.protocol === 'operator'
+      ? { protocol: 'file', url: getOperatorUrl(source.id) }
+      : source.location;
+  let contents: Contents | undefined;
+  const getContents = (): Contents =>
+    (contents ??= describeRows(source, Array.isArray(rows) ? rows : rows()));
+  return {
+    ...options,
+    sourceId: source.id,
+    location,
+    get rows() {
+      return getContents().rows;
+    },
+    get fields() {
+      return getContents().fields;
+    },
+    get modifiedAt() {
+      return getContents().modifiedAt;
+    },
+  };
 }
 
 /** Advances the fault's counters, and returns whether this request fails. */
@@ -141,7 +170,7 @@ export async function startFakeRegistries(): Promise<FakeRegistries> {
     },
     publish(source, rows, options) {
       if (source.location.protocol === 'operator') operatorSourceIds.add(source.id);
-      publications.set(source.id, { ...createPublication(source, rows), ...options });
+      publications.set(source.id, createPublication(source, rows, options));
     },
     injectFault(source, fault) {
       const imageUrl = 'urlTemplate' in source ? stripQuery(source.urlTemplate) : null;

@@ -6,7 +6,8 @@ import {
   listTitleHistorySources,
 } from '@mining-claims/server/sources/tenure/tenure-sources';
 import { startFakeRegistries, type FakeRegistries } from '../registries/fake-registries';
-import { generateLayerRows } from './layers/generate-layer-rows';
+import { cacheByKey } from './layers/cache-by-key';
+import { findRowGenerator, generateLayerRows } from './layers/generate-layer-rows';
 import { advanceNight } from './tenure/advance-night';
 import { generateTenure } from './tenure/generate-tenure';
 import { toTenureRows } from './tenure/tenure-rows';
@@ -35,11 +36,17 @@ export function publishSampleTenure(
   }
 }
 
+const getWaterRows = cacheByKey(generateWaterRows);
+
+/** The rows are generated on first request, so a start on imported data does not wait for them. */
 function publishSampleLayers(registries: FakeRegistries, province: ProvinceCode): void {
-  const waterRows = generateWaterRows(province);
   for (const source of listFeatureSources(province)) {
-    const rows = waterRows[source.id] ?? generateLayerRows(source, province);
-    if (rows) registries.publish(source, rows);
+    // A layer imports only when all of its services answer, so those without rows are published empty.
+    if (source.location.protocol === 'operator' && !findRowGenerator(source)) continue;
+    registries.publish(
+      source,
+      () => getWaterRows(province)[source.id] ?? generateLayerRows(source, province),
+    );
   }
 }
 

@@ -13,7 +13,7 @@ import {
 } from './staking-grid';
 
 /** About 20,000 km². No title is near this size, so a larger polygon is a fault in the data. */
-export const MAX_SPANNED_CELL_COUNT = 100_000;
+const MAX_SPANNED_CELL_COUNT = 100_000;
 
 /** How far a vertex may lie from a cell corner and still be on the grid, in cell widths. */
 const CORNER_TOLERANCE = 0.1;

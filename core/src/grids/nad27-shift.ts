@@ -4,19 +4,22 @@ import type { DatumShift } from './staking-grid';
 
 const ARCSECONDS_PER_DEGREE = 3600;
 
+/** Returns the shift `fraction` of the way from the node at `index` to the next one to the east. */
+function interpolateRow(shifts: number[], index: number, fraction: number): number {
+  const westShift = shifts[index] ?? 0;
+  return westShift + fraction * ((shifts[index + 1] ?? 0) - westShift);
+}
+
 /** Interpolates bilinearly between the table's nodes. Outside the table, the edge value applies. */
 function interpolateDegrees(shiftsArcseconds: number[], [lon, lat]: Position): number {
   const x = Math.min(Math.max((lon - table.west) / table.stepDegrees, 0), table.columnCount - 1);
   const y = Math.min(Math.max((lat - table.south) / table.stepDegrees, 0), table.rowCount - 1);
   const column = Math.min(Math.floor(x), table.columnCount - 2);
   const row = Math.min(Math.floor(y), table.rowCount - 2);
-  const interpolateRow = (nodeRow: number): number => {
-    const index = nodeRow * table.columnCount + column;
-    const westShift = shiftsArcseconds[index] ?? 0;
-    return westShift + (x - column) * ((shiftsArcseconds[index + 1] ?? 0) - westShift);
-  };
-  const southShift = interpolateRow(row);
-  return (southShift + (y - row) * (interpolateRow(row + 1) - southShift)) / ARCSECONDS_PER_DEGREE;
+  const index = row * table.columnCount + column;
+  const southShift = interpolateRow(shiftsArcseconds, index, x - column);
+  const northShift = interpolateRow(shiftsArcseconds, index + table.columnCount, x - column);
+  return (southShift + (y - row) * (northShift - southShift)) / ARCSECONDS_PER_DEGREE;
 }
 
 /** Adds `sign` times the shift at the NAD27 position `node` to `position`. */

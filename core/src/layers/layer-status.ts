@@ -3,7 +3,7 @@ import { provinceCodeSchema } from '../provinces/province-config';
 import { LAYER_GROUPS } from './layer-definition';
 
 /** A catalog layer with the state of its data. */
-export const layerStatusSchema = z.object({
+const layerStatusSchema = z.object({
   id: z.string(),
   province: provinceCodeSchema,
   name: z.string(),

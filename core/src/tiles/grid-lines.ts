@@ -2,7 +2,7 @@ import type { Bounds, Position } from '../geometry/types';
 import { fromGridPosition, toGridPosition, type StakingGrid } from '../grids/staking-grid';
 
 /** Bounds that span more columns or rows than this are refused: the lines would be a solid fill. */
-export const MAX_GRID_LINES_PER_AXIS = 1024;
+const MAX_GRID_LINES_PER_AXIS = 1024;
 
 /** A datum shift bends the lines, so they get a vertex at every multiple of this many cells. */
 const CELLS_PER_SEGMENT = 8;

@@ -27,6 +27,12 @@ function labelRegions({ values, width }: PixelGrid): Int32Array {
   return labels;
 }
 
+/** Returns the label of the pixel that contains the point, and 0 outside the grid. */
+function getLabel(labels: Int32Array, width: number, x: number, y: number): number {
+  const index = Math.floor(y) * width + Math.floor(x);
+  return x >= 0 && x < width && y >= 0 && index < labels.length ? (labels[index] as number) : 0;
+}
+
 /**
  * Follows a region's boundary with the region on the right, starting eastward along the top edge
  * of the pixel at `startIndex`. Marks in `tracedTopEdges` each top edge that it passes.
@@ -37,8 +43,7 @@ function traceRing(
   tracedTopEdges: Uint8Array,
   startIndex: number,
 ): Point[] {
-  const isInRegion = (x: number, y: number): boolean =>
-    x >= 0 && x < width && labels[Math.floor(y) * width + Math.floor(x)] === labels[startIndex];
+  const label = labels[startIndex];
   const startX = startIndex % width;
   const startY = Math.floor(startIndex / width);
   const ring: Point[] = [[startX, startY]];
@@ -48,8 +53,10 @@ function traceRing(
     x += stepX;
     y += stepY;
     // The centres of the two pixels ahead of the corner (x, y).
-    const isLeftInside = isInRegion(x + (stepX + stepY) / 2, y + (stepY - stepX) / 2);
-    const isRightInside = isInRegion(x + (stepX - stepY) / 2, y + (stepY + stepX) / 2);
+    const isLeftInside =
+      getLabel(labels, width, x + (stepX + stepY) / 2, y + (stepY - stepX) / 2) === label;
+    const isRightInside =
+      getLabel(labels, width, x + (stepX - stepY) / 2, y + (stepY + stepX) / 2) === label;
     if (isLeftInside || !isRightInside) {
       ring.push([x, y]);
       [stepX, stepY] = isLeftInside ? [stepY, -stepX] : [-stepY, stepX];

@@ -13,7 +13,7 @@ const GENERATION_TIMEOUT_MS = 60_000;
 
 const parseSampleFeatures = cacheByKey((province) =>
   listFeatureSources(province).flatMap((source) =>
-    (generateLayerRows(source, province) ?? []).flatMap((row) => {
+    generateLayerRows(source, province).flatMap((row) => {
       const feature = source.parseRow(row, '2027-01-10');
       return feature ? { ...feature, layerId: source.layerId } : [];
     }),

@@ -86,13 +86,11 @@ const GENERATORS_BY_SOURCE_ID: Partial<Record<string, RowGenerator>> = {
   }),
 };
 
-/** Returns a source's sample rows. Null for an `operator` source that has none, which stays unpublished. */
-export function generateLayerRows(
-  source: FeatureSource,
-  province: ProvinceCode,
-): SourceRow[] | null {
-  const generate = GENERATORS_BY_SOURCE_ID[source.id] ?? GENERATORS_BY_LAYER_ID[source.layerId];
-  if (generate) return generate(province);
-  // A layer imports only when all of its services answer, so those without rows are published empty.
-  return source.location.protocol === 'operator' ? null : [];
+export function findRowGenerator(source: FeatureSource): RowGenerator | undefined {
+  return GENERATORS_BY_SOURCE_ID[source.id] ?? GENERATORS_BY_LAYER_ID[source.layerId];
+}
+
+/** Returns a source's sample rows, and none for a source without a generator. */
+export function generateLayerRows(source: FeatureSource, province: ProvinceCode): SourceRow[] {
+  return findRowGenerator(source)?.(province) ?? [];
 }

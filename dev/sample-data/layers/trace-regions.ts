@@ -104,6 +104,10 @@ function smoothRing(lattice: UnitLattice, ring: LatticePoint[]): LatticePoint[] 
   return [...smoothed, smoothed[0] as LatticePoint];
 }
 
+function countUnit(units: number[], countedUnit: number): number {
+  return units.filter((unit) => unit === countedUnit).length;
+}
+
 /** Gives each cell that has fewer than two like neighbours the unit that most of its neighbours have. */
 export function removeSpecks(lattice: UnitLattice): void {
   const { width, units } = lattice;
@@ -113,11 +117,9 @@ export function removeSpecks(lattice: UnitLattice): void {
     const neighbours = SIDES.map(({ neighbour }) =>
       getUnit(lattice, x + neighbour[0], y + neighbour[1]),
     );
-    const countUnit = (counted: number): number =>
-      neighbours.filter((other) => other === counted).length;
-    if (countUnit(unit) < 2)
+    if (countUnit(neighbours, unit) < 2)
       units[index] = neighbours.reduce((best, other) =>
-        countUnit(other) > countUnit(best) ? other : best,
+        countUnit(neighbours, other) > countUnit(neighbours, best) ? other : best,
       );
   });
 }

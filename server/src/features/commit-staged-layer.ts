@@ -1,6 +1,7 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { Database } from '../database/database';
+import { avoidNestedLoops } from '../import/import-session';
 import { recordLayerImport } from '../import/layer-versions';
 import { recordSourceRead } from '../import/source-refresh';
 import { replaceLayerWithStaged } from './feature-staging-repository';
@@ -26,7 +27,9 @@ export function commitStagedLayer(
   rowCount: number,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const hasChanged = await replaceLayerWithStaged(transaction, run.province, run.layerId);
+    const hasChanged = await avoidNestedLoops(transaction, () =>
+      replaceLayerWithStaged(transaction, run.province, run.layerId),
+    );
     await recordLayerImport(transaction, { ...run, rowCount, hasChanged });
     await recordSourceRead(transaction, {
       sourceId: getLayerKey(run),

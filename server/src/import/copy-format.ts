@@ -1,5 +1,3 @@
-import type { Geometry } from '@mining-claims/core/geometry/types';
-
 export type CopyValue = string | number | boolean | null | readonly (string | number)[];
 export type CopyRow = readonly CopyValue[];
 
@@ -18,11 +16,6 @@ function formatValue(value: CopyValue): string | number | boolean {
   // Almost no value has a special character, and a search is faster than a replacement.
   if (text.search(SPECIAL_CHARACTERS) < 0) return text;
   return text.replace(SPECIAL_CHARACTERS, (character) => ESCAPES[character] ?? character);
-}
-
-/** PostGIS reads GeoJSON as a geometry with SRID 4326. A polygon's rings must be closed. */
-export function formatGeometry(geometry: Geometry): string {
-  return JSON.stringify({ type: geometry.type, coordinates: geometry.coordinates });
 }
 
 /** Yields `rows` in the text format of COPY. */

@@ -8,7 +8,7 @@ import { buildTargets } from '../prospecting/build-targets';
 import { buildSearchIndex } from '../search/build-search-index';
 import { listImportedLayerIds } from '../sources/layers/feature-sources';
 import { listTitleHistorySources } from '../sources/tenure/tenure-sources';
-import { buildTiles } from '../tiles/build-tiles';
+import { buildTenureTiles, buildTiles } from '../tiles/build-tiles';
 import { describeFailure } from './import-guard';
 import { isLayerRequested, type ImportOptions, type ImportRequest } from './import-request';
 import { isFailure, type LayerImportResult } from './layer-import-result';
@@ -16,8 +16,13 @@ import { importTenure, listTenureLayerIds } from './tenure/import-tenure';
 import { CLAIMS_LAYER_ID } from './tenure/stage-layer';
 import { importTitleHistory } from './title-history/import-title-history';
 
+type BuildSteps = Record<
+  string,
+  (dependencies: Dependencies, province: ProvinceCode) => Promise<void>
+>;
+
 /** In the order in which they run. Each does only what is behind the layers' data versions. */
-export const BUILD_STEPS = {
+export const BUILD_STEPS: BuildSteps = {
   'derived-layers': deriveLayers,
   targets: buildTargets,
   tiles: buildTiles,
@@ -34,14 +39,12 @@ export function listImportableLayerIds(province: ProvinceCode): string[] {
   ];
 }
 
-async function* importLayers(
+async function* importOtherLayers(
   dependencies: Dependencies,
   request: ImportRequest,
 ): AsyncGenerator<LayerImportResult> {
   const { province, file } = request;
   const isRequested = (layerId: string): boolean => isLayerRequested(request, layerId);
-  if (listTenureLayerIds(province).some(isRequested))
-    yield* await importTenure(dependencies, request);
   for (const source of listTitleHistorySources(province))
     if (isRequested(source.layerId)) yield importTitleHistory(dependencies, request, source);
   for (const layerId of listImportedLayerIds(province).filter(isRequested))
@@ -54,8 +57,9 @@ async function* importLayers(
 async function* runBuildSteps(
   dependencies: Dependencies,
   { province, signal }: ImportRequest,
+  steps: BuildSteps,
 ): AsyncGenerator<LayerImportResult> {
-  for (const [stepName, build] of Object.entries(BUILD_STEPS)) {
+  for (const [stepName, build] of Object.entries(steps)) {
     signal?.throwIfAborted();
     dependencies.logger.info({ province, stepName }, 'Building');
     try {
@@ -65,6 +69,19 @@ async function* runBuildSteps(
       yield { province, layerId: stepName, ...describeFailure(error) };
     }
   }
+}
+
+async function* runImport(
+  dependencies: Dependencies,
+  request: ImportRequest,
+): AsyncGenerator<LayerImportResult> {
+  if (listTenureLayerIds(request.province).some((layerId) => isLayerRequested(request, layerId))) {
+    yield* await importTenure(dependencies, request);
+    // The night's alerts are already recorded, so the map must not wait for the other layers.
+    yield* runBuildSteps(dependencies, request, { 'tenure-tiles': buildTenureTiles });
+  }
+  yield* importOtherLayers(dependencies, request);
+  yield* runBuildSteps(dependencies, request, BUILD_STEPS);
 }
 
 /**
@@ -84,12 +101,10 @@ export async function importProvince(
   const request = { ...options, province, layerId, importDate };
 
   const results: LayerImportResult[] = [];
-  for (const runPhase of [importLayers, runBuildSteps]) {
-    for await (const result of runPhase(dependencies, request)) {
-      options.signal?.throwIfAborted();
-      dependencies.logger[isFailure(result) ? 'error' : 'info'](result, 'Import result');
-      results.push(result);
-    }
+  for await (const result of runImport(dependencies, request)) {
+    options.signal?.throwIfAborted();
+    dependencies.logger[isFailure(result) ? 'error' : 'info'](result, 'Import result');
+    results.push(result);
   }
   return results;
 }

@@ -9,7 +9,7 @@ import { writeDenseFeatureTiles } from './feature-tiles';
 import { streamHeldTitles } from './tenure-tile-repository';
 import { writeTenureTiles } from './tenure-tiles';
 import { createTileSetDirectory, getTileSetDirectory, hasTileSetDirectory } from './tile-files';
-import { getTileOrigin, hashLayerDefinition } from './tile-origin';
+import { getTileOrigin, hashLayerDefinition, type TileOrigin } from './tile-origin';
 import {
   completeTileSet,
   findCurrentTileSet,
@@ -84,16 +84,14 @@ async function buildLayerTiles(
   );
 }
 
-/**
- * Builds a tile set for each layer of `province` whose tiles are behind its data, tenure first.
- * A layer that fails keeps its previous set and does not stop the others.
- */
-export async function buildTiles(
+/** A layer that fails keeps its previous set and does not stop the others. */
+async function buildTileSets(
   dependencies: BuildDependencies,
   province: ProvinceCode,
+  origins: TileOrigin[],
 ): Promise<void> {
   const versions = await listLayerVersions(dependencies.database, province);
-  const layers = ['claims', 'features'].flatMap((origin) =>
+  const layers = origins.flatMap((origin) =>
     listLayers(province).filter((layer) => getTileOrigin(layer) === origin),
   );
   const failures: Error[] = [];
@@ -108,4 +106,17 @@ export async function buildTiles(
     const causes = failures.map(({ message }) => message).join('; ');
     throw new AggregateError(failures, `The tile build failed in ${province} for ${causes}`);
   }
+}
+
+/** Builds a tile set for each tenure layer of `province` whose tiles are behind its data. */
+export function buildTenureTiles(
+  dependencies: BuildDependencies,
+  province: ProvinceCode,
+): Promise<void> {
+  return buildTileSets(dependencies, province, ['claims']);
+}
+
+/** Builds a tile set for each layer of `province` whose tiles are behind its data, tenure first. */
+export function buildTiles(dependencies: BuildDependencies, province: ProvinceCode): Promise<void> {
+  return buildTileSets(dependencies, province, ['claims', 'features']);
 }

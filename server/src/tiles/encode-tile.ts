@@ -13,6 +13,9 @@ const LOWER_ZOOM_EXTENT = 2048;
 /** Each chunk of output is a round trip to the thread pool, so one chunk holds a usual tile. */
 const GZIP_CHUNK_BYTES = 64 * 1024;
 
+/** Below zlib's default of 8, blocks are shorter, and tiles compress both faster and smaller. */
+const GZIP_MEMORY_LEVEL = 6;
+
 const gzipAsync = promisify(gzip);
 
 export function getTileFrame(layer: LayerDefinition, tile: Tile): TileFrame {
@@ -39,7 +42,10 @@ export async function encodeTile(
   features: TileFeature[],
 ): Promise<Buffer | null> {
   if (features.length === 0) return null;
-  return gzipAsync(writeVectorTile(layerId, extent, features), { chunkSize: GZIP_CHUNK_BYTES });
+  return gzipAsync(writeVectorTile(layerId, extent, features), {
+    chunkSize: GZIP_CHUNK_BYTES,
+    memLevel: GZIP_MEMORY_LEVEL,
+  });
 }
 
 export function isWithinSize(data: Buffer | null, maxBytes: number): boolean {

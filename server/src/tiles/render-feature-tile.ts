@@ -21,7 +21,7 @@ import {
 } from './feature-tile-repository';
 import { GEOMETRY_TYPE, type TileFeature } from './write-vector-tile';
 
-export const MAX_FEATURE_TILE_BYTES = 128_000;
+const MAX_FEATURE_TILE_BYTES = 128_000;
 
 /** The share of a tile that areas may take when it also has lines. */
 const MAX_AREA_BYTES_WITH_LINES = 96_000;

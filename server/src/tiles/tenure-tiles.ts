@@ -15,7 +15,7 @@ import { encodeTile, getTileFrame, isWithinSize, toOverviewFeatures } from './en
 import { writeTileFile } from './tile-files';
 import { GEOMETRY_TYPE, type TileFeature } from './write-vector-tile';
 
-export const MAX_TENURE_TILE_BYTES = 64_000;
+const MAX_TENURE_TILE_BYTES = 64_000;
 
 /** Tiles in progress at once, so that gzip and file writes overlap with the geometry work. */
 const CONCURRENT_TILE_COUNT = 8;

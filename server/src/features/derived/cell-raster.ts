@@ -7,11 +7,16 @@ import {
   type StakingGrid,
 } from '@mining-claims/core/grids/staking-grid';
 
-type Edge = [start: GridPosition, end: GridPosition];
+interface Edge {
+  startColumn: number;
+  startRow: number;
+  endColumn: number;
+  endRow: number;
+}
 
 /** Returns the column at which `edge` crosses the fractional `row`. The edge must not be horizontal. */
 function interpolateColumn(
-  [[startColumn, startRow], [endColumn, endRow]]: Edge,
+  { startColumn, startRow, endColumn, endRow }: Edge,
   row: number,
 ): number {
   return startColumn + ((endColumn - startColumn) * (row - startRow)) / (endRow - startRow);
@@ -67,10 +72,12 @@ export class CellRaster {
   markOutsideArea(geometry: AreaGeometry, level: number, marginCells: number): void {
     const edges = this.listEdges(geometry);
     // By the even-odd rule, a crossing before the first column and after the last inverts each row.
-    const frame = [-1, Number.MAX_SAFE_INTEGER].map((column): Edge => [
-      [column, this.minRow],
-      [column, this.maxRow + 1],
-    ]);
+    const frame = [-1, Number.MAX_SAFE_INTEGER].map((column): Edge => ({
+      startColumn: column,
+      startRow: this.minRow,
+      endColumn: column,
+      endRow: this.maxRow + 1,
+    }));
     this.markCentresInside([...edges, ...frame], level);
     for (const edge of edges) this.markEdge(edge, level, marginCells);
   }
@@ -84,9 +91,10 @@ export class CellRaster {
       .flat()
       .flatMap((ring) => {
         const positions = ring.map((position) => toGridPosition(this.grid, position));
-        return positions
-          .slice(1)
-          .map((end, index): Edge => [positions[index] as GridPosition, end]);
+        return positions.slice(1).map(([endColumn, endRow], index): Edge => {
+          const [startColumn, startRow] = positions[index] as GridPosition;
+          return { startColumn, startRow, endColumn, endRow };
+        });
       });
   }
 
@@ -105,7 +113,7 @@ export class CellRaster {
   private markCentresInside(edges: Edge[], level: number): void {
     const crossingsByRow = new Map<number, number[]>();
     for (const edge of edges) {
-      const [[, startRow], [, endRow]] = edge;
+      const { startRow, endRow } = edge;
       const firstRow = Math.max(this.minRow, Math.ceil(Math.min(startRow, endRow) - 0.5));
       const lastRow = Math.min(this.maxRow, Math.ceil(Math.max(startRow, endRow) - 0.5) - 1);
       for (let row = firstRow; row <= lastRow; row++) {
@@ -125,19 +133,19 @@ export class CellRaster {
 
   /** Marks each cell that `edge` meets once the cell is grown by `marginCells` on every side. */
   private markEdge(edge: Edge, level: number, marginCells: number): void {
-    const [[startColumn, startRow], [endColumn, endRow]] = edge;
+    const { startColumn, startRow, endColumn, endRow } = edge;
     const [south, north] = [Math.min(startRow, endRow), Math.max(startRow, endRow)];
     const firstRow = Math.max(this.minRow, Math.floor(south - marginCells));
     const lastRow = Math.min(this.maxRow, Math.floor(north + marginCells));
     for (let row = firstRow; row <= lastRow; row++) {
-      const columns =
+      const entry =
+        south === north ? startColumn : interpolateColumn(edge, Math.max(south, row - marginCells));
+      const exit =
         south === north
-          ? [startColumn, endColumn]
-          : [Math.max(south, row - marginCells), Math.min(north, row + 1 + marginCells)].map(
-              (bandRow) => interpolateColumn(edge, bandRow),
-            );
-      const firstColumn = Math.floor(Math.min(...columns) - marginCells);
-      this.markRun(row, firstColumn, Math.floor(Math.max(...columns) + marginCells), level);
+          ? endColumn
+          : interpolateColumn(edge, Math.min(north, row + 1 + marginCells));
+      const firstColumn = Math.floor(Math.min(entry, exit) - marginCells);
+      this.markRun(row, firstColumn, Math.floor(Math.max(entry, exit) + marginCells), level);
     }
   }
 }

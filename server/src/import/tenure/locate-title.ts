@@ -5,7 +5,7 @@ import type { CellKey } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { closeRings } from '../close-rings';
-import { formatGeometry } from '../copy-format';
+import { formatGeometry } from '../format-geometry';
 
 /** Titles reach offshore. */
 const PROVINCE_MARGIN_METRES = 100_000;

@@ -96,8 +96,9 @@ export async function* readDbf(
     }
     const records: (DbfRecord | null)[] = [];
     while (readCount < header.recordCount && pendingBytes.length >= header.recordLength) {
-      const isDeleted = pendingBytes[0] === DELETED_FLAG;
-      records.push(isDeleted ? null : parseRecord(pendingBytes, header.fields, decoder));
+      const recordBytes = pendingBytes.subarray(0, header.recordLength);
+      const isDeleted = recordBytes[0] === DELETED_FLAG;
+      records.push(isDeleted ? null : parseRecord(recordBytes, header.fields, decoder));
       pendingBytes = pendingBytes.subarray(header.recordLength);
       readCount++;
     }

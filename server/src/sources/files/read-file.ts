@@ -16,6 +16,8 @@ import { readShapefile } from './shapefile';
 import { openZipArchive, type ZipMember } from './zip-archive';
 
 const HEAD_LENGTH = 512;
+/** Each chunk is a round trip to the thread pool. */
+const READ_CHUNK_BYTES = 256 * 1024;
 const EXCEL_MESSAGE = 'The file is an Excel workbook. Save it as "CSV UTF-8"';
 
 /** Matched against a file's first bytes as Latin-1, because download URLs seldom have an extension. */
@@ -97,7 +99,7 @@ export async function* readFileRows(
 ): AsyncGenerator<SourceRow[]> {
   switch (await detectFormat(filePath)) {
     case 'geojson':
-      return yield* readGeoJson(createReadStream(filePath));
+      return yield* readGeoJson(createReadStream(filePath, { highWaterMark: READ_CHUNK_BYTES }));
     case 'csv':
       return yield* readCsv(createReadStream(filePath), options);
     case 'zip':

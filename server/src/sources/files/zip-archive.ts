@@ -1,8 +1,8 @@
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { crc32 } from 'node:zlib';
+import { crc32, createInflateRaw } from 'node:zlib';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import yauzl, { type Entry, type Options, type ZipFile, type ZipFileOptions } from 'yauzl';
 import { getErrorMessage, SourceError } from '../source-error';
 import type { ByteStream } from './decode-text';
 
@@ -21,12 +21,30 @@ export interface ZipArchive {
 
 const openZipFile = promisify<string, Options, ZipFile>(yauzl.open);
 
-/** yauzl checks a member's length but not its checksum. */
+/** Each chunk is a round trip to the thread pool, and yauzl's own inflater has chunks of 16 KB. */
+const INFLATE_CHUNK_BYTES = 256 * 1024;
+
+async function openEntry(zipFile: ZipFile, entry: Entry): Promise<Readable> {
+  const openStream = promisify<Entry, ZipFileOptions, Readable>(
+    zipFile.openReadStream.bind(zipFile),
+  );
+  const decompress = entry.isCompressed() ? false : null;
+  const stream = await openStream(entry, { decompress, decrypt: null, start: null, end: null });
+  if (!entry.isCompressed()) return stream;
+  // An error also destroys the last stream, so it reaches the reader without the callback.
+  return pipeline(stream, createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES }), () => undefined);
+}
+
+/** yauzl does not check a member's checksum. */
 async function* readEntry(zipFile: ZipFile, entry: Entry): ByteStream {
-  const stream = await promisify<Entry, Readable>(zipFile.openReadStream.bind(zipFile))(entry);
+  const stream = await openEntry(zipFile, entry);
   let checksum = 0;
+  let byteCount = 0;
   for await (const chunk of stream as AsyncIterable<Buffer>) {
     checksum = crc32(chunk, checksum);
+    byteCount += chunk.length;
+    if (byteCount > entry.uncompressedSize)
+      throw new SourceError(`${entry.fileName} is damaged: it exceeds its declared size`);
     yield chunk;
   }
   if (checksum !== entry.crc32)
