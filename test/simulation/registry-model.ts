@@ -49,7 +49,7 @@ export function createRegistryModel(random) {
     else if (isNearDate && !title.isRenewalPending && random.getBoolean(0.03))
       update(title, { expiresAt: addDays(title.expiresAt, 28), isRenewalPending: true });
     else if (random.getBoolean(0.004)) drop(title);
-    else if (title.cellCount > 1 && random.getBoolean(0.004))
+    else if (title.cellCount > 1 && random.getBoolean(0.006))
       update(title, { cellCount: title.cellCount - 1 });
     else if (random.getBoolean(0.005)) {
       // A regroup: the ground, or all but its last cell, passes to a new number.
