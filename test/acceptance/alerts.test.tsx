@@ -79,6 +79,16 @@ test('acceptance 7: a lapse in a watched area makes a push, and the ledger lists
   expect(phone.map.props.content.sources['lapsed-cells'].data.features).toHaveLength(2);
 });
 
+test('"Price these cells" opens the calculator on the lapsed cells', async () => {
+  const { runNight } = await startWatchingArea();
+  await runNight([]);
+  await press('Alerts');
+
+  await press('Price these cells');
+
+  expect(await screen.findByText('$100')).toBeOnTheScreen();
+});
+
 describe('a push', () => {
   test('opens its claim from a cold start', async () => {
     const { phone, runNight, pushes } = await startWatchingClaim();

@@ -92,8 +92,10 @@ const useStyles = createUseStyles((colors) => ({
   card: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.primary },
   button: {
     minHeight: TOUCH_TARGET,
+    flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.onPrimary,

@@ -3,11 +3,9 @@ import type { TenureRight } from '@mining-claims/core/claims/claim';
 import type { CellKey } from '@mining-claims/core/grids/staking-grid';
 import type { CellCondition } from '@mining-claims/core/ground/cell-conditions';
 import { formatReopening } from '@mining-claims/core/ground/reopening';
+import { MAX_SELECTED_CELL_COUNT } from '@mining-claims/core/staking/group-cells';
 import { formatNumber } from '@mining-claims/core/text/format-number';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
-
-/** The most that the staking calculator takes. */
-const MAX_PRICED_CELL_COUNT = 100;
 
 export type CellState = 'lapsed' | 'restricted' | 'restaked';
 
@@ -87,10 +85,10 @@ export function listPriceActions({ lapses }: LapsedGround): PriceAction[] {
       .map((cell) => cell.cellKey);
     if (cellKeys.length === 0) return [];
     const quantity =
-      cellKeys.length > MAX_PRICED_CELL_COUNT ? `the first ${MAX_PRICED_CELL_COUNT}` : 'these';
+      cellKeys.length > MAX_SELECTED_CELL_COUNT ? `the first ${MAX_SELECTED_CELL_COUNT}` : 'these';
     return {
       label: `Price ${quantity} ${rights.length > 1 ? `${tenureRight} ` : ''}cells`,
-      params: { cellKeys: cellKeys.slice(0, MAX_PRICED_CELL_COUNT), tenureRight },
+      params: { cellKeys: cellKeys.slice(0, MAX_SELECTED_CELL_COUNT), tenureRight },
     };
   });
 }

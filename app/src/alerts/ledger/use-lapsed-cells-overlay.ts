@@ -28,6 +28,8 @@ function buildCellOverlay(grid: StakingGrid, cells: CellCondition[], colors: Col
   const features = cells.map((cell) => ({
     type: 'Feature' as const,
     properties: {
+      // A cell that is staked again shows the claim under it.
+      opacity: getCellState(cell) === 'restaked' ? 0.15 : 0.7,
       color: colors[TONES[CELL_TONES[getCellState(cell)]].text],
     },
     geometry: getCellPolygon(grid, cell.cellKey),
@@ -39,7 +41,7 @@ function buildCellOverlay(grid: StakingGrid, cells: CellCondition[], colors: Col
         id: 'lapsed-cells-fill',
         type: 'fill',
         source: SOURCE_ID,
-        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.6 },
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': ['get', 'opacity'] },
       },
       {
         id: 'lapsed-cells-line',
