@@ -1,4 +1,3 @@
-import type { Feature, MultiPolygon } from 'geojson';
 import type { ClaimRecord, TenureRight } from '../claims/claim';
 import { toEpochDay, type CalendarDate } from '../time/calendar-date';
 import {
@@ -7,8 +6,8 @@ import {
   type OverviewOptions,
   type OverviewRegion,
 } from './overview';
-import { groupAreasByTile, projectArea } from './projected-area';
-import { unprojectPoint, type Point, type Tile } from './tile-coordinates';
+import { projectArea } from './projected-area';
+import type { Tile } from './tile-coordinates';
 import type { TenureTileProperties } from './tile-properties';
 
 /** One overview pixel is two pixels on screen. */
@@ -62,46 +61,4 @@ export function buildTenureOverview(
   return Object.values(areasByRight)
     .filter((areasOfRight) => areasOfRight.length > 0)
     .flatMap((areasOfRight) => buildOverview(areasOfRight, tile, options));
-}
-
-export interface TenureOverviewTile {
-  tile: Tile;
-  /** In WGS 84, cut at the tile's edge. */
-  features: Feature<MultiPolygon, TenureTileProperties>[];
-}
-
-/**
- * Yields the overview of each tile with held ground, from zoom 0 to `maxZoom`, as GeoJSON. A tile's
- * resolution is halved until it has at most `maxFeaturesPerTile` features, or one pixel.
- */
-export function* listTenureOverviewTiles(
-  areas: TenureArea[],
-  { maxZoom, maxFeaturesPerTile }: { maxZoom: number; maxFeaturesPerTile: number },
-): Generator<TenureOverviewTile> {
-  for (const { tile, areas: tileAreas } of groupAreasByTile(areas, maxZoom)) {
-    let pixelsPerSide = OVERVIEW_PIXELS_PER_SIDE;
-    let regions = buildTenureOverview(tileAreas, tile, { pixelsPerSide, hasMargin: false });
-    while (regions.length > maxFeaturesPerTile && pixelsPerSide > 1) {
-      pixelsPerSide /= 2;
-      regions = buildTenureOverview(tileAreas, tile, { pixelsPerSide, hasMargin: false });
-    }
-    const features = regions.map((region) => toGeoJsonFeature(region, tile, pixelsPerSide));
-    if (features.length > 0) yield { tile, features };
-  }
-}
-
-function toGeoJsonFeature(
-  { properties, polygons }: OverviewRegion<TenureTileProperties>,
-  tile: Tile,
-  pixelsPerSide: number,
-): Feature<MultiPolygon, TenureTileProperties> {
-  const toWorldPoint = ([x, y]: Point): Point => [
-    (tile.x + x / pixelsPerSide) / 2 ** tile.z,
-    (tile.y + y / pixelsPerSide) / 2 ** tile.z,
-  ];
-  // GeoJSON winds its rings in the opposite direction to vector tiles.
-  const coordinates = polygons.map((rings) =>
-    rings.map((ring) => ring.map(toWorldPoint).map(unprojectPoint).reverse()),
-  );
-  return { type: 'Feature', properties, geometry: { type: 'MultiPolygon', coordinates } };
 }

@@ -2,7 +2,8 @@ import type { TenureRight } from '@mining-claims/core/claims/claim';
 import type { AreaGeometry, Geometry } from '@mining-claims/core/geometry/types';
 import type { CellKey } from '@mining-claims/core/grids/staking-grid';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database';
 import { selectGeoJson } from '../../database/geometry-sql';
 import type { DerivationContext } from './derivation';
 
@@ -18,37 +19,40 @@ export interface LapsedTitle {
   geometry: AreaGeometry;
 }
 
-/** The cells of the listed titles of every right, and of those that left the registry on or after `since`. */
-export function streamTitleCells(
-  { database, province }: DerivationContext,
-  since: CalendarDate,
-): AsyncIterable<{ isListed: boolean; cellKeys: CellKey[] }> {
-  return database
-    .selectFrom('claims')
-    .select([sql<boolean>`removed_at is null`.as('isListed'), 'cellKeys'])
-    .where('province', '=', province)
-    .where((where) => where.or([where('removedAt', 'is', null), where('removedAt', '>=', since)]))
-    .stream(CURSOR_ROW_COUNT);
+/** One JSON array is read many times faster than a row for each title. */
+async function listCellKeys(
+  database: Database,
+  cellKeyQuery: RawBuilder<unknown>,
+): Promise<CellKey[]> {
+  const { rows } = await sql<{ cellKeys: CellKey[] }>`
+    select to_json(array(${cellKeyQuery})) as cell_keys
+  `.execute(database);
+  return rows[0]?.cellKeys ?? [];
 }
 
-/** The cells that await a complete tenure import, and those that opened on or after `since`. */
-export async function listReleasedCellKeys(
+/** The cells of the listed titles of every right. */
+export function listHeldCellKeys({ database, province }: DerivationContext): Promise<CellKey[]> {
+  return listCellKeys(
+    database,
+    sql`select unnest(cell_keys) from claims where province = ${province} and removed_at is null`,
+  );
+}
+
+/** The cells that were given up on or after `since`, and those that await a complete tenure import. */
+export function listReleasedCellKeys(
   { database, province }: DerivationContext,
   since: CalendarDate,
 ): Promise<CellKey[]> {
-  const rows = await database
-    .selectFrom('vacatedCells')
-    .select('cellKey')
-    .where('province', '=', province)
-    .unionAll(
-      database
-        .selectFrom('openedCells')
-        .select('cellKey')
-        .where('province', '=', province)
-        .where('lapsedAt', '>=', since),
-    )
-    .execute();
-  return rows.map((row) => row.cellKey);
+  return listCellKeys(
+    database,
+    sql`
+      select unnest(cell_keys) from claims where province = ${province} and removed_at >= ${since}
+      union all
+      select cell_key from opened_cells where province = ${province} and lapsed_at >= ${since}
+      union all
+      select cell_key from vacated_cells where province = ${province}
+    `,
+  );
 }
 
 /** The listed titles that need not follow the grid, and so can reach into a cell without holding it. */

@@ -10,10 +10,10 @@ import { generateBlockFeatures } from './cell-blocks';
 import { CellRaster } from './cell-raster';
 import type { Derivation, DerivationContext } from './derivation';
 import {
+  listHeldCellKeys,
   listReleasedCellKeys,
   streamLayerGeometries,
   streamOffGridTitles,
-  streamTitleCells,
 } from './derived-layer-repository';
 import { markOutsideProvince } from './outside-province';
 
@@ -26,19 +26,23 @@ const TOUCH_MARGIN_CELLS = -0.008;
 /** Where the reopening rule is unknown, ground is conditional for this long after a lapse. */
 const DEFAULT_REOPENING_DAYS = 15;
 
-/** Marks held cells unavailable, and those that may still be held or not yet reopened conditional. */
+/** Returns a raster in which the held cells are unavailable. */
 async function createTenureRaster(context: DerivationContext): Promise<CellRaster> {
-  const { database, province, today } = context;
-  const { grid, bounds, reopening } = PROVINCES[province];
+  const { grid, bounds } = PROVINCES[context.province];
   const raster = new CellRaster(grid, bounds);
+  raster.markCells(await listHeldCellKeys(context), UNAVAILABLE);
+  return raster;
+}
+
+/** Marks the cells that may still be held, or not yet reopened, conditional. */
+async function markReleasedCells(raster: CellRaster, context: DerivationContext): Promise<void> {
+  const { database, province, today } = context;
+  const { reopening } = PROVINCES[province];
   // A claim that left after another tenure layer's last import may have become a lease in that layer.
   const versions = await listLayerVersions(database, province, listTenureLayerIds(province));
   const [oldestImportDate = today] = versions.map((version) => version.importDate).sort();
   const since = addDays(oldestImportDate, -(reopening?.daysAfterDueDate ?? DEFAULT_REOPENING_DAYS));
-  for await (const { isListed, cellKeys } of streamTitleCells(context, since))
-    raster.markCells(cellKeys, isListed ? UNAVAILABLE : CONDITIONAL);
   raster.markCells(await listReleasedCellKeys(context, since), CONDITIONAL);
-  return raster;
 }
 
 async function markRestrictions(raster: CellRaster, context: DerivationContext): Promise<void> {
@@ -71,6 +75,7 @@ export const AVAILABLE_GROUND: Derivation = {
   needsDissolving: true,
   async *generateFeatures(context) {
     const raster = await createTenureRaster(context);
+    await markReleasedCells(raster, context);
     for await (const { geometry } of streamOffGridTitles(context))
       raster.markArea(geometry, CONDITIONAL, TOUCH_MARGIN_CELLS);
     await markRestrictions(raster, context);
