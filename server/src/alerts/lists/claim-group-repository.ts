@@ -11,7 +11,7 @@ import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { selectGeoJson } from '../../database/geometry-sql';
-import { matchDistance, matchHolder, selectDistance } from './list-filters';
+import { matchDistance, matchHolder, matchRadiusBounds, selectDistance } from './list-filters';
 
 /** Both lists start at today: `expiring` goes forward from it, and `overdue` goes back. */
 export const CLAIM_GROUP_LISTS = {
@@ -27,7 +27,7 @@ export function listClaimGroups(
 ): Promise<ClaimGroup[]> {
   const { dateOperator, cursorOperator, direction } = CLAIM_GROUP_LISTS[list.name];
   const { cursor } = query;
-  return database
+  const candidates = database
     .selectFrom('claimGroups')
     .select([
       'tenureId',
@@ -35,8 +35,8 @@ export function listClaimGroups(
       'holder',
       'expiresAt',
       'areaHectares',
+      'envelope',
       sql<number>`cardinality(tenure_ids)`.as('claimCount'),
-      selectDistance('envelope', query).as('distanceMetres'),
     ])
     .where('province', '=', list.province)
     .where('expiresAt', dateOperator, list.today)
@@ -46,6 +46,16 @@ export function listClaimGroups(
         : lit(true),
     )
     .where(matchHolder(sql`holder_key`, query))
+    .where(matchRadiusBounds('envelope', query))
+    .orderBy('expiresAt', direction)
+    .orderBy('tenureId', direction);
+  // OFFSET keeps the distance test outside the sort, so it runs only until the page is full.
+  const sorted =
+    query.radiusKm === undefined ? candidates.limit(PAGE_SIZE + 1) : candidates.offset(0);
+  return database
+    .selectFrom(sorted.as('candidates'))
+    .select(['tenureId', 'tenureRight', 'holder', 'expiresAt', 'areaHectares', 'claimCount'])
+    .select(selectDistance('envelope', query).as('distanceMetres'))
     .where(matchDistance('envelope', query))
     .orderBy('expiresAt', direction)
     .orderBy('tenureId', direction)

@@ -24,10 +24,16 @@ export function selectDistance(
   return sql`ST_Distance(ST_ClosestPoint(${sql.ref(column)}, ${point})::geography, ${point}::geography)`;
 }
 
-export function matchDistance(column: string, query: ClaimListQuery): RawBuilder<SqlBool> {
-  const { lat, lon, radiusKm } = query;
+/** Selects, on the spatial index, the candidates for `matchDistance`. */
+export function matchRadiusBounds(
+  column: string,
+  { lat, lon, radiusKm }: ClaimListQuery,
+): RawBuilder<SqlBool> {
   if (lat === undefined || lon === undefined || radiusKm === undefined) return sql`true`;
-  const radiusMetres = radiusKm * 1000;
-  return sql`${matchBounds(column, expandBounds(getPointBounds({ lat, lon }), radiusMetres))}
-    and ${selectDistance(column, query)} <= ${radiusMetres}`;
+  return matchBounds(column, expandBounds(getPointBounds({ lat, lon }), radiusKm * 1000));
+}
+
+export function matchDistance(column: string, query: ClaimListQuery): RawBuilder<SqlBool> {
+  if (query.radiusKm === undefined) return sql`true`;
+  return sql`${selectDistance(column, query)} <= ${query.radiusKm * 1000}`;
 }

@@ -6,7 +6,7 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { matchDistance, matchHolder, selectDistance } from './list-filters';
+import { matchDistance, matchHolder, matchRadiusBounds, selectDistance } from './list-filters';
 
 /** More than half the side of any cell, so a box around a centre reaches every title on the cell. */
 const CELL_REACH_DEGREES = 0.005;
@@ -31,6 +31,7 @@ export async function listReleases(
       where cells.province = ${province} and lapsed_at >= ${since}
         and ${cursor ? sql`(lapsed_at, former_tenure_id) < (${cursor.date}, ${cursor.id})` : sql`true`}
         and ${matchHolder(sql`normalize_holder(holder)`, query)}
+        and ${matchRadiusBounds('claims.geometry', query)}
         and ${matchDistance('claims.geometry', query)}
       group by lapsed_at, former_tenure_id
       order by lapsed_at desc, former_tenure_id desc
