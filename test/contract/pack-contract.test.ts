@@ -29,7 +29,7 @@ function roundNumbers(value) {
   );
 }
 
-describe.each(['ON', 'BC'])('the %s pack, on the sample data', (province) => {
+describe.each(['ON', 'NS'])('the %s pack, on the sample data', (province) => {
   const cleanups = [];
   let online, offline, pack, claims, features;
 
@@ -100,6 +100,8 @@ describe.each(['ON', 'BC'])('the %s pack, on the sample data', (province) => {
 
   test('lists the same layers', () => expectSameAnswers('listLayers', [[]]));
 
+  test('has the same fees', () => expectSameAnswers('getFeeTable', [[]]));
+
   test('returns the same claims', () =>
     expectSameAnswers(
       'getClaim',
@@ -134,12 +136,11 @@ describe.each(['ON', 'BC'])('the %s pack, on the sample data', (province) => {
       claims.map(({ id }) => [id]),
     ));
 
-  test.runIf(province === 'ON')('ranks the same targets', () =>
+  test('ranks the same targets', () =>
     expectSameAnswers('listTargets', [
       [{ offset: 0, isOpenGroundOnly: false }],
       [{ offset: 20, isOpenGroundOnly: false, commodity: 'Gold' }],
-    ]),
-  );
+    ]));
 
   test('summarises holders alike', () =>
     expectSameAnswers(

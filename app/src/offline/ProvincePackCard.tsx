@@ -14,7 +14,6 @@ import { useAtomValue, useStore } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
-import { useFeeTable } from '../prospecting/use-fee-table';
 import { useToday } from '../state/use-today';
 import { Card } from '../ui/Card';
 import { IconWell } from '../ui/Icon';
@@ -100,8 +99,6 @@ export function ProvincePackCard({
 }: ProvincePackCardProps): ReactNode {
   const store = useStore();
   const today = useToday(code);
-  // This stores the province's fees, which the calculator needs beside the pack.
-  useFeeTable(code);
   const canReadPacks = useAtomValue(canReadPacksAtom);
   const installedFiles = useAtomValue(installedPacksAtom)[code];
   const pendingFiles = useAtomValue(pendingPacksAtom)[code];

@@ -45,6 +45,7 @@ export function createPackQueries(pack: Pack, clock: Clock): GeodataRepository {
     getHolderSummary: (_province, holderName) => getHolderSummary(holderStore, holderName),
     getHolderPage: (_province, holderName, offset, limit) =>
       getHolderPage(holderStore, holderName, offset, limit),
+    getFeeTable: async () => pack.tenure.feeTable,
     assessClaim: (_province, tenureId) => assessClaim(store, tenureId),
     listTargets: (_province, request) =>
       listTargets(createPackTargetStore(pack), request, clock.getNow()),

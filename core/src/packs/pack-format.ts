@@ -4,6 +4,7 @@ import { listLegendClasses } from '../layers/catalog';
 import type { LayerDefinition } from '../layers/layer-definition';
 import { layerListSchema } from '../layers/layer-status';
 import { provinceCodeSchema } from '../provinces/province-config';
+import { feeTableSchema } from '../staking/fee-table';
 import { calendarDateSchema } from '../time/calendar-date';
 
 /** Raise it when a reader of the previous version would misread a file. See docs/offline-packs.md. */
@@ -50,8 +51,9 @@ export const packMetadataSchema = z.object({
   dataDate: calendarDateSchema,
   layers: z.array(packLayerSchema),
   termLayers: z.array(termLayerSchema),
-  /** The server's layer catalog when the file was built. */
+  /** The server's layer catalog and fees when the file was built. Those of the tenure file are used. */
   layerList: layerListSchema,
+  feeTable: feeTableSchema,
 });
 export type PackMetadata = z.infer<typeof packMetadataSchema>;
 
@@ -72,7 +74,8 @@ export const PACK_TABLES_SQL = `
   ) without rowid;
   create table claims (${SPATIAL_COLUMNS},
     profile integer not null, name text, issued_day integer, expiry_day integer,
-    removed_day integer, area_hectares real not null, cell_keys text not null, geometry text not null
+    removed_day integer, is_undecided integer not null, area_hectares real not null,
+    cell_keys text not null, geometry text not null
   );
   create table features (${SPATIAL_COLUMNS},
     is_area integer not null, importance real not null, category text not null, name text,

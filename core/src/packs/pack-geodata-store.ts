@@ -34,7 +34,10 @@ export function createPackGeodataStore(pack: Pack): GeodataStore {
       selectClaims(tenure, sql`${joinClaims(bounds)} where removed_day is null`),
 
     listRemovedClaims: (bounds, since) =>
-      selectClaims(tenure, sql`${joinClaims(bounds)} where removed_day >= ${toEpochDay(since)}`),
+      selectClaims(
+        tenure,
+        sql`${joinClaims(bounds)} where removed_day >= ${toEpochDay(since)} or is_undecided`,
+      ),
 
     async findFeature(layerId, featureId) {
       const location = findPackLayer(pack, layerId);

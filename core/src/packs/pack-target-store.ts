@@ -16,7 +16,7 @@ export function createPackTargetStore(pack: Pack): TargetStore {
       return selectFeatures(
         location.file,
         sql`${joinBounds(sql`features`, [location.layer], bounds ?? location.layer.bounds)}
-          where ${matchAll([matchCommodity(commodity ?? undefined)])}
+          where ${matchAll([matchCommodity(commodity)])}
           order by value desc, id limit ${limit} offset ${offset}`,
       );
     },

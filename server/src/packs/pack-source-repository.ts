@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { selectClaimRecords } from '../claims/claim-repository';
 import type { Database } from '../database/database';
 import { selectFeatureRecords } from '../features/feature-repository';
+import { createPostgisGeodataStore } from '../features/postgis-geodata-store';
 
 const CURSOR_ROW_COUNT = 2000;
 
@@ -22,14 +23,32 @@ export interface PackedEntry extends SearchEntry {
   terms: [tier: number, term: string][];
 }
 
-/** Streams the listed titles, and those that were removed on or after `removedSince`. */
+/** Lists the removed titles of whose cells no complete import has decided whether they opened. */
+export async function listUndecidedTenureIds(
+  database: Database,
+  province: ProvinceCode,
+): Promise<string[]> {
+  // The store returns these titles whatever `since` is, and no other after the last date.
+  const store = createPostgisGeodataStore(database, province);
+  const claims = await store.listRemovedClaims([-180, -90, 180, 90], '9999-12-31');
+  return claims.map(({ tenureId }) => tenureId).sort();
+}
+
+/** Streams the listed titles, those removed on or after `removedSince`, and those of `tenureIds`. */
 export function streamClaims(
   { database, province, layerId }: LayerSource,
   removedSince: CalendarDate,
+  tenureIds: string[],
 ): AsyncIterable<ClaimRecord> {
   return selectClaimRecords(database, province)
     .where('claims.layerId', '=', layerId)
-    .where((where) => where('removedAt', 'is', null).or('removedAt', '>=', removedSince))
+    .where((where) =>
+      where.or([
+        where('removedAt', 'is', null),
+        where('removedAt', '>=', removedSince),
+        where('tenureId', '=', sql<string>`any(${tenureIds})`),
+      ]),
+    )
     .orderBy('tenureId')
     .stream(CURSOR_ROW_COUNT);
 }

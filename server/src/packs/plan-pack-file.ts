@@ -11,11 +11,13 @@ import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { Dependencies } from '../dependencies';
 import type { LayerVersionTable } from '../import/tables';
 import { CLAIMS_LAYER_ID } from '../import/tenure/stage-layer';
+import { getFeeTable } from '../prospecting/fee-repository';
 import { listIndexVersions } from '../search/search-index-repository';
 import { listSources } from '../sources/list-sources';
 import type { SourceAccess } from '../sources/source-access';
 import { getTileOrigin, hashLayerDefinition, hashVersion } from '../tiles/tile-origin';
 import { listLayerVersions } from '../tiles/tile-set-repository';
+import { listUndecidedTenureIds } from './pack-source-repository';
 
 /** What one file is to contain. */
 export interface PackFilePlan {
@@ -24,6 +26,8 @@ export interface PackFilePlan {
   /** In ascending order of ID. */
   layers: { definition: LayerDefinition; version: LayerVersionTable }[];
   termLayerIds: string[];
+  /** Removed titles that are packed whatever their age. Empty for the geology file. */
+  undecidedTenureIds: string[];
   dataDate: CalendarDate;
   /** Changes when the file must be built again. */
   fingerprint: string;
@@ -75,12 +79,22 @@ export async function planPackFile(
     version.dataVersion,
     hashLayerDefinition(definition),
   ]);
+  const isTenure = kind === 'tenure';
+  const undecidedTenureIds = isTenure ? await listUndecidedTenureIds(database, province) : [];
+  const feeTable = isTenure ? await getFeeTable(database, province) : null;
   return {
     province,
     kind,
     layers,
     termLayerIds,
+    undecidedTenureIds,
     dataDate: titleDates[0] ?? claimsLayer.version.importDate,
-    fingerprint: hashVersion([dataVersions, indexVersions, titleDates]),
+    fingerprint: hashVersion([
+      dataVersions,
+      indexVersions,
+      titleDates,
+      undecidedTenureIds,
+      feeTable,
+    ]),
   };
 }

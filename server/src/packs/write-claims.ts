@@ -9,6 +9,7 @@ import {
 import { addDays, toEpochDay, type CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { streamClaims, type LayerSource } from './pack-source-repository';
 import type { PackWriter } from './pack-writer';
+import type { PackFilePlan } from './plan-pack-file';
 import { createRowBuilder } from './spatial-columns';
 import { MAX_PACK_OVERVIEW_ZOOM, writeOverviews } from './write-overviews';
 
@@ -39,8 +40,10 @@ function toProfile(claim: ClaimRecord): ClaimProfile {
 /** The layers that one writer writes share their profiles. */
 export function createClaimLayerWriter(
   writer: PackWriter,
-  dataDate: CalendarDate,
+  { dataDate, undecidedTenureIds }: PackFilePlan,
 ): ClaimLayerWriter {
+  const removedSince = addDays(dataDate, -REMOVED_CLAIM_DAYS);
+  const undecidedIds = new Set(undecidedTenureIds);
   const profilesByJson = new Map<string, number>();
 
   function storeProfile(claim: ClaimRecord): number {
@@ -60,11 +63,12 @@ export function createClaimLayerWriter(
     const buildRow = createRowBuilder(layer);
     const projectTitle = createTenureProjector(dataDate);
     const areas: TenureArea[] = [];
-    for await (const claim of streamClaims(source, addDays(dataDate, -REMOVED_CLAIM_DAYS))) {
+    for await (const claim of streamClaims(source, removedSince, undecidedTenureIds)) {
       const values = [
         storeProfile(claim),
         claim.name,
         ...[claim.issuedAt, claim.expiresAt, claim.removedAt].map(toDay),
+        Number(undecidedIds.has(claim.tenureId)),
         claim.areaHectares,
         JSON.stringify(claim.cellKeys),
       ];

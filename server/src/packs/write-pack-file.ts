@@ -5,6 +5,7 @@ import {
 } from '@mining-claims/core/packs/pack-format';
 import { isTenureLayer } from '@mining-claims/core/search/search-layers';
 import type { Dependencies } from '../dependencies';
+import { getFeeTable } from '../prospecting/fee-repository';
 import { listLayerStatuses } from '../tiles/list-layer-statuses';
 import { createPackWriter, type PackWriter } from './pack-writer';
 import type { PackFilePlan } from './plan-pack-file';
@@ -17,9 +18,10 @@ type WriteDependencies = Pick<Dependencies, 'database' | 'settings' | 'sourceAcc
 async function writeLayers(
   writer: PackWriter,
   { database }: WriteDependencies,
-  { province, layers, dataDate }: PackFilePlan,
+  plan: PackFilePlan,
 ): Promise<PackLayer[]> {
-  const writeClaimLayer = createClaimLayerWriter(writer, dataDate);
+  const { province, layers } = plan;
+  const writeClaimLayer = createClaimLayerWriter(writer, plan);
   const packLayers: PackLayer[] = [];
   for (const [index, { definition, version }] of layers.entries()) {
     const source = { database, province, layerId: definition.id };
@@ -55,6 +57,7 @@ export async function writePackFile(
       dataDate,
       layers: await writeLayers(writer, dependencies, plan),
       termLayers: await writeSearchIndex(writer, database, province, termLayerIds),
+      feeTable: await getFeeTable(database, province),
       layerList: {
         layers: await listLayerStatuses(dependencies, province),
         dataLabel: settings.dataLabel,
