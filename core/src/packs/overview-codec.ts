@@ -61,6 +61,9 @@ export function decodeOverview<Properties>(
     ]),
   );
 
+  const lons = edges.map(([lon]) => lon);
+  const lats = edges.map(([, lat]) => lat);
+
   function mayIntersect(polygon: EncodedPolygon): boolean {
     const span = polygon[0];
     const outerRing = polygon[1][0] as EncodedPath;
@@ -76,7 +79,7 @@ export function decodeOverview<Properties>(
     for (let index = 0; index < path.length; index += 2) {
       x += path[index] as number;
       y += path[index + 1] as number;
-      ring.push([(edges[x] as Position)[0], (edges[y] as Position)[1]]);
+      ring.push([lons[x] as number, lats[y] as number]);
     }
     return ring;
   }

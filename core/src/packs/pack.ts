@@ -21,18 +21,13 @@ export interface Pack extends Record<PackFileKind, PackFile> {
   province: ProvinceCode;
 }
 
-export class PackFormatError extends Error {
-  constructor(readonly formatVersion: number) {
-    super(`formatVersion must be ${PACK_FORMAT_VERSION}, received ${formatVersion}`);
-  }
-}
-
 async function openPackFile(reader: SqliteReader): Promise<PackFile> {
   const [header] = await reader.selectRows<{ formatVersion: number }>(
     'select user_version as formatVersion from pragma_user_version',
   );
   const formatVersion = header?.formatVersion ?? 0;
-  if (formatVersion !== PACK_FORMAT_VERSION) throw new PackFormatError(formatVersion);
+  if (formatVersion !== PACK_FORMAT_VERSION)
+    throw new RangeError(`formatVersion must be ${PACK_FORMAT_VERSION}, received ${formatVersion}`);
   const [metadata] = await reader.selectRows<{ json: string }>('select json from metadata');
   return {
     ...packMetadataSchema.parse(JSON.parse(metadata?.json ?? 'null')),
@@ -40,7 +35,7 @@ async function openPackFile(reader: SqliteReader): Promise<PackFile> {
   };
 }
 
-/** Reads only the metadata. Throws `PackFormatError` for a file of another format version. */
+/** Reads only the metadata. Throws for a file of another format version. */
 export async function openPack(readers: Record<PackFileKind, SqliteReader>): Promise<Pack> {
   const tenure = await openPackFile(readers.tenure);
   const geology = await openPackFile(readers.geology);

@@ -92,9 +92,10 @@ async function listFileTermRows(
   const { layerIndexes, tiers } = getTermScope(file, layerIds, commodity);
   if (tiers.length === 0) return [];
   const source = sql`search_terms cross join search_entries using (entry) where ${matchAll([
-    sql`term >= ${prefix} and term < ${prefix + PREFIX_END} and layer in ${layerIndexes}`,
-    matchCommodity(commodity),
+    sql`term >= ${prefix} and term < ${prefix + PREFIX_END}`,
     area && matchArea(area),
+    matchCommodity(commodity),
+    sql`layer in ${layerIndexes}`,
     ...requiredPrefixes.map((requiredPrefix) => sql`instr(all_terms, ${` ${requiredPrefix}`}) > 0`),
   ])}`;
   // Entries are numbered by descending weight, layer and ID.

@@ -1,7 +1,7 @@
 import type { Feature } from 'geojson';
 import type { TenureKind, TenureRight } from '../claims/claim';
 import type { Bounds, Geometry } from '../geometry/types';
-import { listTiles, type Tile } from '../tiles/tile-coordinates';
+import { getTileBounds, listTiles, type Tile } from '../tiles/tile-coordinates';
 import type { FeatureTileProperties, TenureTileProperties } from '../tiles/tile-properties';
 import { decodeGeometry, type EncodedGeometry } from './geometry-codec';
 import { decodeOverview, type DecodedRegion } from './overview-codec';
@@ -29,6 +29,8 @@ export interface RowTotals {
 
 /** A tilted or very wide viewport takes the overview of a lower zoom, to stay within this. */
 const MAX_OVERVIEW_TILE_COUNT = 16;
+
+const CHARACTERS_PER_VERTEX = 6;
 
 const FEATURE_RANK: SqlFragment = { text: FEATURE_RANK_SQL, parameters: [] };
 
@@ -123,23 +125,36 @@ export function listThinnedFeatures(view: LayerView, limit: number): Promise<Map
   );
 }
 
-function listOverviewTiles({ layer, bounds, zoom }: LayerView): Tile[] {
-  let tiles = listTiles(bounds, 0);
-  for (let z = 1; z <= Math.min(zoom, layer.maxOverviewZoom ?? 0); z++) {
-    const finerTiles = listTiles(bounds, z);
-    if (finerTiles.length > MAX_OVERVIEW_TILE_COUNT) break;
-    tiles = finerTiles;
-  }
-  return tiles;
+type OverviewRow = Tile & { json: string };
+
+function selectOverviewRows({ file, layer }: LayerView, tiles: Tile[]): Promise<OverviewRow[]> {
+  return file.selectRows(sql`
+    select z, x, y, json from overviews
+    where layer = ${layer.index} and z = ${tiles[0]?.z ?? 0}
+      and x in ${toSqlList(tiles.map(({ x }) => x))} and y in ${toSqlList(tiles.map(({ y }) => y))}`);
 }
 
+/** Assumes that the tile's polygons are spread evenly. */
+function estimateVerticesWithin(bounds: Bounds, row: OverviewRow): number {
+  const [west, south, east, north] = getTileBounds(row);
+  const widthShare = (Math.min(east, bounds[2]) - Math.max(west, bounds[0])) / (east - west);
+  const heightShare = (Math.min(north, bounds[3]) - Math.max(south, bounds[1])) / (north - south);
+  return (widthShare * heightShare * row.json.length) / CHARACTERS_PER_VERTEX;
+}
+
+/** Reads the finest overview that has about `maxVertexCount` vertices or fewer in the viewport. */
 export async function listOverviewRegions<Properties>(
   view: LayerView,
+  maxVertexCount: number,
 ): Promise<DecodedRegion<Properties>[]> {
-  const tiles = listOverviewTiles(view);
-  const rows = await view.file.selectRows<Tile & { json: string }>(sql`
-    select z, x, y, json from overviews
-    where layer = ${view.layer.index} and z = ${tiles[0]?.z ?? 0}
-      and x in ${toSqlList(tiles.map(({ x }) => x))} and y in ${toSqlList(tiles.map(({ y }) => y))}`);
-  return rows.flatMap((row) => decodeOverview<Properties>(JSON.parse(row.json), row, view.bounds));
+  const { layer, bounds, zoom } = view;
+  let rows: OverviewRow[] = [];
+  for (let z = Math.min(zoom, layer.maxOverviewZoom ?? 0); z >= 0; z--) {
+    const tiles = listTiles(bounds, z);
+    if (tiles.length > MAX_OVERVIEW_TILE_COUNT) continue;
+    rows = await selectOverviewRows(view, tiles);
+    const vertexCount = rows.reduce((sum, row) => sum + estimateVerticesWithin(bounds, row), 0);
+    if (vertexCount <= maxVertexCount) break;
+  }
+  return rows.flatMap((row) => decodeOverview<Properties>(JSON.parse(row.json), row, bounds));
 }

@@ -39,8 +39,9 @@ export const MAX_VIEWPORT_FEATURE_COUNT = 5000;
 const FEATURE_BUDGET = 4500;
 const MAX_TITLE_COUNT = 2500;
 const MAX_LAYER_FEATURE_COUNT = 800;
-/** Areas with more vertices than this are drawn from an overview that is fine enough. */
-const MAX_AREA_VERTEX_COUNT = 25_000;
+/** A layer with more vertices in view is drawn from an overview, or from a coarser one. */
+const MAX_TITLE_VERTEX_COUNT = 40_000;
+const MAX_AREA_VERTEX_COUNT = 20_000;
 /** The grid is drawn this far from the middle of the viewport, which a tilted one exceeds. */
 const MAX_GRID_REACH_DEGREES = 0.5;
 
@@ -86,7 +87,7 @@ function mergeRegions<Properties>(
 async function listTenureOverview(view: LayerView, today: CalendarDate): Promise<Feature[]> {
   const statusesByDay = new Map<number | undefined, string>();
   return mergeRegions(
-    await listOverviewRegions<TenureTileProperties>(view),
+    await listOverviewRegions<TenureTileProperties>(view, MAX_TITLE_VERTEX_COUNT),
     ({ kind, right, expiryDay }) => {
       if (!statusesByDay.has(expiryDay)) {
         const expiresAt = expiryDay === undefined ? null : fromEpochDay(expiryDay);
@@ -119,7 +120,7 @@ async function listSelectionFeatures(
       const isOverviewCoarse = view.zoom > (view.layer.maxOverviewZoom ?? 0) + 1;
       if (isWithinLimit && (vertexCount <= MAX_AREA_VERTEX_COUNT || isOverviewCoarse))
         return listAllFeatures(view, rowSet);
-      const regions = await listOverviewRegions<FeatureTileProperties>(view);
+      const regions = await listOverviewRegions<FeatureTileProperties>(view, MAX_AREA_VERTEX_COUNT);
       return mergeRegions(regions, ({ category }) => category);
     }
     case 'ranked': {
