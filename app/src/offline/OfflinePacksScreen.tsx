@@ -1,5 +1,5 @@
 import { countInstalledBytes, sumByteCounts } from '@mining-claims/core/packs/manifest';
-import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
+import { PROVINCE_CODES, type ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { useAtomValue } from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -111,7 +111,7 @@ export function OfflinePacksScreen(): ReactNode {
     ...useAtomValue(lidarAreasAtom),
   ].length;
 
-  const renderCard = (code: typeof province.code): ReactNode => (
+  const renderCard = (code: ProvinceCode): ReactNode => (
     <ProvincePackCard
       key={code}
       province={PROVINCES[code]}
@@ -126,16 +126,15 @@ export function OfflinePacksScreen(): ReactNode {
       <Column gap="sm">
         {renderCard(province.code)}
         <Footnote>
-          A pack keeps the map, claims, geology, search and ground status working with no signal.
-          Geophysics needs a connection.
+          Map, claims, geology and search work with no signal. Geophysics needs a connection.
         </Footnote>
       </Column>
       <LidarAreas />
+      <StorageSection />
       <Column gap="sm">
         <SectionTitle>Other provinces</SectionTitle>
         {PROVINCE_CODES.filter((code) => code !== province.code).map(renderCard)}
       </Column>
-      <StorageSection />
     </>
   );
   // Whoever has a download can see and delete it, with or without Pro.

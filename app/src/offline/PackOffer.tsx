@@ -80,7 +80,7 @@ export function PackOffer({
             key={label}
             variant={isPrimary && index === 0 ? 'primary' : 'secondary'}
             icon={usableFiles ? RefreshCw : Download}
-            label={`${label} · ${sizeText}`}
+            label={usableFiles ? `${label} · ${sizeText}` : label}
             isDisabled={!isOnline}
             onPress={() => requestDownload(sizeText, () => onDownload(files))}
           />
@@ -88,7 +88,8 @@ export function PackOffer({
       })}
       {!usableFiles && (
         <Text variant="caption" color="textSecondary" align="center">
-          Takes {formatByteCount(countInstalledBytes(Object.values(latestFiles)))} once installed
+          {formatByteCount(countDownloadBytes(Object.values(latestFiles)))} download ·{' '}
+          {formatByteCount(countInstalledBytes(Object.values(latestFiles)))} installed
         </Text>
       )}
       {mobileDataSheet}

@@ -14,6 +14,7 @@ import { useAtomValue, useStore } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../state/use-today';
 import { Card } from '../ui/Card';
 import { IconWell } from '../ui/Icon';
@@ -51,7 +52,7 @@ interface ProvincePackCardProps {
 
 function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Column style={{ flexGrow: 1 }}>
+    <Column style={styles.fact}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -163,3 +164,5 @@ export function ProvincePackCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ fact: { flexGrow: 1 } });

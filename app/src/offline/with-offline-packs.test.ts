@@ -1,8 +1,8 @@
 import { ApiError } from '@mining-claims/core/api/api-error';
 import { createStore } from 'jotai';
+import { sessionAtom } from '../account/session';
 import { NetworkError } from '../api/api-client';
 import { apiAtom } from '../api/use-api';
-import { sessionAtom } from '../account/session';
 import { connectionAtom, servicesAtom } from '../state/services';
 import { openPacksAtom } from './pack-state';
 import { probeServer, SLOW_REPLY_MS } from './server-speed';

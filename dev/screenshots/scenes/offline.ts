@@ -1,4 +1,6 @@
+import type { LatLon } from '@mining-claims/core/geometry/types';
 import type { Route } from 'playwright-core';
+import { waitUntilSettled } from '../open-scene';
 import type { Scene, SceneContext } from '../scene';
 
 const TIMMINS = { lat: 48.51, lon: -81.33 };
@@ -9,6 +11,12 @@ const FILE_PATTERN = '**/pack/files/*';
 async function openPacksScreen({ press }: SceneContext): Promise<void> {
   await press('Tools');
   await press('Offline packs');
+}
+
+/** The pack is read only after the map has settled, so the map settles twice. */
+async function moveOfflineMap(context: SceneContext, centre: LatLon, zoom: number): Promise<void> {
+  await context.moveMap(centre, zoom);
+  await waitUntilSettled(context.page);
 }
 
 /** Lets `chunkCount` ranges through, and hands the later ones to `handle`. */
@@ -29,7 +37,7 @@ export const scenes: Scene[] = [
     name: 'offline-download',
     user: 'pro',
     async run(context) {
-      const { page, press, capture, setOnline, moveMap, pressMap } = context;
+      const { page, press, capture, setOnline, pressMap } = context;
       await openPacksScreen(context);
       await page.getByRole('button', { name: 'Download Ontario' }).waitFor();
       await capture('packs-empty');
@@ -59,9 +67,9 @@ export const scenes: Scene[] = [
       await pressMap(FEATURED_CLAIM);
       await capture('claim-offline');
       await press('Close');
-      await moveMap(TIMMINS, 7.5);
+      await moveOfflineMap(context, TIMMINS, 7.5);
       await capture('map-offline-region');
-      await moveMap({ lat: 49, lon: -84.5 }, 3.7);
+      await moveOfflineMap(context, { lat: 49, lon: -84.5 }, 3.7);
       await capture('map-offline-province');
     },
   },
