@@ -4,7 +4,8 @@ import { createPushSender } from './alerts/create-push-sender';
 import { createStoreVerifiers } from './billing/create-store-verifiers';
 import { createDatabase } from './database/database';
 import type { Dependencies } from './dependencies';
-import { readSettings, SettingsError } from './settings';
+import { exitWithError } from './exit-with-error';
+import { readSettings } from './settings';
 import { readSourceAccess } from './sources/source-access';
 
 /** Builds the real services. Exits with a message when `environment` is invalid. */
@@ -24,8 +25,6 @@ export function createProductionDependencies(environment: NodeJS.ProcessEnv): De
       sourceAccess: readSourceAccess(environment, logger),
     };
   } catch (error) {
-    if (!(error instanceof SettingsError)) throw error;
-    console.error(error.message);
-    process.exit(1);
+    exitWithError(error);
   }
 }

@@ -23,13 +23,15 @@ import { registerWorkTrackerRoutes } from './work-tracker/routes';
 import type { Dependencies } from './dependencies';
 import { registerGroundRoutes } from './ground/routes';
 import type { ApiServer } from './http/api-server';
-import { handleError } from './http/handle-error';
+import { handleError, handleUnknownRoute } from './http/handle-error';
+import { RATE_LIMIT_OPTIONS } from './http/rate-limit';
 import { createRequestLogger } from './http/request-logger';
 import { registerServiceRoutes } from './http/service-routes';
 
-/** The defaults of every route. A route states its own limit where it needs another. */
+/** A route states its own limit where it needs another. */
 const BODY_LIMIT_BYTES = 256 * 1024;
-const REQUESTS_PER_MINUTE = 1200;
+/** For a client to send one request: the largest body at 300 kbit/s. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 /** `plugins` are registered before the routes, so their hooks apply to all of them. */
 export async function createServer(
@@ -39,15 +41,18 @@ export async function createServer(
   const server = Fastify({
     loggerInstance: createRequestLogger(dependencies.logger),
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.settings.proxyCount,
     routerOptions: { maxParamLength: 300 },
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
 
   for (const plugin of plugins) await server.register(plugin);
-  await server.register(rateLimit, { max: REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+  await server.register(rateLimit, RATE_LIMIT_OPTIONS);
   await server.register(swagger, {
     openapi: { info: { title: 'Mining Claims Map API', version: '1' } },
     transform: jsonSchemaTransform,

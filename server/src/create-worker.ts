@@ -2,7 +2,7 @@ import PgBoss from 'pg-boss';
 import type { Dependencies } from './dependencies';
 import { withImportSession } from './import/import-session';
 import { DELIVERY_JOB, SCHEDULED_JOBS, type ScheduledJob } from './jobs/job-definitions';
-import { isJobOverdue, isWorthRetrying } from './jobs/job-policy';
+import { isJobOverdue, isJobUnfinished, isWorthRetrying } from './jobs/job-policy';
 import { runUnattendedJob } from './jobs/run-job';
 
 export interface Worker {
@@ -16,6 +16,7 @@ type QueuedJob = PgBoss.JobWithMetadata<{ isCatchUp?: boolean } | null>;
 
 const POOL_SIZE = 3;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const RECOVERY_INTERVAL_MS = 30_000;
 const DAILY_JOB_OPTIONS = { retryLimit: 2, retryDelay: 30 * 60, expireInHours: 12 };
 /** The next scheduled run is the retry. */
 const FREQUENT_JOB_OPTIONS = { retryLimit: 0, expireInHours: 1 };
@@ -28,6 +29,7 @@ export function createWorker(
   const { settings, logger } = dependencies;
   const shutdown = new AbortController();
   const boss = new PgBoss({ connectionString: settings.databaseUrl, max: POOL_SIZE });
+  let recoveryTimer: NodeJS.Timeout | undefined;
   boss.on('error', (error) => logger.error(error));
 
   async function handleJob(job: ScheduledJob, [queuedJob]: QueuedJob[]): Promise<void> {
@@ -52,6 +54,15 @@ export function createWorker(
     if (await isJobOverdue(dependencies, job)) await boss.send(name, { isCatchUp: true });
   }
 
+  /**
+   * pg-boss notices a run that lost its worker or its connection only when it expires, hours later.
+   * If the run is in fact alive, the queued job waits for its lock and then finds nothing overdue.
+   */
+  async function queueUnfinishedJobs(): Promise<void> {
+    for (const job of jobs)
+      if (await isJobUnfinished(dependencies, job)) await boss.send(job.name, { isCatchUp: true });
+  }
+
   return {
     async start() {
       // Workers that start together take turns, because creating a queue changes pg-boss's schema.
@@ -63,10 +74,15 @@ export function createWorker(
         await boss.work(job.name, { includeMetadata: true }, (queuedJobs: QueuedJob[]) =>
           withImportSession(dependencies, `queue:${job.name}`, () => handleJob(job, queuedJobs)),
         );
+      recoveryTimer = setInterval(
+        () => queueUnfinishedJobs().catch((error: unknown) => logger.warn(error)),
+        RECOVERY_INTERVAL_MS,
+      );
       logger.info({ jobNames: jobs.map((job) => job.name) }, 'The worker has started');
     },
 
     async stop() {
+      clearInterval(recoveryTimer);
       shutdown.abort();
       await boss.stop({ graceful: true, wait: true, timeout: SHUTDOWN_TIMEOUT_MS });
     },

@@ -1,8 +1,5 @@
 import { createProductionDependencies } from './create-production-dependencies';
-import { createServer } from './create-server';
-import { shutDownOnSignal } from './shut-down-on-signal';
+import { exitWithError } from './exit-with-error';
+import { runApiProcess } from './run-api-process';
 
-const dependencies = createProductionDependencies(process.env);
-const server = await createServer(dependencies);
-shutDownOnSignal(dependencies, () => server.close());
-await server.listen({ host: '0.0.0.0', port: dependencies.settings.port });
+await runApiProcess(createProductionDependencies(process.env)).catch(exitWithError);

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 
-/** A required environment variable is missing or malformed. */
+/** An environment variable is missing or malformed, or names something unusable. */
 export class SettingsError extends Error {}
 
 export interface Settings {
@@ -11,6 +11,8 @@ export interface Settings {
   tokenSecret: string;
   /** The API's origin as phones reach it, without a trailing slash. */
   publicUrl: string;
+  /** The address that the API listens on. */
+  host: string;
   port: number;
   /** The number of reverse proxies in front of the API, for the client address of rate limits. */
   proxyCount: number;
@@ -28,6 +30,7 @@ export function parseEnvironment<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const result = schema.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+    { error: ({ input }) => (input === undefined ? 'This variable is required' : undefined) },
   );
   if (!result.success)
     throw new SettingsError(
@@ -37,10 +40,11 @@ export function parseEnvironment<Schema extends z.ZodType>(
 }
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string(),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'It must start with postgresql://'),
   DATA_DIRECTORY: z.string(),
   TOKEN_SECRET: z.string().min(32),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   OFFLINE_ENTITLEMENT_HOURS: z.coerce.number().positive().default(72),
@@ -55,6 +59,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     dataDirectory: path.resolve(variables.DATA_DIRECTORY),
     tokenSecret: variables.TOKEN_SECRET,
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
+    host: variables.HOST,
     port: variables.PORT,
     proxyCount: variables.PROXY_COUNT,
     offlineEntitlementHours: variables.OFFLINE_ENTITLEMENT_HOURS,

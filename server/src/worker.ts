@@ -1,10 +1,5 @@
 import { createProductionDependencies } from './create-production-dependencies';
-import { createWorker } from './create-worker';
-import { shutDownOnSignal } from './shut-down-on-signal';
+import { exitWithError } from './exit-with-error';
+import { runWorkerProcess } from './run-worker-process';
 
-const dependencies = createProductionDependencies(process.env);
-if (!dependencies.settings.operatorEmail)
-  dependencies.logger.warn('OPERATOR_EMAIL is not set, so failed jobs are only logged');
-const worker = createWorker(dependencies);
-shutDownOnSignal(dependencies, () => worker.stop());
-await worker.start();
+await runWorkerProcess(createProductionDependencies(process.env)).catch(exitWithError);

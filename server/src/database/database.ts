@@ -28,6 +28,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
     types: COLUMN_TYPES,
     // The cost estimates of PostGIS functions trigger JIT compilation, which takes longer than the query.
     options: '-c jit=off',

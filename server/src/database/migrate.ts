@@ -40,16 +40,24 @@ function toMigration(script: string): Migration {
   };
 }
 
-/** Applies the pending migrations in one transaction, loads the bundled gazetteer and returns their names. */
-export async function migrateDatabase(database: Database): Promise<string[]> {
+function createMigrator(database: Database): Migrator {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, toMigration(script)]),
   );
-  const migrator = new Migrator({
+  return new Migrator({
     db: database,
     provider: { getMigrations: async () => migrations },
   });
-  const { error, results = [] } = await migrator.migrateToLatest();
+}
+
+export async function listPendingMigrations(database: Database): Promise<string[]> {
+  const migrations = await createMigrator(database).getMigrations();
+  return migrations.filter(({ executedAt }) => !executedAt).map(({ name }) => name);
+}
+
+/** Applies the pending migrations in one transaction, loads the bundled gazetteer and returns their names. */
+export async function migrateDatabase(database: Database): Promise<string[]> {
+  const { error, results = [] } = await createMigrator(database).migrateToLatest();
   if (error) throw error;
   await indexSettlements(database);
   return results.map((result) => result.migrationName);

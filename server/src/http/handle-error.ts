@@ -1,5 +1,26 @@
 import { ApiError } from '@mining-claims/core/api/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isConnectionError } from '../database/is-connection-error';
+
+/** The file system's two codes, and PostgreSQL's disk_full. */
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
+/** PostgreSQL's character_not_in_repertoire and untranslatable_character, as for NUL in text. */
+const INVALID_CHARACTER_CODES = ['22021', '22P05'];
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    const code = error.statusCode === 429 ? 'rate_limited' : 'invalid_request';
+    return new ApiError(error.statusCode, code, error.message);
+  }
+  if (INVALID_CHARACTER_CODES.includes(error.code))
+    return new ApiError(400, 'invalid_request', 'Text must not contain the character U+0000');
+  if (isConnectionError(error))
+    return new ApiError(503, 'database_unavailable', 'The database does not answer');
+  if (DISK_FULL_CODES.includes(error.code))
+    return new ApiError(503, 'storage_full', 'The server has no free disk space');
+  return new ApiError(500, 'internal_error', 'Internal server error');
+}
 
 /** Sends every failure as `{ code, message }`. The cause of an unexpected error is only logged. */
 export function handleError(
@@ -7,13 +28,11 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  if (error instanceof ApiError) {
-    return reply.status(error.statusCode).send({ code: error.code, message: error.message });
-  }
-  if (error.statusCode !== undefined && error.statusCode < 500) {
-    const code = error.statusCode === 429 ? 'rate_limited' : 'invalid_request';
-    return reply.status(error.statusCode).send({ code, message: error.message });
-  }
-  request.log.error(error);
-  return reply.status(500).send({ code: 'internal_error', message: 'Internal server error' });
+  const { statusCode, code, message } = toApiError(error);
+  if (statusCode >= 500) request.log.error(error);
+  return reply.status(statusCode).type('application/json').send({ code, message });
+}
+
+export function handleUnknownRoute({ method }: FastifyRequest): never {
+  throw new ApiError(404, 'route_not_found', `No ${method} route has this path`);
 }

@@ -4,6 +4,18 @@ import { TITLE_HISTORY_LAYER_ID } from '../sources/tenure/title-history-source';
 import { listJobRuns, type JobOutcome } from './job-repository';
 import type { Job } from './run-job';
 import { subtractHours } from './subtract-hours';
+import type { JobStatus } from './tables';
+
+const UNFINISHED_STATUSES: JobStatus[] = ['running', 'interrupted'];
+
+/** True while the job's last run is in progress, and after it was interrupted. */
+export async function isJobUnfinished(
+  { database }: Pick<Dependencies, 'database'>,
+  job: Job,
+): Promise<boolean> {
+  const [lastRun] = await listJobRuns(database, { limit: 1, jobName: job.name });
+  return lastRun !== undefined && UNFINISHED_STATUSES.includes(lastRun.status);
+}
 
 /** True when the job has not run to its end in the last day. */
 export async function isJobOverdue(
@@ -11,7 +23,7 @@ export async function isJobOverdue(
   job: Job,
 ): Promise<boolean> {
   const [lastRun] = await listJobRuns(database, { limit: 1, jobName: job.name });
-  if (!lastRun || lastRun.status === 'running' || lastRun.status === 'interrupted') return true;
+  if (!lastRun || UNFINISHED_STATUSES.includes(lastRun.status)) return true;
   return lastRun.startedAt <= subtractHours(clock.getNow(), 24);
 }
 
