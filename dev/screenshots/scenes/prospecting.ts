@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
   {
     name: 'prospecting-assessment',
     user: 'pro',
-    async run({ press, pressMap, capture }) {
+    async run({ press, pressMap, capture }: SceneContext): Promise<void> {
       await pressMap(FEATURED_CLAIM);
       await press('Assess');
       await capture('assessment');
@@ -55,7 +55,7 @@ export const scenes: Scene[] = [
   {
     name: 'prospecting-targets',
     user: 'pro',
-    async run(context) {
+    async run(context: SceneContext): Promise<void> {
       const { press, capture } = context;
       await openTool(context, 'Targets');
       await capture('targets');
@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
   {
     name: 'prospecting-calculator',
     user: 'pro',
-    async run(context) {
+    async run(context: SceneContext): Promise<void> {
       const { press, capture, setOnline, pressMap } = context;
       await openTool(context, 'Staking calculator');
       await capture('calculator-empty');
@@ -95,7 +95,7 @@ export const scenes: Scene[] = [
     name: 'prospecting-british-columbia',
     user: 'pro',
     province: 'BC',
-    async run(context) {
+    async run(context: SceneContext): Promise<void> {
       const { press, capture } = context;
       await openTool(context, 'Targets');
       await capture('targets-not-available');
