@@ -160,8 +160,8 @@ describe('faults', () => {
 describe('bedrock', () => {
   test.each([
     ['mafic-volcanic', 9, 'Mafic volcanic rocks under 60% of it'],
-    ['metasedimentary', 5, 'Metasedimentary rocks under 60% of it · half points'],
-    ['felsic-intrusive', 0, 'Granitic rocks under 60% of it · no points'],
+    ['metasedimentary', 5, 'Metasedimentary rocks under 60% of it (half points)'],
+    ['felsic-intrusive', 0, 'Granitic rocks under 60% of it (no points)'],
   ])('%s under 60% of the claim earns %i', async (category, points, text) => {
     expect(await assessFactor('bedrock', [buildRock(category, -81.3275)])).toMatchObject({
       points,

@@ -13,13 +13,14 @@ const SCORE_BANDS = [
 ];
 
 /** A factor that earns this share of its points is named in the summary. */
-const NOTABLE_FRACTION = 0.6;
+const NOTABLE_FRACTION = 0.75;
+const MAX_STRENGTH_COUNT = 3;
 /** With fewer points than this on offer, a low score says little about the ground. */
 const MIN_INFORMATIVE_POINTS = 50;
 
 const STRENGTHS: Record<FactorId, string> = {
-  occurrences: 'several known occurrences',
-  geochemistry: 'above-median gold in samples',
+  occurrences: 'several occurrences',
+  geochemistry: 'high gold in a sample',
   faults: 'a mapped fault',
   bedrock: 'favourable rock',
   workings: 'old workings',
@@ -44,14 +45,15 @@ export function formatSearchRadius(units: UnitSystem): string {
 }
 
 export function describeRockShare({ share, favourability }: RockShare): string {
-  const rating = favourability === 1 ? '' : favourability > 0 ? ' · half points' : ' · no points';
+  const rating = favourability === 1 ? '' : favourability > 0 ? ' (half points)' : ' (no points)';
   return `under ${share < 0.005 ? 'less than 1' : formatNumber(100 * share)}% of it${rating}`;
 }
 
 function describeRocks([mainRock, ...otherRocks]: RockShare[]): string {
   if (!mainRock) return '';
-  const hasMore = otherRocks.some(({ favourability }) => favourability > 0);
-  return `${mainRock.label} ${describeRockShare(mainRock)}${hasMore ? ', and other favourable rock' : ''}`;
+  const otherCount = otherRocks.filter(({ favourability }) => favourability > 0).length;
+  const others = otherCount > 0 ? ` · ${formatCount(otherCount, 'more favourable rock')}` : '';
+  return `${mainRock.label} ${describeRockShare(mainRock)}${others}`;
 }
 
 /** The evidence of one factor, in a sentence. */
@@ -96,13 +98,14 @@ export function summarizeAssessment(assessment: Assessment): { headline: string;
     };
   const strengths = assessment.factors
     .filter(({ id, points }) => points >= NOTABLE_FRACTION * FACTORS[id].maxPoints)
+    .slice(0, MAX_STRENGTH_COUNT)
     .map(({ id }) => STRENGTHS[id]);
   return {
     headline: band?.headline ?? 'Few signs',
     text:
       strengths.length > 0
         ? `On or near it: ${joinPhrases(strengths)}.`
-        : 'Nothing stands out in the public records for this ground.',
+        : 'No one factor stands out in the public records.',
   };
 }
 

@@ -42,9 +42,13 @@ export const scenes: Scene[] = [
   {
     name: 'prospecting-assessment',
     user: 'pro',
-    async run({ press, pressMap, capture }: SceneContext): Promise<void> {
+    async run({ page, press, pressMap, capture }: SceneContext): Promise<void> {
       await pressMap(FEATURED_CLAIM);
+      await page.route('**/assessment', (route) => route.abort());
       await press('Assess');
+      await capture('assessment-offline');
+      await page.unroute('**/assessment');
+      await page.getByText('What makes up the score').waitFor({ timeout: 60_000 });
       await capture('assessment');
       await press('Show the evidence on the map');
       await capture('assessment-evidence');
@@ -61,7 +65,7 @@ export const scenes: Scene[] = [
       await capture('targets');
       await press('Open ground only');
       await capture('targets-open-ground');
-      await press(/1\. /);
+      await press(/\b1\. /);
       await capture('target');
       await press(/^Price/);
       await capture('calculator-from-target');
@@ -69,8 +73,12 @@ export const scenes: Scene[] = [
       await press('Close');
       await press('Commodity');
       await capture('targets-commodity');
-      await press('Tin');
+      await press('Coal');
       await capture('targets-empty');
+      await press('Coal');
+      await press('Any commodity');
+      await press('In view');
+      await capture('targets-province');
     },
   },
   {
@@ -80,7 +88,10 @@ export const scenes: Scene[] = [
       const { press, capture, setOnline, pressMap } = context;
       await openTool(context, 'Staking calculator');
       await capture('calculator-empty');
-      await selectCells(context, 'ON', FEATURED_CLAIM);
+      await selectCells(context, 'ON', {
+        lat: FEATURED_CLAIM.lat,
+        lon: FEATURED_CLAIM.lon - 0.007,
+      });
       await capture('calculator');
       await press(/of work within/);
       await capture('calculator-details');

@@ -135,7 +135,7 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
             <Footnote>
               An estimate, not legal advice. Confirm in {registry.name}.
               {fee &&
-                ` ${fee.isConfirmed ? 'Fees' : 'Unconfirmed fees'} as of ${formatDate(fee.updatedOn)}.`}
+                `\n${fee.isConfirmed ? 'Fees' : 'Unconfirmed fees'} as of ${formatDate(fee.updatedOn)}.`}
             </Footnote>
           </>
         }

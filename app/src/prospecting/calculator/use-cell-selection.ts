@@ -5,7 +5,7 @@ import { STAKING_GRID } from '@mining-claims/core/layers/layer-templates';
 import { MAX_SELECTED_CELL_COUNT } from '@mining-claims/core/staking/group-cells';
 import { atom, useAtomValue } from 'jotai';
 import { useCallback, useEffect, useState } from 'react';
-import { useMapCamera, viewportAtom } from '../../map/map-camera';
+import { sheetHeightAtom, useMapCamera, viewportAtom } from '../../map/map-camera';
 import { useForcedLayers, useMapPress } from '../../map/map-overlays';
 import { useProvince } from '../../state/province';
 import { useServices } from '../../state/services';
@@ -16,6 +16,8 @@ const FORCED_LAYER_IDS = [STAKING_GRID.id, 'claims'];
 const SELECTION_ZOOM = 12.6;
 
 const isGridHiddenAtom = atom((get) => (get(viewportAtom)?.zoom ?? 0) < STAKING_GRID.minZoom);
+
+const isSheetMeasuredAtom = atom((get) => get(sheetHeightAtom) > 0);
 
 export interface CellSelection {
   cellKeys: CellKey[];
@@ -35,6 +37,7 @@ export function useCellSelection(initialCellKeys: CellKey[] = []): CellSelection
   const { showBounds, showPoint } = useMapCamera();
   const showToast = useShowToast();
   const isGridHidden = useAtomValue(isGridHiddenAtom);
+  const isSheetMeasured = useAtomValue(isSheetMeasuredAtom);
   const [preselectedKeys] = useState(() => [...new Set(initialCellKeys)]);
   const [firstKeys] = useState(() => preselectedKeys.slice(0, MAX_SELECTED_CELL_COUNT));
   /** The selection after each change. */
@@ -79,10 +82,11 @@ export function useCellSelection(initialCellKeys: CellKey[] = []): CellSelection
 
   useMapPress(handlePress);
   useForcedLayers(FORCED_LAYER_IDS);
+  // The tool's sheet fits its content, so the cells are framed again once its height is known.
   useEffect(() => {
     if (firstKeys.length === 0) return;
     showBounds(mergeBounds(firstKeys.map((key) => getCellBounds(grid, key))), SELECTION_ZOOM);
-  }, [firstKeys, grid, showBounds]);
+  }, [firstKeys, grid, showBounds, isSheetMeasured]);
 
   return {
     cellKeys,

@@ -10,7 +10,7 @@ import useSWR from 'swr';
 import { useGeodata } from '../../api/use-api';
 import { useProvince } from '../../state/province';
 import { useToday } from '../../state/use-today';
-import { useDebouncedValue } from '../use-debounced-value';
+import { useDebouncedValue } from './use-debounced-value';
 
 export interface GroundCheck {
   /** Only with `checked` do `warnings` cover every selected cell. */

@@ -3,12 +3,12 @@ import { FACTOR_IDS, FACTORS } from '@mining-claims/core/assessment/factors';
 import { getPointBounds, mergeBounds } from '@mining-claims/core/geometry/bounds';
 import { MIN_AGREEING_SOURCE_COUNT } from '@mining-claims/core/targets/score-squares';
 import { TARGET_LAYER_ID, type Target, type TargetPage } from '@mining-claims/core/targets/target';
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtom, useAtomValue, useStore } from 'jotai';
 import TargetIcon from 'lucide-react-native/icons/target';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { describeError } from '../../api/describe-error';
 import { ErrorState } from '../../api/QueryView';
-import { useMapCamera } from '../../map/map-camera';
+import { useMapCamera, viewportAtom } from '../../map/map-camera';
 import { useForcedLayers, useMapOverlay } from '../../map/map-overlays';
 import { useMapPanels } from '../../map/map-panels';
 import { Button } from '../../ui/Button';
@@ -24,8 +24,8 @@ import { TargetRow } from './TargetRow';
 import { NO_TARGET_FILTER, targetFilterAtom, useTargets, type TargetQuery } from './use-targets';
 
 const FORCED_LAYER_IDS = [TARGET_LAYER_ID];
-/** The best targets often adjoin, and the heatmap reads only at a distance. */
-const MAX_OVERVIEW_ZOOM = 10;
+/** The heatmap reads only at a distance. */
+const MAX_OVERVIEW_ZOOM = 9;
 
 function listMissingSources({ missingFactorIds }: TargetPage): string {
   return missingFactorIds.map((id) => FACTORS[id].shortName.toLowerCase()).join(', ');
@@ -40,6 +40,19 @@ function EmptyTargets({ page }: { page: TargetPage }): ReactNode {
         tone="neutral"
         title="Too little data for targets"
         message={`A target needs three kinds of evidence. Not loaded yet: ${listMissingSources(page)}.`}
+      />
+    );
+  if (filter.isInViewOnly)
+    return (
+      <StateView
+        icon={TargetIcon}
+        tone="neutral"
+        title="No targets in view"
+        message="Move the map, or look farther."
+        action={{
+          label: 'Search the whole province',
+          onPress: () => setFilter({ ...filter, isInViewOnly: false }),
+        }}
       />
     );
   const isFiltered = Object.values(filter).some(Boolean);
@@ -100,16 +113,14 @@ function ListEnd({ query }: { query: TargetQuery }): ReactNode {
   );
 }
 
-export function TargetList(): ReactNode {
+function RankedTargets({ isInViewOnly }: { isInViewOnly: boolean }): ReactNode {
   const { colors } = useTheme();
   const { pushPanel } = useMapPanels();
   const { showBounds } = useMapCamera();
-  const filter = useAtomValue(targetFilterAtom);
   const query = useTargets();
   const { firstPage, targets, error } = query;
   const isFullyChecked = firstPage?.missingGroundLayerNames.length === 0;
 
-  useForcedLayers(FORCED_LAYER_IDS);
   useMapOverlay(
     useMemo(
       () =>
@@ -134,10 +145,10 @@ export function TargetList(): ReactNode {
   );
 
   useEffect(() => {
-    if (filter.isInViewOnly || !firstPage?.targets.length) return;
+    if (isInViewOnly || !firstPage?.targets.length) return;
     const bounds = mergeBounds(firstPage.targets.map(({ centre }) => getPointBounds(centre)));
     showBounds(bounds, MAX_OVERVIEW_ZOOM);
-  }, [firstPage, filter.isInViewOnly, showBounds]);
+  }, [firstPage, isInViewOnly, showBounds]);
 
   function renderEmptyList(): ReactElement | null {
     if (!firstPage)
@@ -150,29 +161,42 @@ export function TargetList(): ReactNode {
   }
 
   return (
+    <BottomSheetFlatList<Target>
+      data={targets}
+      keyExtractor={(target) => target.id}
+      showsVerticalScrollIndicator={false}
+      renderItem={({ item, index }) => (
+        <ListItemFrame isFirst={index === 0} isLast={index === targets.length - 1}>
+          <TargetRow
+            target={item}
+            rank={index + 1}
+            isFullyChecked={isFullyChecked}
+            onPress={() => pushPanel('Target', { targets, index, isFullyChecked })}
+          />
+        </ListItemFrame>
+      )}
+      onEndReached={query.loadNextPage}
+      ListHeaderComponent={<ListNotices query={query} />}
+      ListEmptyComponent={renderEmptyList()}
+      ListFooterComponent={<ListEnd query={query} />}
+    />
+  );
+}
+
+export function TargetList(): ReactNode {
+  const store = useStore();
+  const { showPoint } = useMapCamera();
+  const filter = useAtomValue(targetFilterAtom);
+  useForcedLayers(FORCED_LAYER_IDS);
+  useEffect(() => {
+    const viewport = store.get(viewportAtom);
+    if (viewport && viewport.zoom > MAX_OVERVIEW_ZOOM)
+      showPoint(viewport.centre, MAX_OVERVIEW_ZOOM);
+  }, [store, showPoint]);
+  return (
     <>
       <TargetFilters />
-      <BottomSheetFlatList<Target>
-        // Another filter starts at the top.
-        key={JSON.stringify(filter)}
-        data={targets}
-        keyExtractor={(target) => target.id}
-        showsVerticalScrollIndicator={false}
-        renderItem={({ item, index }) => (
-          <ListItemFrame isFirst={index === 0} isLast={index === targets.length - 1}>
-            <TargetRow
-              target={item}
-              rank={index + 1}
-              isFullyChecked={isFullyChecked}
-              onPress={() => pushPanel('Target', { targets, index, isFullyChecked })}
-            />
-          </ListItemFrame>
-        )}
-        onEndReached={query.loadNextPage}
-        ListHeaderComponent={<ListNotices query={query} />}
-        ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={<ListEnd query={query} />}
-      />
+      <RankedTargets key={JSON.stringify(filter)} isInViewOnly={filter.isInViewOnly} />
     </>
   );
 }

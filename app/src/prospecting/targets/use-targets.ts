@@ -3,9 +3,9 @@ import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import useSWRInfinite from 'swr/infinite';
 import { useGeodata } from '../../api/use-api';
-import { viewportAtom } from '../../map/map-camera';
 import { useProvince } from '../../state/province';
-import { useDebouncedValue } from '../use-debounced-value';
+import { useToday } from '../../state/use-today';
+import { useVisibleBounds } from './use-visible-bounds';
 
 export interface TargetFilter {
   commodity?: string;
@@ -15,11 +15,7 @@ export interface TargetFilter {
 
 export const NO_TARGET_FILTER: TargetFilter = { isOpenGroundOnly: false, isInViewOnly: false };
 
-export const targetFilterAtom = atom(NO_TARGET_FILTER);
-
-const filterBoundsAtom = atom((get) =>
-  get(targetFilterAtom).isInViewOnly ? get(viewportAtom)?.bounds : undefined,
-);
+export const targetFilterAtom = atom<TargetFilter>({ ...NO_TARGET_FILTER, isInViewOnly: true });
 
 export interface TargetQuery {
   /** Undefined until the first page arrives. */
@@ -31,24 +27,29 @@ export interface TargetQuery {
   retry(): void;
 }
 
+/** While the map moves it keeps the previous targets, so remount its component when the filter changes. */
 export function useTargets(): TargetQuery {
   const geodata = useGeodata();
   const province = useProvince().code;
-  const { commodity, isOpenGroundOnly } = useAtomValue(targetFilterAtom);
-  const bounds = useDebouncedValue(useAtomValue(filterBoundsAtom));
+  const today = useToday(province);
+  const { commodity, isOpenGroundOnly, isInViewOnly } = useAtomValue(targetFilterAtom);
+  const visibleBounds = useVisibleBounds();
+  const isWaitingForMap = isInViewOnly && visibleBounds === undefined;
+  const bounds = isInViewOnly ? (visibleBounds ?? undefined) : undefined;
   const { data, error, isValidating, setSize, mutate } = useSWRInfinite<TargetPage, unknown>(
     (_index, previousPage: TargetPage | null) => {
       const offset = previousPage ? previousPage.nextOffset : 0;
-      if (offset === null) return null;
+      if (offset === null || isWaitingForMap) return null;
+      // `today` keeps the later pages from showing the ground of an earlier day.
       return {
         name: 'targets',
+        today,
         province,
         request: { commodity, isOpenGroundOnly, bounds, offset },
       };
     },
     ({ request }) => geodata.listTargets(province, request),
-    // Without `revalidateAll`, later pages would keep the ground status of an earlier day.
-    { revalidateOnMount: true, revalidateAll: true },
+    { revalidateOnMount: true, keepPreviousData: true },
   );
   const hasNextPage = data?.at(-1)?.nextOffset !== null;
   return {
