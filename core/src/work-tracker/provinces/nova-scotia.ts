@@ -68,8 +68,8 @@ function buildForm10(input: WorksheetInput): Block[] {
     buildTitleFields(input),
     buildHolderFields(input),
     buildExpenditureTable(input),
-    buildWorkerTable(input),
     buildEntryTable(input),
+    buildWorkerTable(input),
     buildCertification('The work listed here was done on this licence, at the costs stated.'),
   ];
 }

@@ -175,6 +175,16 @@ export function buildFieldLog({ rules, entries }: WorksheetInput): Block {
   };
 }
 
+/** Returns a line for each month of the sorted `dates`, such as `4, 5, 9 Jan 2027`. */
+function formatDatesByMonth(dates: CalendarDate[]): string {
+  const parts = dates.map((date, index) =>
+    dates[index + 1]?.slice(0, 7) === date.slice(0, 7)
+      ? `${Number(date.slice(8))}, `
+      : `${formatDate(date)}\n`,
+  );
+  return parts.join('').trimEnd();
+}
+
 /** Each line of an entry's `workers` is one person. Lines that differ only in case or spacing are the same. */
 export function buildWorkerTable({ entries }: WorksheetInput): Block {
   const workersByKey = new Map<string, { name: string; dates: Set<CalendarDate> }>();
@@ -195,13 +205,13 @@ export function buildWorkerTable({ entries }: WorksheetInput): Block {
       { label: 'Days', widthShare: 9, isNumeric: true },
     ],
     rows: [...workersByKey.values()].map(({ name, dates }) => ({
-      cells: [name, [...dates].map(formatDate).join(', '), String(dates.size)],
+      cells: [name, formatDatesByMonth([...dates]), String(dates.size)],
     })),
   };
 }
 
 export function buildCertification(text: string): Block {
-  const labels = ['Name', 'Position', 'Place', 'Date', 'Signature'];
+  const labels = ['Name', 'Position', 'Place and date', 'Signature'];
   return {
     kind: 'certification',
     heading: 'Certification',
