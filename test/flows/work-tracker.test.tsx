@@ -134,7 +134,7 @@ describe('the entry editor', () => {
     await press('Add entry');
     await fill('Description', 'Stripped the vein');
     await press('Library');
-    await screen.findByRole('button', { name: /Remove photo/ });
+    await screen.findByLabelText('Open photo 1');
     await restartAtRecord(phone);
     await press(/Draft/);
     expect(await screen.findByDisplayValue('Stripped the vein')).toBeOnTheScreen();
@@ -240,5 +240,18 @@ describe('a worksheet', () => {
     await restartAtRecord(phone);
     await openCostSummary();
     expect(await screen.findByDisplayValue('400123')).toBeOnTheScreen();
+  });
+
+  it('does not show the holder to another user of the phone', async () => {
+    const { backend, phone } = await setUpPhone();
+    await openRecord(phone);
+    await openCostSummary();
+    await fill('Name', 'Sample Minerals Ltd.');
+    const otherUserPhone = await createPhone(backend, { user: 'pro' });
+    otherUserPhone.services.settingsStorage = phone.services.settingsStorage;
+    await insertSavedItems(backend, otherUserPhone.session.user.id, [buildWorkEntry()]);
+    await restartAtRecord(otherUserPhone);
+    await openCostSummary();
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
   });
 });

@@ -1,9 +1,9 @@
 import type { WorkEntry } from '@mining-claims/core/saved-items/saved-item';
-import { formatMoney } from '@mining-claims/core/text/format-number';
 import { formatDate, formatDayAndMonth } from '@mining-claims/core/time/calendar-date';
 import { WORK_RULES } from '@mining-claims/core/work-tracker/provinces/work-rules-by-province';
 import { getCategory } from '@mining-claims/core/work-tracker/work-rules';
 import { formatEffort } from '@mining-claims/core/work-tracker/work-totals';
+import { formatAmount } from '@mining-claims/core/work-tracker/worksheets/common-blocks';
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -75,7 +75,7 @@ function EntryRow({ item: { entry, isInPeriod } }: { item: EntryItem }): ReactNo
             {getCategory(WORK_RULES[province], entry.category).label}
           </Text>
           <Text weight="semibold" color={isCounted ? 'text' : 'textSecondary'} isTabular>
-            {formatMoney(entry.costCents)}
+            {formatAmount(entry.costCents)}
           </Text>
         </Row>
         {entry.description !== '' && (

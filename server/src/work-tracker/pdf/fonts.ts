@@ -4,6 +4,9 @@ import { create, type Font } from 'fontkit';
 
 export const SUBSTITUTE_CHARACTER = '□';
 
+/** Marks glottalisation in many First Nations names. Inter draws it over the next letter. */
+const COMBINING_COMMA_ABOVE = /\u0313|\u0315/g;
+
 function readFontFile(variant: string): Buffer {
   const specifier = `@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`;
   return readFileSync(createRequire(import.meta.url).resolve(specifier));
@@ -29,6 +32,7 @@ function isPrintable(character: string): boolean {
 export function toPrintableText(text: string): string {
   return text
     .normalize('NFC')
+    .replace(COMBINING_COMMA_ABOVE, '’')
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/[^\S\n]/g, ' ')

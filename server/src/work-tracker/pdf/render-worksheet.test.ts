@@ -44,6 +44,7 @@ describe('renderWorksheet', () => {
       'Rivière Cœur Mi’kmaw Tŝilhqot’in ʔEsdilagh',
     ],
     ['PDF syntax', 'Au & Ag <2 g/t> (a\\b) %%EOF', 'Au & Ag <2 g/t> (a\\b) %%EOF'],
+    ['a combining comma as an apostrophe', 'Secwepemct\u0313sín', 'Secwepemct’sín'],
     ['a decomposed accent', 'Dore\u0301e', 'Dorée'],
     ['tabs and Windows line ends', 'R-1\t2 ppb\r\nR-2\u200b', 'R-1 2 ppb R-2'],
   ])('prints %s', async (_title, samples, expectedText) => {
