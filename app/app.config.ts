@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { createRunOncePlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'ca.miningclaimsmap.app';
 const BRAND_COLOR = '#1E4D3F';
@@ -27,7 +28,7 @@ function getAssetPath(fileName: string): string {
   return `${__dirname}/assets/${fileName}`;
 }
 
-const config: ExpoConfig = {
+export const baseConfig: ExpoConfig = {
   name: 'Mining Claims Map',
   slug: 'mining-claims-map',
   version: '1.0.0',
@@ -109,4 +110,10 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * Prebuild applies the plugin of `expo-dev-client` whenever the package can be resolved, which it
+ * can throughout this workspace. Marking it as applied keeps its permissions out of a store build.
+ */
+const withoutDevClient = createRunOncePlugin((config) => config, 'expo-dev-client');
+
+export default { ...baseConfig, plugins: [...(baseConfig.plugins ?? []), withoutDevClient] };

@@ -1,6 +1,6 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import appConfig from '../../app/app.config';
+import { baseConfig as appConfig } from '../../app/app.config';
 
 const applicationId = `${appConfig.android?.package}.dev`;
 

@@ -7,12 +7,14 @@ import {
   type LayerPreset,
 } from '@mining-claims/core/layers/layer-definition';
 import type { LayerStatus } from '@mining-claims/core/layers/layer-status';
-import { useAtom } from 'jotai';
+import { LIDAR_LAYER_ID } from '@mining-claims/core/packs/lidar-area';
+import { useAtom, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useIsPro } from '../account/entitlement';
 import { useProGate } from '../account/use-pro-gate';
 import { useViewport } from '../map/map-camera';
 import { MapSheet } from '../map/MapSheet';
+import { canReadPacksAtom, lidarAreasAtom } from '../offline/pack-state';
 import { useProvince } from '../state/province';
 import { useIsOnline } from '../state/services';
 import { useToday } from '../state/use-today';
@@ -41,10 +43,10 @@ const PRESET_NAMES: Record<LayerPreset, string> = {
 
 function describeLimitation(
   status: LayerStatus | undefined,
-  isOnline: boolean,
+  isReachable: boolean,
   needsZoom: boolean,
 ): string | null {
-  if (status?.offlineCapable === false && !isOnline) return 'Needs connection';
+  if (status?.offlineCapable === false && !isReachable) return 'Needs connection';
   if (status?.hasData === false) return 'No data yet';
   return needsZoom ? 'Zoom in to see' : null;
 }
@@ -54,6 +56,8 @@ export function LayersPanel(): ReactNode {
   const today = useToday(province);
   const isPro = useIsPro();
   const isOnline = useIsOnline();
+  const canReadPacks = useAtomValue(canReadPacksAtom);
+  const hasLidarArea = useAtomValue(lidarAreasAtom).some((area) => area.province === province);
   const runWithPro = useProGate();
   const updateLayer = useUpdateLayer();
   const zoom = useViewport()?.zoom ?? 0;
@@ -61,7 +65,8 @@ export function LayersPanel(): ReactNode {
   const [choicesByProvince, setChoices] = useAtom(layerChoicesAtom);
   const choices = choicesByProvince[province];
   const layers = listLayers(province).filter((layer) => layer.symbol.kind !== 'labels');
-  const isUnlocked = (layer: LayerDefinition): boolean => isPro || !layer.isPro;
+  const isUnlocked = (layer: LayerDefinition): boolean =>
+    isPro || !layer.isPro || (!isOnline && canReadPacks);
   const isOn = (layer: LayerDefinition): boolean =>
     isUnlocked(layer) && getLayerSetting(layer, choices).isVisible;
 
@@ -72,7 +77,11 @@ export function LayersPanel(): ReactNode {
         key={layer.id}
         layer={layer}
         setting={getLayerSetting(layer, choices)}
-        limitation={describeLimitation(status, isOnline, isOn(layer) && zoom < layer.minZoom)}
+        limitation={describeLimitation(
+          status,
+          isOnline || (hasLidarArea && layer.id === LIDAR_LAYER_ID),
+          isOn(layer) && zoom < layer.minZoom,
+        )}
         updateDay={status?.updatedAt ? describeUpdateDay(province, status.updatedAt, today) : null}
         isLocked={!isUnlocked(layer)}
         onChange={(change) => updateLayer(province, layer.id, change)}

@@ -96,6 +96,9 @@ export function useCameraControl(
         [province.code]: { centre: viewport.centre, zoom: viewport.zoom },
       }));
     },
-    handleLayout: ({ nativeEvent }) => setSize(nativeEvent.layout),
+    handleLayout({ nativeEvent: { layout } }) {
+      // A screen that another covers can report a size of zero.
+      if (layout.height > 0) setSize(layout);
+    },
   };
 }

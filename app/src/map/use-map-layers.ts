@@ -19,6 +19,7 @@ import {
   type DrawnLayer,
 } from '../layers/style/build-map-content';
 import { useLayerList } from '../layers/use-layer-list';
+import { canReadPacksAtom } from '../offline/pack-state';
 import { useIsServerSlow } from '../offline/server-speed';
 import { usePackMapData } from '../offline/use-pack-map-data';
 import type { MapContent, Viewport } from '../platform/map-view';
@@ -56,14 +57,18 @@ export function useMapLayers(
   const isServerSlow = useIsServerSlow();
   const isServerUnavailable = !useIsOnline() || isServerSlow || error !== undefined || hasTileError;
 
+  // What is on the phone stays readable while Pro cannot be verified.
+  const canReadPacks = useAtomValue(canReadPacksAtom);
+  const hasProLayers = isPro || (isServerUnavailable && canReadPacks);
+
   const visibleLayers = useMemo(
     () =>
       listLayers(province.code).filter(
         (layer) =>
-          (isPro || !layer.isPro) &&
+          (hasProLayers || !layer.isPro) &&
           (getLayerSetting(layer, choices).isVisible || forcedLayerIds.includes(layer.id)),
       ),
-    [province, isPro, choices, forcedLayerIds],
+    [province, hasProLayers, choices, forcedLayerIds],
   );
   const layerIds = useMemo(() => visibleLayers.map((layer) => layer.id), [visibleLayers]);
   const packData = usePackMapData({
