@@ -24,8 +24,8 @@ function createItemSchema<Kind extends keyof typeof MAX_PHOTO_COUNTS>(kind: Kind
     kind: z.literal(kind),
     id: idSchema,
     province: provinceCodeSchema,
-    createdAt: z.iso.datetime(),
-    updatedAt: z.iso.datetime(),
+    createdAt: z.iso.datetime().max(40),
+    updatedAt: z.iso.datetime().max(40),
     /** A photo never changes: a replacement has a new ID. */
     photoIds: z.array(idSchema).max(MAX_PHOTO_COUNTS[kind]),
     /** True for the second version of an item that two phones edited, until it is saved again. */
@@ -59,7 +59,7 @@ export const noteSchema = createItemSchema('note').extend({
   ...noteTextSchema.shape,
   point: latLonSchema,
   /** Null unless the GPS gave `point`. */
-  accuracyMetres: z.number().min(0).nullable(),
+  accuracyMetres: z.number().min(0).max(40_000_000).nullable(),
   record: recordKeySchema.extend({ label: z.string().max(MAX_LABEL_LENGTH) }).nullable(),
 });
 export type Note = z.infer<typeof noteSchema>;

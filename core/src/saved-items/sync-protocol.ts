@@ -49,6 +49,8 @@ export const pullResponseSchema = z.object({
   /** Pass it as `after` to get the next changes. */
   cursor: z.int(),
   hasMore: z.boolean(),
+  /** Changes when the server may have lost revisions. A cursor of another epoch is invalid. */
+  epoch: z.string(),
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 

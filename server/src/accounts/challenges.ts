@@ -7,10 +7,10 @@ import {
 } from '@mining-claims/core/accounts/credentials';
 import type { Session } from '@mining-claims/core/accounts/user';
 import { ApiError } from '@mining-claims/core/api/api-error';
-import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import type { AccessDependencies } from './access';
 import { buildCodeMail, buildExistingAccountMail, buildMissingAccountMail } from './challenge-mail';
+import { createUser } from './create-user';
 import {
   consumeChallenge,
   insertChallenge,
@@ -22,7 +22,7 @@ import { hashPassword, verifyPassword } from './passwords';
 import { enforcePasswordRateLimits, enforceRateLimit } from './rate-limits';
 import { createSession } from './sessions';
 import { hashWithSecret } from './tokens';
-import { findUserByEmail, insertUser, replacePassword, type UserRow } from './user-repository';
+import { findUserByEmail, replacePassword, type UserRow } from './user-repository';
 
 type ChallengeDependencies = AccessDependencies & Pick<Dependencies, 'mailer' | 'logger'>;
 
@@ -85,13 +85,13 @@ export async function startChallenge(
 }
 
 function applyChallenge(
-  database: Database,
+  dependencies: AccessDependencies,
   { purpose, email, passwordHash }: ChallengeRow,
-  now: Date,
 ): Promise<UserRow | undefined> {
+  const { database } = dependencies;
   if (passwordHash === null) return findUserByEmail(database, email);
   return purpose === 'sign-up'
-    ? insertUser(database, { email, passwordHash, createdAt: now })
+    ? createUser(dependencies, email, passwordHash)
     : replacePassword(database, email, passwordHash);
 }
 
@@ -116,8 +116,9 @@ export async function confirmChallenge(
 
   return database.transaction().execute(async (transaction) => {
     const isConsumed = await consumeChallenge(transaction, challenge);
-    const user = isConsumed && (await applyChallenge(transaction, challenge, clock.getNow()));
+    const transactionDependencies = { ...dependencies, database: transaction };
+    const user = isConsumed && (await applyChallenge(transactionDependencies, challenge));
     if (!user) throw createExpiredCodeError(challengeId);
-    return createSession({ ...dependencies, database: transaction }, user.id);
+    return createSession(transactionDependencies, user.id);
   });
 }

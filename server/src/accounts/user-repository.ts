@@ -1,5 +1,5 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import type { Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../database/database';
 import type { UserTable } from './tables';
 
@@ -20,12 +20,12 @@ export function findUserByEmail(database: Database, email: string): Promise<User
 /** Returns undefined when `email` already has an account. */
 export function insertUser(
   database: Database,
-  user: Pick<UserRow, 'email' | 'passwordHash' | 'createdAt'>,
+  user: Insertable<UserTable>,
 ): Promise<UserRow | undefined> {
   return database
     .insertInto('users')
     .values(user)
-    .onConflict((conflict) => conflict.column('email').doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
 }

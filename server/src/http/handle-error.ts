@@ -4,8 +4,12 @@ import { isConnectionError } from '../database/is-connection-error';
 
 /** The file system's two codes, and PostgreSQL's disk_full. */
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
-/** PostgreSQL's character_not_in_repertoire and untranslatable_character, as for NUL in text. */
-const INVALID_CHARACTER_CODES = ['22021', '22P05'];
+/** Input that is valid in JSON or ISO 8601 and that PostgreSQL cannot hold, by SQLSTATE. */
+const UNSTORABLE_VALUE_MESSAGES = new Map([
+  ['22021', 'Text must not contain the character U+0000'],
+  ['22P05', 'Text must not contain the character U+0000'],
+  ['22008', 'A date must be in the year 0001 or later'],
+]);
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -13,8 +17,8 @@ function toApiError(error: FastifyError): ApiError {
     const code = error.statusCode === 429 ? 'rate_limited' : 'invalid_request';
     return new ApiError(error.statusCode, code, error.message);
   }
-  if (INVALID_CHARACTER_CODES.includes(error.code))
-    return new ApiError(400, 'invalid_request', 'Text must not contain the character U+0000');
+  const valueMessage = UNSTORABLE_VALUE_MESSAGES.get(error.code);
+  if (valueMessage) return new ApiError(400, 'invalid_request', valueMessage);
   if (isConnectionError(error))
     return new ApiError(503, 'database_unavailable', 'The database does not answer');
   if (DISK_FULL_CODES.includes(error.code))

@@ -38,7 +38,12 @@ test('stores a repeated push once', async () => {
   await pushOne(revision);
 
   expect(await pushOne(revision)).toMatchObject({ status: 'stored' });
-  expect(await pull()).toEqual({ revisions: [revision], cursor: 1, hasMore: false });
+  expect(await pull()).toEqual({
+    revisions: [revision],
+    cursor: 1,
+    hasMore: false,
+    epoch: expect.any(String),
+  });
 });
 
 test('answers a push that was made from an older revision with the stored one', async () => {

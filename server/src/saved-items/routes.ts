@@ -6,7 +6,8 @@ import {
   pushResponseSchema,
 } from '@mining-claims/core/saved-items/sync-protocol';
 import { z } from 'zod';
-import { getRequestUser } from '../accounts/access';
+import { getRequestUser, loadUser } from '../accounts/access';
+import { getDatabaseEpoch } from '../database/database-epoch';
 import type { Dependencies } from '../dependencies';
 import type { ApiServer } from '../http/api-server';
 import { pushRevisions } from './push-revisions';
@@ -17,6 +18,15 @@ import { listRevisionsAfter } from './saved-item-repository';
 const PUSH_BODY_LIMIT_BYTES = 10 * 1024 * 1024;
 
 const paramsSchema = z.object({ userId: idSchema });
+
+/** Changes when a backup is restored, and when the account is created again under the same ID. */
+async function getSyncEpoch(
+  dependencies: Pick<Dependencies, 'database'>,
+  userId: string,
+): Promise<string> {
+  const { createdAt } = await loadUser(dependencies, userId);
+  return `${await getDatabaseEpoch(dependencies.database)}.${createdAt.getTime()}`;
+}
 
 export function registerSavedItemRoutes(
   server: ApiServer,
@@ -45,6 +55,7 @@ export function registerSavedItemRoutes(
         revisions,
         cursor: revisions.at(-1)?.sequenceNumber ?? after,
         hasMore: revisions.length === PULL_PAGE_SIZE,
+        epoch: await getSyncEpoch(dependencies, userId),
       };
     },
   );

@@ -7,7 +7,7 @@ import {
   type PendingQueue,
   type SyncFailure,
 } from './pending-queue';
-import { openRecordDatabase, type RecordDatabase } from './record-database';
+import { openRecordDatabase, type PullCursor, type RecordDatabase } from './record-database';
 
 /** The records of every user of the phone, by item ID. A write replaces the whole state. */
 export interface ItemState {
@@ -26,8 +26,8 @@ export interface ItemStore {
   readState(): Promise<ItemState>;
   /** Calls `buildUpdate` after every earlier update is stored, and resolves when this one is. */
   update(buildUpdate: (state: ItemState) => ItemUpdate): Promise<void>;
-  readCursor(ownerId: string): Promise<number>;
-  writeCursor(ownerId: string, cursor: number): Promise<void>;
+  readCursor(ownerId: string): Promise<PullCursor>;
+  writeCursor(ownerId: string, cursor: PullCursor): Promise<void>;
   deleteOwner(ownerId: string): Promise<void>;
 }
 

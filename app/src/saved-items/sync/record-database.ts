@@ -3,15 +3,21 @@ import type { LocalRecord } from './local-record';
 
 const SCHEMA = `
   create table if not exists records (id text primary key, owner_id text not null, json text not null);
-  create table if not exists cursors (owner_id text primary key, cursor integer not null);
+  create table if not exists cursors (owner_id text primary key, position integer not null, epoch text);
 `;
+
+/** How far the phone has pulled. `epoch` is the server's, and null before the first pull. */
+export interface PullCursor {
+  position: number;
+  epoch: string | null;
+}
 
 export interface RecordDatabase {
   readRecords(): Promise<LocalRecord[]>;
   /** Writes all of `records` or none. */
   writeRecords(records: LocalRecord[]): Promise<void>;
-  readCursor(ownerId: string): Promise<number>;
-  writeCursor(ownerId: string, cursor: number): Promise<void>;
+  readCursor(ownerId: string): Promise<PullCursor>;
+  writeCursor(ownerId: string, cursor: PullCursor): Promise<void>;
   deleteOwner(ownerId: string): Promise<void>;
 }
 
@@ -34,14 +40,18 @@ export async function openRecordDatabase(sqlite: Sqlite): Promise<RecordDatabase
         ],
       ),
     async readCursor(ownerId) {
-      const [row] = await database.selectRows<{ cursor: number }>(
-        'select cursor from cursors where owner_id = ?',
+      const [row] = await database.selectRows<PullCursor>(
+        'select position, epoch from cursors where owner_id = ?',
         [ownerId],
       );
-      return row?.cursor ?? 0;
+      return row ?? { position: 0, epoch: null };
     },
-    writeCursor: (ownerId, cursor) =>
-      database.runStatement('insert or replace into cursors values (?, ?)', [ownerId, cursor]),
+    writeCursor: (ownerId, { position, epoch }) =>
+      database.runStatement('insert or replace into cursors values (?, ?, ?)', [
+        ownerId,
+        position,
+        epoch,
+      ]),
     async deleteOwner(ownerId) {
       await database.runStatement('delete from cursors where owner_id = ?', [ownerId]);
       await database.runStatement('delete from records where owner_id = ?', [ownerId]);

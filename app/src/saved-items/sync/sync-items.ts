@@ -8,7 +8,7 @@ import {
 } from '@mining-claims/core/saved-items/sync-protocol';
 import { NetworkError } from '../../api/api-client';
 import { deleteDuplicateFavourites, type EditContext } from './edit-items';
-import type { ItemState, ItemUpdate } from './item-store';
+import { listRecords, type ItemState, type ItemStore, type ItemUpdate } from './item-store';
 import { applyServerRevision, toRevision, type LocalRecord } from './local-record';
 import type { SyncFailure } from './pending-queue';
 import { uploadPhoto, type PhotoContext } from './photo-files';
@@ -41,16 +41,31 @@ function isInterruption(error: unknown): boolean {
   return error instanceof ApiError ? [401, 403, 429].includes(error.statusCode) : true;
 }
 
+/**
+ * After the server was restored from a backup, nothing is known of what it holds. Every record
+ * becomes unsent, so it is merged with the server's revision and pushed again with its photos.
+ */
+async function restartSync(itemStore: ItemStore, userId: string, epoch: string): Promise<void> {
+  await itemStore.update((state) => ({
+    records: listRecords(state, userId).map((record) => ({ ...record, serverRevision: null })),
+  }));
+  await itemStore.writeCursor(userId, { position: 0, epoch });
+}
+
 async function pullRevisions(
   { api, itemStore, createId }: SyncContext,
   userId: string,
 ): Promise<void> {
   for (let hasMore = true; hasMore;) {
+    const cursor = await itemStore.readCursor(userId);
     const page = await api.request(`/users/${userId}/saved-items`, pullResponseSchema, {
-      query: { after: await itemStore.readCursor(userId) },
+      query: { after: cursor.position },
       timeoutMs: REQUEST_TIMEOUT_MS,
     });
-    if (page.revisions.length === 0) return;
+    if (cursor.epoch !== null && cursor.epoch !== page.epoch) {
+      await restartSync(itemStore, userId, page.epoch);
+      continue;
+    }
     await itemStore.update(({ records }) => ({
       records: page.revisions.flatMap((remote) =>
         applyServerRevision(userId, records.get(remote.id), remote, createId),
@@ -60,7 +75,7 @@ async function pullRevisions(
         .filter(({ id, item }) => item?.photoIds.length && records.get(id)?.item === null)
         .map(({ id }) => [id, 'pending']),
     }));
-    await itemStore.writeCursor(userId, page.cursor);
+    await itemStore.writeCursor(userId, { position: page.cursor, epoch: page.epoch });
     hasMore = page.hasMore;
   }
 }
