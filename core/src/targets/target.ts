@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { textSchema } from '../api/params';
 import { FACTOR_IDS } from '../assessment/factors';
-import { boundsSchema, latLonSchema } from '../geometry/types';
+import { latLonSchema } from '../geometry/types';
 import { findLayer } from '../layers/catalog';
 import type { ProvinceCode } from '../provinces/province-config';
 
@@ -12,11 +12,13 @@ export function hasTargets(province: ProvinceCode): boolean {
   return findLayer(province, TARGET_LAYER_ID) !== undefined;
 }
 
+const { lat, lon } = latLonSchema.shape;
+
 export const targetRequestSchema = z.object({
   commodity: textSchema.min(1).max(60).optional(),
   /** Keeps the targets in which no cell is held or restricted. */
   isOpenGroundOnly: z.boolean().default(false),
-  bounds: boundsSchema.optional(),
+  bounds: z.tuple([lon, lat, lon, lat]).optional(),
   /** 0, or the `nextOffset` of the previous page. */
   offset: z.int().min(0).max(1_000_000).default(0),
 });

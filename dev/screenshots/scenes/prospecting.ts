@@ -90,7 +90,7 @@ export const scenes: Scene[] = [
       await capture('calculator-empty');
       await selectCells(context, 'ON', {
         lat: FEATURED_CLAIM.lat,
-        lon: FEATURED_CLAIM.lon - 0.007,
+        lon: FEATURED_CLAIM.lon - 0.004,
       });
       await capture('calculator');
       await press(/of work within/);

@@ -10,6 +10,7 @@ import { useAtomValue } from 'jotai';
 import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useIsPro } from '../../account/entitlement';
 import { ProLock } from '../../account/ProLock';
 import { TENURE_RIGHT_NAMES } from '../../claims/describe-claim';
@@ -38,6 +39,9 @@ export interface CalculatorParams {
   cellKeys?: CellKey[];
   tenureRight?: TenureRight;
 }
+
+/** Below this window height, at the user's text size, the footnote scrolls to leave room for the warnings. */
+const COMPACT_HEIGHT = 760;
 
 function describeRate({ fee, cellCount, feeTableQuery }: StakingQuote): string {
   if (!fee) return 'fee';
@@ -85,6 +89,17 @@ function SummaryRow({ quote, onPress }: { quote: StakingQuote; onPress(): void }
   );
 }
 
+function FeeFootnote({ fee }: Pick<StakingQuote, 'fee'>): ReactNode {
+  const { registry } = useProvince();
+  return (
+    <Footnote>
+      An estimate, not legal advice. Confirm in {registry.name}.
+      {fee &&
+        `\n${fee.isConfirmed ? 'Fees' : 'Unconfirmed fees'} as of ${formatDate(fee.updatedOn)}.`}
+    </Footnote>
+  );
+}
+
 /** The right that was asked for, or else the one that the map shows. */
 function useInitialRight(requestedRight: TenureRight | undefined): TenureRight {
   const { tenureRights } = useProvince();
@@ -104,6 +119,8 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
   const check = useGroundCheck(selection.cellKeys, tenureRight);
   useSelectionOverlay(selection.cellKeys, check);
 
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
   const { fee, feeTableQuery, cellCount } = quote;
   const { isDiscretionary } = PROSPECTING_RULES[province];
   const selectionTitle = isDiscretionary ? 'Tap cells to apply for' : 'Tap cells to select them';
@@ -113,7 +130,14 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
 
   async function copyDescription(): Promise<void> {
     await system.copyText(getDescription());
-    showToast({ message: `Copied. Check the corners in ${registry.name}.` });
+    showToast(
+      check.warnings.length > 0
+        ? {
+            message: `Copied, with ${formatCount(check.warnings.length, 'warning')}.`,
+            action: { label: 'Review', onPress: openDetails },
+          }
+        : { message: `Copied. Check the corners in ${registry.name}.` },
+    );
   }
 
   return (
@@ -132,11 +156,7 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
               isDisabled={cellCount === 0}
               onPress={() => void copyDescription()}
             />
-            <Footnote>
-              An estimate, not legal advice. Confirm in {registry.name}.
-              {fee &&
-                `\n${fee.isConfirmed ? 'Fees' : 'Unconfirmed fees'} as of ${formatDate(fee.updatedOn)}.`}
-            </Footnote>
+            {!isCompact && <FeeFootnote fee={fee} />}
           </>
         }
       >
@@ -168,6 +188,7 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
         <Section>
           <SummaryRow quote={quote} onPress={openDetails} />
         </Section>
+        {isCompact && <FeeFootnote fee={fee} />}
       </MapToolSheet>
       {areDetailsOpen && (
         <StakingDetailsSheet

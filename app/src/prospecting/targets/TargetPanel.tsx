@@ -43,13 +43,13 @@ const TARGET_ZOOM = 12;
 /** The position reached in the panel that was opened with `params`. It outlasts the calculator opened over it. */
 const positionAtom = atom<{ params: TargetParams; index: number } | null>(null);
 
-function TargetDetails({
-  target,
-  isFullyChecked,
-}: {
+interface TargetDetailsProps {
   target: Target;
   isFullyChecked: boolean;
-}): ReactNode {
+  stepButtons: ReactNode;
+}
+
+function TargetDetails({ target, isFullyChecked, stepButtons }: TargetDetailsProps): ReactNode {
   const { code: province, registry } = useProvince();
   const { pushPanel } = useMapPanels();
   const { showBounds } = useMapCamera();
@@ -76,6 +76,7 @@ function TargetDetails({
             </Text>
           )}
         </Column>
+        {stepButtons}
       </Row>
       <Button
         icon={Calculator}
@@ -120,27 +121,27 @@ export function TargetPanel({ params }: { params: TargetParams }): ReactNode {
   if (!target)
     throw new RangeError(`index ${index} is outside the ${params.targets.length} targets`);
   return (
-    <MapSheet
-      eyebrow={`Target ${index + 1} · 1 km square`}
-      title={target.name}
-      headerAction={
-        <Row>
-          <IconButton
-            icon={ChevronLeft}
-            label="Previous target"
-            isDisabled={index === 0}
-            onPress={() => setPosition({ params, index: index - 1 })}
-          />
-          <IconButton
-            icon={ChevronRight}
-            label="Next target"
-            isDisabled={index === params.targets.length - 1}
-            onPress={() => setPosition({ params, index: index + 1 })}
-          />
-        </Row>
-      }
-    >
-      <TargetDetails target={target} isFullyChecked={params.isFullyChecked} />
+    <MapSheet eyebrow={`Target ${index + 1} · 1 km square`} title={target.name}>
+      <TargetDetails
+        target={target}
+        isFullyChecked={params.isFullyChecked}
+        stepButtons={
+          <Row>
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous target"
+              isDisabled={index === 0}
+              onPress={() => setPosition({ params, index: index - 1 })}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label="Next target"
+              isDisabled={index === params.targets.length - 1}
+              onPress={() => setPosition({ params, index: index + 1 })}
+            />
+          </Row>
+        }
+      />
     </MapSheet>
   );
 }

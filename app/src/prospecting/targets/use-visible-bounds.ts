@@ -13,7 +13,8 @@ function getVisibleBounds(store: AppStore, windowHeight: number): Bounds | null 
   if (!viewport) return null;
   const [west, south, east, north] = viewport.bounds;
   const coveredShare = store.get(isRotatedAtom) ? 0 : store.get(sheetHeightAtom) / windowHeight;
-  return [west, south + coveredShare * (north - south), east, north];
+  // Zoomed far out, the viewport reaches past the antimeridian.
+  return [Math.max(-180, west), south + coveredShare * (north - south), Math.min(180, east), north];
 }
 
 /** The part of the map above the sheet, once the camera rests. Undefined until then, and null without a map. */
