@@ -145,10 +145,26 @@ describe('offline maps', () => {
 
     emitProgress({ name: 'complete', state: OfflinePackDownloadState.Active, percentage: 40 });
     const state = OfflinePackDownloadState.Complete;
-    emitProgress({ name: 'complete', state, completedResourceSize: 1234 });
+    emitProgress({
+      name: 'complete',
+      state,
+      requiredResourceCount: 5,
+      completedResourceSize: 1234,
+    });
 
     expect(await result).toBe(1234);
     expect(onProgress.mock.calls).toEqual([[0.4]]);
+  });
+
+  test('does not take 0 of 0 resources for completion', async () => {
+    const { result } = await startDownload('uncounted');
+    const status = { name: 'uncounted', state: OfflinePackDownloadState.Complete };
+
+    emitProgress({ ...status, requiredResourceCount: 0, completedResourceSize: 0 });
+    await new Promise((resolve) => setImmediate(resolve));
+    emitProgress({ ...status, requiredResourceCount: 5, completedResourceSize: 1234 });
+
+    expect(await result).toBe(1234);
   });
 
   test('rejects on an error event', async () => {

@@ -27,27 +27,38 @@ async function startDownload(
   );
 }
 
+function waitForDownload(
+  region: MapRegion,
+  onProgress: (fraction: number) => void,
+  signal: AbortSignal,
+): Promise<number> {
+  const { name } = region;
+  return new Promise((resolve, reject) => {
+    const onAbort = (): void => reject(new Error(`The download of region ${name} was aborted`));
+    const onError: ErrorListener = (_pack, { message }) =>
+      reject(new Error(`Region ${name} failed: ${message}`));
+    const onStatus: ProgressListener = (_pack, status) => {
+      if (status.state !== OfflinePackDownloadState.Complete)
+        return onProgress((status.percentage ?? 0) / 100);
+      if (status.requiredResourceCount > 0) return resolve(status.completedResourceSize);
+      // Both platforms report 0 of 0 resources as complete, and the library then unsubscribes.
+      Promise.resolve()
+        .then(() => offlineManager.subscribe(name, onStatus, onError))
+        .catch(reject);
+    };
+    startDownload(region, onStatus, onError).then(() => {
+      if (signal.aborted) onAbort();
+      else signal.addEventListener('abort', onAbort);
+    }, reject);
+  });
+}
+
 export function createNativeOfflineMaps(): OfflineMaps {
   return {
     async downloadRegion(region, onProgress, signal) {
-      let onAbort = (): void => {};
       try {
-        return await new Promise<number>((resolve, reject) => {
-          onAbort = () => reject(new Error(`The download of region ${region.name} was aborted`));
-          startDownload(
-            region,
-            (_pack, { state, percentage, completedResourceSize }) => {
-              if (state === OfflinePackDownloadState.Complete) resolve(completedResourceSize);
-              else onProgress((percentage ?? 0) / 100);
-            },
-            (_pack, { message }) => reject(new Error(`Region ${region.name} failed: ${message}`)),
-          ).then(() => {
-            if (signal.aborted) onAbort();
-            else signal.addEventListener('abort', onAbort);
-          }, reject);
-        });
+        return await waitForDownload(region, onProgress, signal);
       } finally {
-        signal.removeEventListener('abort', onAbort);
         offlineManager.unsubscribe(region.name);
         if (signal.aborted) await (await offlineManager.getPack(region.name))?.pause();
       }
