@@ -153,5 +153,5 @@ test('gives tiles a rate limit of their own', async () => {
 
   const response = await server.inject(await getTilePath('claims'));
 
-  expect(response.headers['x-ratelimit-limit']).toBe('12000');
+  expect(response.headers['x-ratelimit-limit']).toBe('60000');
 });

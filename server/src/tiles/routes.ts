@@ -8,8 +8,8 @@ import { createTileHandler, tileParamsSchema } from './tile-handler';
 
 const TILE_PATH = ':province/:layerId/:version/:z/:x/:y.:extension';
 
-/** For one address: a new screen of ten tiles each second, in each of twenty layers. */
-const TILE_RATE_LIMIT = { max: 12_000, timeWindow: '1 minute' };
+/** For one address: 300 phones behind a carrier, each loading 200 tiles a minute. */
+const TILE_RATE_LIMIT = { max: 60_000, timeWindow: '1 minute' };
 
 export function registerTileRoutes(server: ApiServer, dependencies: Dependencies): void {
   const handleTile = createTileHandler(dependencies);
