@@ -58,7 +58,7 @@ async function addEntry(cost) {
 }
 
 async function openCostSummary() {
-  await press('Worksheets');
+  await press('Forms');
   await press(/Cost summary/);
 }
 

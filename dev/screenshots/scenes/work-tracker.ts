@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
       await press('Close');
       await press(/^Totals/);
       await capture('work-record-totals');
-      await press(/^Worksheets/);
+      await press(/^Forms/);
       await capture('work-record-worksheets');
       await press('Form 10');
       await fill('Name', 'Sample Minerals Ltd.');

@@ -55,13 +55,13 @@ export function CategoryField({ form, rules }: FieldProps): ReactNode {
                 {rules.categories
                   .filter((category) => category.group === group)
                   .map((category) => (
-                    <Row key={category.id} style={{ maxWidth: '100%' }}>
+                    <Column key={category.id} style={{ maxWidth: '100%' }}>
                       <Chip
                         label={category.label}
                         isSelected={category === selectedCategory}
                         onPress={() => selectCategory(category)}
                       />
-                    </Row>
+                    </Column>
                   ))}
               </Row>
             </Column>

@@ -88,20 +88,19 @@ export function AddClaimSheet({ onClose }: { onClose(): void }): ReactNode {
         returnKeyType="go"
         onSubmitEditing={() => void submit()}
       />
-      {failedLookup && (
-        <Notice
-          message={failedLookup.message}
-          action={{
-            label: `Add ${failedLookup.tenureId} anyway`,
-            onPress: () => void addClaim(failedLookup.tenureId),
-          }}
-        />
-      )}
+      {failedLookup && <Notice message={failedLookup.message} />}
       <Button
         label="Add claim"
         isBusy={form.formState.isSubmitting}
         onPress={() => void submit()}
       />
+      {failedLookup && (
+        <Button
+          label={`Add ${failedLookup.tenureId} anyway`}
+          variant="plain"
+          onPress={() => void addClaim(failedLookup.tenureId)}
+        />
+      )}
     </ModalSheet>
   );
 }

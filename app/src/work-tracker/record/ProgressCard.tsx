@@ -3,6 +3,7 @@ import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { formatMoney } from '@mining-claims/core/text/format-number';
 import { formatDate } from '@mining-claims/core/time/calendar-date';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeError } from '../../api/describe-error';
 import { Button } from '../../ui/Button';
 import { Card, Divider } from '../../ui/Card';
@@ -72,10 +73,15 @@ export function ProgressCard({ record }: { record: WorkRecord }): ReactNode {
         <WorkProgress record={record} isLarge />
         <Divider />
         <Row gap="md" isWrapping>
-          <Text variant="caption" color="textSecondary" style={{ flexGrow: 1, flexBasis: 150 }}>
+          <Text variant="caption" color="textSecondary" style={styles.basis}>
             {describeBasis(record)}
           </Text>
-          <Button label="Adjust" variant="secondary" onPress={openSheet} />
+          <Button
+            label="Adjust"
+            variant="secondary"
+            style={styles.adjustButton}
+            onPress={openSheet}
+          />
         </Row>
       </Card>
       <LoadErrorNotice record={record} />
@@ -93,3 +99,9 @@ export function ProgressCard({ record }: { record: WorkRecord }): ReactNode {
     </Column>
   );
 }
+
+// The text takes the free space of a shared line; the button fills a line of its own.
+const styles = StyleSheet.create({
+  basis: { flexGrow: 100, flexBasis: 200 },
+  adjustButton: { flexGrow: 1 },
+});

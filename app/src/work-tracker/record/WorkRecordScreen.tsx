@@ -28,7 +28,7 @@ import { TotalsSection, WorksheetSection } from './RecordSections';
 const SEGMENTS = [
   { value: 'entries', label: 'Entries' },
   { value: 'totals', label: 'Totals' },
-  { value: 'worksheets', label: 'Worksheets' },
+  { value: 'worksheets', label: 'Forms' },
 ] as const;
 type Segment = (typeof SEGMENTS)[number]['value'];
 
