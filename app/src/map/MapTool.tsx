@@ -76,8 +76,8 @@ export function ToolTotals({ totals }: { totals: { value: string; label: string 
           <Text
             variant={hasLongValue ? 'subtitle' : 'title'}
             isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            align="center"
+            maxFontSizeMultiplier={1.4}
             style={styles.totalValue}
           >
             {value}

@@ -53,7 +53,7 @@ export function ProvincePickerScreen(): ReactNode {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    minHeight: 260,
+    paddingTop: 190,
     padding: SPACING.xl,
     paddingBottom: SPACING.xxl,
     overflow: 'hidden',

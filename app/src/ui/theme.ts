@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, type ViewStyle } from 'react-native';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -78,8 +79,10 @@ export const FONTS = {
   bold: 'Inter_700Bold',
 };
 
-/** For whatever floats over the map. */
-export const FLOATING_SHADOW: ViewStyle = { boxShadow: '0 2px 10px rgba(10, 16, 13, 0.18)' };
+/** For whatever floats over the map. The pale ring separates it from a dark map. */
+export const FLOATING_SHADOW: ViewStyle = {
+  boxShadow: '0 2px 10px rgba(10, 16, 13, 0.18), 0 0 0 1px rgba(255, 255, 255, 0.12)',
+};
 
 export interface Theme {
   scheme: ColorScheme;
@@ -91,8 +94,17 @@ export const THEMES: Record<ColorScheme, Theme> = {
   dark: { scheme: 'dark', colors: DARK_COLORS },
 };
 
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function getTheme(): Theme {
+  return THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+}
+
 export function useTheme(): Theme {
-  return THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return useSyncExternalStore(subscribeToAppearance, getTheme);
 }
 
 /** Returns a hook that gives the style sheet for the current colour scheme. */
