@@ -40,8 +40,10 @@ const FEATURE_BUDGET = 4500;
 const MAX_TITLE_COUNT = 2500;
 const MAX_LAYER_FEATURE_COUNT = 800;
 /** A layer with more vertices in view is drawn from an overview, or from a coarser one. */
-const MAX_TITLE_VERTEX_COUNT = 40_000;
+const MAX_TITLE_VERTEX_COUNT = 30_000;
 const MAX_AREA_VERTEX_COUNT = 20_000;
+/** The layers with many areas in view share this equally. */
+const AREA_VERTEX_BUDGET = 40_000;
 /** The grid is drawn this far from the middle of the viewport, which a tilted one exceeds. */
 const MAX_GRID_REACH_DEGREES = 0.5;
 
@@ -110,6 +112,7 @@ function toPointFeature(feature: Feature<Geometry>): Feature {
 async function listSelectionFeatures(
   { definition, view, rowSet, rowCount, vertexCount }: Selection,
   limit: number,
+  areaVertexLimit: number,
   today: CalendarDate,
 ): Promise<Feature[]> {
   const isWithinLimit = rowCount <= limit;
@@ -118,9 +121,9 @@ async function listSelectionFeatures(
       return isWithinLimit ? listTitles(view) : listTenureOverview(view, today);
     case 'areas': {
       const isOverviewCoarse = view.zoom > (view.layer.maxOverviewZoom ?? 0) + 1;
-      if (isWithinLimit && (vertexCount <= MAX_AREA_VERTEX_COUNT || isOverviewCoarse))
+      if (isWithinLimit && (vertexCount <= areaVertexLimit || isOverviewCoarse))
         return listAllFeatures(view, rowSet);
-      const regions = await listOverviewRegions<FeatureTileProperties>(view, MAX_AREA_VERTEX_COUNT);
+      const regions = await listOverviewRegions<FeatureTileProperties>(view, areaVertexLimit);
       return mergeRegions(regions, ({ category }) => category);
     }
     case 'ranked': {
@@ -152,6 +155,15 @@ function assignLimits(selections: Selection[]): { selection: Selection; limit: n
     if (rowSet === 'titles') remainingTitleCount -= usedCount;
     return { selection, limit };
   });
+}
+
+function getAreaVertexLimit(selections: Selection[]): number {
+  const areaSelections = selections.filter(({ rowSet }) => rowSet === 'areas');
+  const equalShare = AREA_VERTEX_BUDGET / areaSelections.length;
+  const largeSelections = areaSelections.filter(
+    ({ rowCount, vertexCount }) => rowCount > MAX_LAYER_FEATURE_COUNT || vertexCount > equalShare,
+  );
+  return Math.min(MAX_AREA_VERTEX_COUNT, AREA_VERTEX_BUDGET / largeSelections.length);
 }
 
 function buildGridFeature({ province }: Pack, bounds: Bounds): Feature {
@@ -196,8 +208,10 @@ export async function queryViewport(
       pendingSelections.push(listSelections(definition, view));
     } else features.push(buildGridFeature(pack, bounds));
   }
-  for (const { selection, limit } of assignLimits((await Promise.all(pendingSelections)).flat())) {
-    const features = await listSelectionFeatures(selection, limit, today);
+  const selections = (await Promise.all(pendingSelections)).flat();
+  const areaVertexLimit = getAreaVertexLimit(selections);
+  for (const { selection, limit } of assignLimits(selections)) {
+    const features = await listSelectionFeatures(selection, limit, areaVertexLimit, today);
     collections[selection.definition.id]?.features.push(...features);
   }
   return collections;
