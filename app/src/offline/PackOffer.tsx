@@ -39,7 +39,7 @@ function listChoices(
   return [
     ...(hasNewClaims ? [{ label: 'Update claims', files: claimFiles }] : []),
     ...(hasNewGeology
-      ? [{ label: hasNewClaims ? 'Update everything' : 'Update geology', files: latestFiles }]
+      ? [{ label: hasNewClaims ? 'Update all' : 'Update geology', files: latestFiles }]
       : []),
   ];
 }
