@@ -12,11 +12,11 @@ type FeatureTileDependencies = Pick<Dependencies, 'database' | 'settings'>;
 const DENSE_TILE_FEATURE_COUNT = 5000;
 
 /**
- * Renders `tile` from the layer's present rows. It joins `tileSet` only if those rows are still of
- * the set's data version, which `isOfTileSet` reports.
+ * Renders `tile` from the layer's present rows. It may be stored in `tileSet` only if those rows
+ * are still of the set's data version, which `isOfTileSet` reports.
  */
-export async function renderIntoTileSet(
-  { database, settings }: FeatureTileDependencies,
+export async function renderForTileSet(
+  { database }: FeatureTileDependencies,
   layer: LayerDefinition,
   tileSet: TileSet,
   tile: Tile,
@@ -28,10 +28,7 @@ export async function renderIntoTileSet(
     layerId,
     (snapshot) => renderFeatureTile(layer, { database: snapshot, province, layerId, tile }),
   );
-  const isOfTileSet = version.dataVersion === tileSet.dataVersion;
-  if (data && isOfTileSet)
-    await cacheTileFile(getTileSetDirectory(settings.dataDirectory, tileSet), tile, data);
-  return { data, isOfTileSet };
+  return { data, isOfTileSet: version.dataVersion === tileSet.dataVersion };
 }
 
 /** Renders the dense tiles of a feature layer. The others are rendered on their first request. */
@@ -41,12 +38,16 @@ export async function writeDenseFeatureTiles(
   tileSet: TileSet,
 ): Promise<void> {
   const { province, layerId } = tileSet;
+  const directory = getTileSetDirectory(dependencies.settings.dataDirectory, tileSet);
   const pendingTiles: Tile[] = [{ z: 0, x: 0, y: 0 }];
   for (let tile = pendingTiles.pop(); tile; tile = pendingTiles.pop()) {
     const query = { database: dependencies.database, province, layerId, tile };
     if ((await countTileFeatures(query, DENSE_TILE_FEATURE_COUNT)) < DENSE_TILE_FEATURE_COUNT)
       continue;
-    if (tile.z >= layer.minZoom) await renderIntoTileSet(dependencies, layer, tileSet, tile);
+    if (tile.z >= layer.minZoom) {
+      const { data, isOfTileSet } = await renderForTileSet(dependencies, layer, tileSet, tile);
+      if (data && isOfTileSet) await cacheTileFile(directory, tile, data);
+    }
     if (tile.z < layer.maxZoom) pendingTiles.push(...listChildTiles(tile));
   }
 }

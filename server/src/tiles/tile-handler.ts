@@ -67,7 +67,7 @@ function setCacheControl(reply: FastifyReply, layer: LayerDefinition, maxAgeSeco
 
 /** The handler answers 204 for an empty tile. */
 export function createTileHandler(
-  dependencies: Pick<Dependencies, 'database' | 'clock' | 'settings' | 'sourceAccess'>,
+  dependencies: Pick<Dependencies, 'database' | 'clock' | 'logger' | 'settings' | 'sourceAccess'>,
 ): TileHandler {
   const readVectorTile = createVectorTileReader(dependencies);
   const readRasterTile = createRasterTileCache(dependencies.clock, RASTER_CACHE_BYTES);

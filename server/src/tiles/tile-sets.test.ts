@@ -1,4 +1,4 @@
-import { rm, truncate, writeFile } from 'node:fs/promises';
+import { rm, symlink, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getTileAt } from '@mining-claims/core/tiles/tile-coordinates';
 import { expect, test } from 'vitest';
@@ -192,4 +192,14 @@ test('answers 500, not an empty tile, for a truncated file', async () => {
   await truncate(path.join(directory, `12-${TILE.x}-${TILE.y}.pbf.gz`));
 
   expect((await server.inject(formatTilePath(claimsUrl, TILE))).statusCode).toBe(500);
+});
+
+test('serves a rendered tile that cannot be stored', async () => {
+  const { getTileUrl, listDirectories, readIds } = await createFixture();
+  const directory = (await listDirectories()).find((name) => name.includes('ON.occurrences.'));
+  await rm(directory, { recursive: true });
+  // Through a dangling link, a read finds no file and a write fails.
+  await symlink(`${directory}-missing`, directory);
+
+  expect(await readIds(await getTileUrl('occurrences'))).toEqual(['first']);
 });

@@ -4,9 +4,14 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import type { Tile } from '@mining-claims/core/tiles/tile-coordinates';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../dependencies';
-import { renderIntoTileSet } from './feature-tiles';
+import { renderForTileSet } from './feature-tiles';
 import { renderGridTile } from './grid-tiles';
-import { getTileSetDirectory, hasTileSetDirectory, readTileFile } from './tile-files';
+import {
+  cacheTileFile,
+  getTileSetDirectory,
+  hasTileSetDirectory,
+  readTileFile,
+} from './tile-files';
 import { getTileOrigin, hashLayerDefinition } from './tile-origin';
 import { findCurrentTileSet } from './tile-set-repository';
 
@@ -29,9 +34,9 @@ export interface VectorTile {
 const MAX_CONCURRENT_RENDERS = 6;
 
 export function createVectorTileReader(
-  dependencies: Pick<Dependencies, 'database' | 'settings'>,
+  dependencies: Pick<Dependencies, 'database' | 'logger' | 'settings'>,
 ): (request: TileRequest) => Promise<VectorTile> {
-  const { database, settings } = dependencies;
+  const { database, logger, settings } = dependencies;
   const limitRenders = pLimit(MAX_CONCURRENT_RENDERS);
 
   async function readFromCurrentSet({
@@ -50,8 +55,11 @@ export function createVectorTileReader(
 
     if (getTileOrigin(layer) === 'features') {
       const { data, isOfTileSet } = await limitRenders(() =>
-        renderIntoTileSet(dependencies, layer, tileSet, tile),
+        renderForTileSet(dependencies, layer, tileSet, tile),
       );
+      // The tile is served even when the disk has no room for it.
+      if (data && isOfTileSet)
+        await cacheTileFile(directory, tile, data).catch((error: unknown) => logger.warn(error));
       return { data, isRequestedVersion: isRequestedVersion && isOfTileSet };
     }
     // A missing tenure tile means that no ground is held there, but only if the set is on disk.
