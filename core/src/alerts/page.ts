@@ -24,6 +24,7 @@ export function toPage<Item>(rows: Item[], getCursor: (item: Item) => string): P
 /** The position in a list that is ordered by a date and then by an ID. */
 export const dateCursorSchema = z
   .string()
+  .max(100)
   .transform((cursor) => ({ date: cursor.slice(0, 10), id: cursor.slice(11) }))
   .pipe(z.object({ date: calendarDateSchema, id: tenureIdSchema }));
 export type DateCursor = z.output<typeof dateCursorSchema>;

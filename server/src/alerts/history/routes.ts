@@ -39,7 +39,13 @@ export function registerHistoryRoutes(
       config: { access: 'pro' },
       schema: {
         summary: 'The chain of title of one cell',
-        params: provinceParamsSchema.extend({ cellKey: z.coerce.number().pipe(z.int32().min(0)) }),
+        params: provinceParamsSchema.extend({
+          cellKey: z.coerce
+            .number()
+            .int()
+            .min(0)
+            .max(2 ** 31 - 1),
+        }),
         response: { 200: stakingHistorySchema },
       },
     },

@@ -36,7 +36,8 @@ export async function takeNewOpenedCells(
 
 /**
  * Records an event for each area and former title among `cells`, and one alert for each area.
- * The area of a user whose Pro has lapsed gets its events and no alert.
+ * The area of a user whose Pro has lapsed gets its events and no alert. The sums are ordered,
+ * because a floating-point sum would otherwise vary with the query plan.
  */
 export async function insertOpenGroundAlerts(
   transaction: Database,
@@ -46,7 +47,8 @@ export async function insertOpenGroundAlerts(
   await sql`
     with lapses as (
       select areas.id as area_watch_id, former_tenure_id as tenure_id, tenure_right,
-        array_agg(cell_key order by cell_key) as cell_keys, sum(cells.area_hectares) as area_hectares
+        array_agg(cell_key order by cell_key) as cell_keys,
+        sum(cells.area_hectares order by cell_key) as area_hectares
       from unnest(
         ${cells.map((cell) => cell.id)}::bigint[], ${cells.map((cell) => cell.areaHectares)}::float8[]
       ) as cells (id, area_hectares)
@@ -64,7 +66,8 @@ export async function insertOpenGroundAlerts(
       select areas.user_id,
         jsonb_build_object('kind', 'open_ground', 'province', ${province}::text,
           'areaWatchId', areas.id, 'areaName', areas.name, 'lapsedAt', ${importDate}::date,
-          'cellCount', sum(cardinality(cell_keys)), 'areaHectares', sum(events.area_hectares),
+          'cellCount', sum(cardinality(cell_keys)),
+          'areaHectares', sum(events.area_hectares order by tenure_id, tenure_right),
           'dueDate', case when count(due_date) = count(*) then min(due_date) end),
         ${now}, ${now}
       from events
