@@ -51,10 +51,7 @@ function PermissionRow({ serviceName, ...rowProps }: PermissionRowProps): ReactN
 
 export function PermissionsSection(): ReactNode {
   return (
-    <Section
-      title="Permissions"
-      footer="Tap one to change it in your phone’s settings."
-    >
+    <Section title="Permissions" footer="Tap one to change it in your phone’s settings.">
       <PermissionRow
         serviceName="push"
         icon={Bell}
