@@ -120,6 +120,20 @@ test('a cold start with every request failing draws the map and opens a claim', 
   expect(await screen.findByText('Sample Minerals Ltd.')).toBeOnTheScreen();
 });
 
+test('shades the ground beyond what has been read from the pack', async () => {
+  const { phone } = await createPhoneWithPack();
+  await restartApp(phone, { isOnline: false });
+  await phone.map.panTo(TEST_POINTS.ON, 13);
+  await waitFor(() => expect(listDrawnIds(phone, 'claims')).toEqual(['612847']));
+
+  const isShaded = (point) =>
+    containsPoint(phone.map.props.content.sources['unloaded-ground'].data.geometry, point);
+
+  await waitFor(() =>
+    expect([TEST_POINTS.ON, { lat: 49, lon: -82 }].map(isShaded)).toEqual([false, true]),
+  );
+});
+
 test('a layer first turned on offline is drawn by a style without a remote URL', async () => {
   const { phone } = await createPhoneWithPack();
   await restartApp(phone, { isOnline: false });

@@ -4,7 +4,7 @@ import { MAP_IMAGES } from '../../assets/map-images';
 import { useTileToken } from '../account/use-tile-token';
 import type { MapViewComponent, MapViewHandle, Viewport } from '../platform/map-view';
 import { useServices } from '../state/services';
-import { sheetHeightAtom, viewportAtom } from './map-camera';
+import { sheetHeightAtom } from './map-camera';
 import { overlaysAtom, pressListenerAtom } from './map-overlays';
 import { useMapPanels } from './map-panels';
 import type { CameraControl } from './use-camera-control';
@@ -65,7 +65,7 @@ export function MapCanvas({
       }
       bottomInset={sheetHeight}
       onCameraChange={(viewport, isGesture) => {
-        store.set(viewportAtom, viewport);
+        camera.handleCameraChange(viewport);
         if (isGesture) onGesture();
       }}
       onIdle={onIdle}

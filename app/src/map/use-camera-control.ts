@@ -25,11 +25,21 @@ const savedCamerasAtom = createPersistedAtom(
   {},
 );
 
+/** True after a pan, at one zoom, of more than a quarter of the width or height of `from`. */
+function hasPannedFar(from: Viewport, to: Viewport): boolean {
+  const [west, south, east, north] = from.bounds;
+  const isFar =
+    4 * Math.abs(to.centre.lon - from.centre.lon) > east - west ||
+    4 * Math.abs(to.centre.lat - from.centre.lat) > north - south;
+  return isFar && Math.abs(to.zoom - from.zoom) < 0.01;
+}
+
 export interface CameraControl {
   initialCamera: Camera;
-  /** Where the camera last came to rest. Null until the map has loaded. */
+  /** Where the camera last came to rest, or passed in a long pan. Null until the map has loaded. */
   idleViewport: Viewport | null;
   moveCamera(camera: Partial<Camera>): void;
+  handleCameraChange(viewport: Viewport): void;
   handleIdle(viewport: Viewport): void;
   handleLayout(event: LayoutChangeEvent): void;
 }
@@ -86,10 +96,14 @@ export function useCameraControl(
     initialCamera,
     idleViewport,
     moveCamera,
+    handleCameraChange(viewport) {
+      store.set(viewportAtom, viewport);
+      // While it follows the compass, the camera never comes to rest.
+      if (idleViewport && hasPannedFar(idleViewport, viewport)) setIdleViewport(viewport);
+    },
     handleIdle(viewport) {
       // The map also goes idle after its content changes, with the camera where it was.
-      if (viewport.bounds.join() === idleViewport?.bounds.join()) return;
-      setIdleViewport(viewport);
+      if (viewport.bounds.join() !== idleViewport?.bounds.join()) setIdleViewport(viewport);
       store.set(viewportAtom, viewport);
       void store.set(savedCamerasAtom, (cameras) => ({
         ...cameras,

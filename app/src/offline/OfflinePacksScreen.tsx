@@ -139,7 +139,7 @@ export function OfflinePacksScreen(): ReactNode {
   );
   // Whoever has a download can see and delete it, with or without Pro.
   return (
-    <Screen title="Offline Packs" onRefresh={() => mutate()}>
+    <Screen title="Offline packs" onRefresh={() => mutate()}>
       {downloadCount > 0 ? content : <ProLock feature="offline">{content}</ProLock>}
     </Screen>
   );

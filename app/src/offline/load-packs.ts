@@ -3,7 +3,7 @@ import type { AppStore } from '../state/services';
 import { openPackFiles, replaceOpenPack } from './pack-files';
 import { installedPacksAtom } from './pack-state';
 
-/** A pack that cannot be opened does not stop the app: the Offline Packs screen reports it. */
+/** A pack that cannot be opened does not stop the app: the Offline packs screen reports it. */
 export async function loadPacks(store: AppStore): Promise<void> {
   for (const province of PROVINCE_CODES) {
     const files = store.get(installedPacksAtom)[province];

@@ -15,6 +15,7 @@ import { useToday } from '../state/use-today';
 import { getLidarFileTemplate } from './lidar-download';
 import { MIN_BASE_MAP_ZOOM } from './map-regions';
 import { canReadPacksAtom, lidarAreasAtom, readablePacksAtom } from './pack-state';
+import { useUnloadedGroundOverlay } from './use-unloaded-ground-overlay';
 
 type Sources = Record<string, MapSource>;
 
@@ -45,9 +46,9 @@ function addMargin([west, south, east, north]: Bounds): Bounds {
   const lonMargin = (east - west) * VIEWPORT_MARGIN;
   const latMargin = (north - south) * VIEWPORT_MARGIN;
   return [
-    west - lonMargin,
+    Math.max(west - lonMargin, -180),
     Math.max(south - latMargin, -MAX_LAT),
-    east + lonMargin,
+    Math.min(east + lonMargin, 180),
     Math.min(north + latMargin, MAX_LAT),
   ];
 }
@@ -58,7 +59,9 @@ function useViewportSources(
   { province, layerIds, viewport }: PackMapRequest,
 ): Sources | null {
   const today = useToday(province);
-  const [result, setResult] = useState<{ pack: Pack; sources: Sources } | null>(null);
+  const [result, setResult] = useState<{ pack: Pack; sources: Sources; bounds: Bounds } | null>(
+    null,
+  );
   useEffect(() => {
     if (!pack || !viewport) return;
     let isCurrent = true;
@@ -70,7 +73,8 @@ function useViewportSources(
           layerId,
           { type: 'geojson', data, tolerance: 0 },
         ]);
-        if (isCurrent) setResult({ pack, sources: Object.fromEntries(entries) });
+        if (isCurrent)
+          setResult({ pack, sources: Object.fromEntries(entries), bounds: request.bounds });
       },
       (error: unknown) => {
         if (!isCurrent) return;
@@ -82,7 +86,9 @@ function useViewportSources(
       isCurrent = false;
     };
   }, [pack, layerIds, viewport, today]);
-  return result && result.pack === pack ? result.sources : null;
+  const currentResult = result?.pack === pack ? result : null;
+  useUnloadedGroundOverlay(currentResult?.bounds);
+  return currentResult?.sources ?? null;
 }
 
 /** Returns the sources of the downloaded areas: LiDAR from files, and terrain from Mapbox's store. */
