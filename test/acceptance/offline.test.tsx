@@ -1,3 +1,4 @@
+import { containsPoint } from '@mining-claims/core/geometry/nearest-point';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhone,
