@@ -48,13 +48,9 @@ export function removeTileSetDirectory(directory: string): Promise<void> {
   return rm(directory, { recursive: true, force: true });
 }
 
-/** Returns the gzipped tile, or null when the set has no such file. */
-export async function readTileFile(directory: string, tile: Tile): Promise<Buffer | null> {
-  const tilePath = getTilePath(directory, tile);
-  const data = await readFile(tilePath).catch(returnNullIfMissing);
-  // A power failure can leave a file without its content, which a map would draw as open ground.
-  if (data?.length === 0) throw new Error(`Tile file ${tilePath} is truncated`);
-  return data;
+/** Returns the gzipped tile, or null when the set has no such file. A power failure can leave it empty. */
+export function readTileFile(directory: string, tile: Tile): Promise<Buffer | null> {
+  return readFile(getTilePath(directory, tile)).catch(returnNullIfMissing);
 }
 
 /** Writes into a set that is not published yet, and so has no reader. */
@@ -65,5 +61,6 @@ export function writeTileFile(directory: string, tile: Tile, data: Buffer): Prom
 /** Writes into a set that other processes read and write. */
 export async function cacheTileFile(directory: string, tile: Tile, data: Buffer): Promise<void> {
   await createTileSetDirectory(directory);
-  await writeFileAtomic(getTilePath(directory, tile), data);
+  // During an import, fsync would hold the threads that every other tile's read needs.
+  await writeFileAtomic(getTilePath(directory, tile), data, { fsync: false });
 }

@@ -203,3 +203,11 @@ test('serves a rendered tile that cannot be stored', async () => {
 
   expect(await readIds(await getTileUrl('occurrences'))).toEqual(['first']);
 });
+
+test('renders a feature tile again when its file is truncated', async () => {
+  const { getTileUrl, listDirectories, readIds } = await createFixture();
+  const directory = (await listDirectories()).find((name) => name.includes('ON.occurrences.'));
+  await writeFile(path.join(directory, `12-${TILE.x}-${TILE.y}.pbf.gz`), '');
+
+  expect(await readIds(await getTileUrl('occurrences'))).toEqual(['first']);
+});

@@ -33,24 +33,32 @@ export interface VectorTile {
 /** Each render holds a database connection, and the other routes need the rest of the pool. */
 const MAX_CONCURRENT_RENDERS = 6;
 
+/** A truncated feature tile counts as missing, so that it is rendered again. */
+async function readStoredTile(
+  directory: string,
+  { layer, tile }: TileRequest,
+): Promise<Buffer | null> {
+  const data = await readTileFile(directory, tile);
+  if (data?.length !== 0) return data;
+  if (getTileOrigin(layer) === 'features') return null;
+  // A map would draw a truncated tenure tile as open ground.
+  throw new Error(`Tile ${tile.z}/${tile.x}/${tile.y} in ${directory} is truncated`);
+}
+
 export function createVectorTileReader(
   dependencies: Pick<Dependencies, 'database' | 'logger' | 'settings'>,
 ): (request: TileRequest) => Promise<VectorTile> {
   const { database, logger, settings } = dependencies;
   const limitRenders = pLimit(MAX_CONCURRENT_RENDERS);
 
-  async function readFromCurrentSet({
-    province,
-    layer,
-    version,
-    tile,
-  }: TileRequest): Promise<VectorTile> {
+  async function readFromCurrentSet(request: TileRequest): Promise<VectorTile> {
+    const { province, layer, version, tile } = request;
     const tileSet = await findCurrentTileSet(database, province, layer.id);
     if (!tileSet)
       throw new ApiError(404, 'tiles_not_found', `Layer ${layer.id} of ${province} has no tiles`);
     const isRequestedVersion = tileSet.id === version;
     const directory = getTileSetDirectory(settings.dataDirectory, tileSet);
-    const storedData = isRequestedVersion ? null : await readTileFile(directory, tile);
+    const storedData = isRequestedVersion ? null : await readStoredTile(directory, request);
     if (storedData) return { data: storedData, isRequestedVersion };
 
     if (getTileOrigin(layer) === 'features') {
@@ -79,7 +87,10 @@ export function createVectorTileReader(
       return { data, isRequestedVersion: version === hashLayerDefinition(layer) };
     }
     const tileSetKey = { province, layerId: layer.id, id: version };
-    const data = await readTileFile(getTileSetDirectory(settings.dataDirectory, tileSetKey), tile);
+    const data = await readStoredTile(
+      getTileSetDirectory(settings.dataDirectory, tileSetKey),
+      request,
+    );
     return data ? { data, isRequestedVersion: true } : readFromCurrentSet(request);
   };
 }
