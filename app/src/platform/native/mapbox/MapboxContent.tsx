@@ -14,11 +14,9 @@ import {
   VectorSource,
 } from '@rnmapbox/maps';
 import type { FeatureCollection } from 'geojson';
-import { createElement, memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { createElement, Fragment, memo, type ComponentType, type ReactNode } from 'react';
 import type { MapContent, MapLayer, MapSource } from '../../map-view';
 
-/** An invisible layer on top of the base style. Each content layer sits above the previous one. */
-const ANCHOR_LAYER_ID = 'content-anchor';
 const TERRAIN_EXAGGERATION = 1.4;
 const MAX_ZOOM = 22;
 
@@ -33,11 +31,6 @@ const LAYER_COMPONENTS: Record<MapLayer['type'], unknown> = {
   hillshade: HillshadeLayer,
 };
 
-interface StackedLayer {
-  layer: MapLayer;
-  aboveLayerId: string;
-}
-
 /** `fill-color` becomes `fillColor`, as the library's `style` prop spells it. */
 function toCamelCaseKeys(properties: object): Record<string, unknown> {
   return Object.fromEntries(
@@ -48,38 +41,35 @@ function toCamelCaseKeys(properties: object): Record<string, unknown> {
   );
 }
 
-function renderLayer({ layer, aboveLayerId }: StackedLayer, font: string | null): ReactElement {
+interface LayerProps {
+  layer: MapLayer;
+  font: string | null;
+}
+
+const Layer = memo(function Layer({ layer, font }: LayerProps): ReactNode {
   const fontProperty = font && layer.type === 'symbol' ? { 'text-font': [font] } : {};
   return createElement(LAYER_COMPONENTS[layer.type] as ComponentType<Record<string, unknown>>, {
-    key: layer.id,
     id: layer.id,
-    aboveLayerID: aboveLayerId,
+    sourceID: layer.source,
     sourceLayerID: layer['source-layer'],
     filter: layer.filter,
     minZoomLevel: layer.minzoom,
     maxZoomLevel: layer.maxzoom,
     style: toCamelCaseKeys({ ...layer.layout, ...layer.paint, ...fontProperty }),
   });
-}
+});
 
 interface SourceProps {
   id: string;
   source: MapSource;
-  layers: StackedLayer[];
   isTerrain: boolean;
-  font: string | null;
 }
 
-/** Layers are children of their source, so that they are removed before it is. */
-function Source({ id, source, layers, isTerrain, font }: SourceProps): ReactNode {
-  const children = layers.map((layer) => renderLayer(layer, font));
-  if (isTerrain)
-    children.push(<Terrain key="terrain" style={{ exaggeration: TERRAIN_EXAGGERATION }} />);
+/** Memoised, because `ShapeSource` serialises its data on every render. */
+const Source = memo(function Source({ id, source, isTerrain }: SourceProps): ReactNode {
   if (source.type === 'geojson')
     return (
-      <ShapeSource id={id} tolerance={source.tolerance} shape={source.data as FeatureCollection}>
-        {children}
-      </ShapeSource>
+      <ShapeSource id={id} tolerance={source.tolerance} shape={source.data as FeatureCollection} />
     );
 
   const location = source.url
@@ -89,36 +79,59 @@ function Source({ id, source, layers, isTerrain, font }: SourceProps): ReactNode
         minZoomLevel: source.minzoom ?? 0,
         maxZoomLevel: source.maxzoom ?? MAX_ZOOM,
       };
-  // The native source reads its URL once, so another URL needs another component.
-  const key = source.url ?? source.tiles?.join();
   switch (source.type) {
     case 'vector':
-      return (
-        <VectorSource key={key} id={id} {...location}>
-          {children}
-        </VectorSource>
-      );
+      return <VectorSource id={id} {...location} />;
     case 'raster':
-      return (
-        <RasterSource key={key} id={id} tileSize={source.tileSize} {...location}>
-          {children}
-        </RasterSource>
-      );
+      return <RasterSource id={id} tileSize={source.tileSize} {...location} />;
     case 'raster-dem':
       return (
-        <RasterDemSource key={key} id={id} tileSize={source.tileSize} {...location}>
-          {children}
+        <RasterDemSource id={id} tileSize={source.tileSize} {...location}>
+          {isTerrain ? <Terrain style={{ exaggeration: TERRAIN_EXAGGERATION }} /> : undefined}
         </RasterDemSource>
       );
   }
+});
+
+/** A native source reads its type and URL once, so a change of either needs another component. */
+function getSourceKey(id: string, source: MapSource | undefined): string {
+  const url = source?.type === 'geojson' ? undefined : (source?.url ?? source?.tiles);
+  return JSON.stringify([id, source?.type, url]);
 }
 
-/** `ShapeSource` serialises its data on every render, so an unchanged source must not render again. */
-const MemoisedSource = memo(
-  Source,
-  ({ source: previousSource, ...previous }, { source: nextSource, ...next }) =>
-    previousSource === nextSource && JSON.stringify(previous) === JSON.stringify(next),
-);
+/**
+ * Sources precede layers and are sorted by ID. React Native inserts children first to last and
+ * removes them last to first, so a source is never moved or removed while a layer uses it.
+ */
+function renderSources({ sources, terrainSourceId }: MapContent): ReactNode {
+  return Object.entries(sources)
+    .sort(([firstId], [secondId]) => (firstId < secondId ? -1 : 1))
+    .map(([id, source]) => (
+      <Source
+        key={getSourceKey(id, source)}
+        id={id}
+        source={source}
+        isTerrain={id === terrainSourceId}
+      />
+    ));
+}
+
+/**
+ * A native layer is added on top, so the stacking order is the mounting order. Each layer's
+ * fragment contains the layers above it: where the list changes, all from there up mount again.
+ * `aboveLayerID` is no alternative, since iOS never adds a layer that mounts before its target.
+ */
+function renderLayers({ layers, sources }: MapContent, font: string | null): ReactNode {
+  return layers.reduceRight<ReactNode>((layersAbove, layer) => {
+    const sourceKey = layer.source ? getSourceKey(layer.source, sources[layer.source]) : '';
+    return (
+      <Fragment key={`${layer.id} ${layer.type} ${sourceKey}`}>
+        <Layer layer={layer} font={font} />
+        {layersAbove}
+      </Fragment>
+    );
+  }, null);
+}
 
 /** Renders style-specification content. `font` is null to use the default of Mapbox's styles. */
 export const MapboxContent = memo(function MapboxContent({
@@ -128,26 +141,10 @@ export const MapboxContent = memo(function MapboxContent({
   content: MapContent;
   font: string | null;
 }): ReactNode {
-  const stackedLayers = content.layers.map((layer, index) => ({
-    layer,
-    aboveLayerId: content.layers[index - 1]?.id ?? ANCHOR_LAYER_ID,
-  }));
-  const listLayersOf = (sourceId: string | undefined): StackedLayer[] =>
-    stackedLayers.filter(({ layer }) => layer.source === sourceId);
   return (
     <>
-      <BackgroundLayer id={ANCHOR_LAYER_ID} style={{ visibility: 'none' }} />
-      {listLayersOf(undefined).map((layer) => renderLayer(layer, font))}
-      {Object.entries(content.sources).map(([id, source]) => (
-        <MemoisedSource
-          key={id}
-          id={id}
-          source={source}
-          layers={listLayersOf(id)}
-          isTerrain={id === content.terrainSourceId}
-          font={font}
-        />
-      ))}
+      {renderSources(content)}
+      {renderLayers(content, font)}
     </>
   );
 });

@@ -2,7 +2,7 @@ import '@rnmapbox/maps/setup-jest';
 import { listLayers } from '@mining-claims/core/layers/catalog';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { buildMapContent, getRemoteSource } from '../../../layers/style/build-map-content';
 
 jest.mock('./own-style', () => ({
@@ -10,12 +10,30 @@ jest.mock('./own-style', () => ({
   prepareOwnStyle: async () => '{"version":8}',
 }));
 
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///bundle/ring.png' }) }),
+  },
+}));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    base64 = async () => 'cmluZw==';
+  },
+}));
+
 // The library's mock lacks these two, and the library reads them when it is loaded.
 const nativeModule = Object.assign(NativeModules.RNMBXModule, {
   addCustomHeaderWithOptions: jest.fn(),
   removeCustomHeader: jest.fn(),
 });
-const { FillLayer, MapView, SymbolLayer, Terrain, VectorSource } = require('@rnmapbox/maps');
+const {
+  FillLayer,
+  Images,
+  MapView,
+  SymbolLayer,
+  Terrain,
+  VectorSource,
+} = require('@rnmapbox/maps');
 const { MapboxMapView } = require('./MapboxMapView');
 
 function buildContent(layerIds, version = 1) {
@@ -61,14 +79,62 @@ async function renderMap(overrides = {}) {
   return props;
 }
 
-test('passes every style layer of the catalog to the library, each above the previous one', async () => {
+/** Returns the library's mounted components, in the order of the native map's children. */
+function listComponents() {
+  return screen.UNSAFE_root.findAll(
+    (node) => node.instance?.props?.id !== undefined && node.type.defaultProps,
+  ).map((node) => node.instance);
+}
+
+function listLayerComponents() {
+  return listComponents().filter(({ props }) => props.style);
+}
+
+test('mounts every style layer of the catalog from the bottom up', async () => {
   const { content } = await renderMap({ content: buildContent() });
 
-  const aboveIds = content.layers.map(
-    ({ id }) => screen.UNSAFE_getAllByProps({ id })[0].props.aboveLayerID,
+  expect(listLayerComponents().map(({ props }) => props.id)).toEqual(
+    content.layers.map(({ id }) => id),
   );
+});
 
-  expect(aboveIds).toEqual(['content-anchor', ...content.layers.slice(0, -1).map(({ id }) => id)]);
+test('mounts the sources, sorted by ID, before the first layer', async () => {
+  await renderMap({ content: buildContent(['claims', 'bedrock']) });
+
+  const ids = listComponents().map(({ props }) => props.id);
+
+  expect(ids.slice(0, 3)).toEqual(['bedrock', 'claims', 'bedrock-fill']);
+});
+
+test.each([
+  ['a lower layer is turned on', buildContent(['claims', 'bedrock'])],
+  ['the tile URL changes', buildContent(['claims'], 2)],
+])('mounts the claim layers again when %s', async (_change, content) => {
+  const props = await renderMap();
+  const previousLayers = listLayerComponents();
+
+  screen.rerender(<MapboxMapView {...props} content={content} />);
+
+  expect(listLayerComponents().filter((layer) => previousLayers.includes(layer))).toHaveLength(0);
+});
+
+test('retains the lower layers when an upper layer is turned on', async () => {
+  const props = await renderMap({ content: buildContent(['bedrock']) });
+  const previousLayers = listLayerComponents();
+
+  screen.rerender(<MapboxMapView {...props} content={buildContent(['claims', 'bedrock'])} />);
+
+  expect(listLayerComponents().filter((layer) => previousLayers.includes(layer))).toHaveLength(
+    previousLayers.length,
+  );
+});
+
+test('passes an image in a form whose scale the platform applies', async () => {
+  await renderMap({ images: { ring: 1 } });
+
+  const location = Platform.OS === 'ios' ? { url: 'data:image/png;base64,cmluZw==' } : { image: 1 };
+
+  expect(screen.UNSAFE_getByType(Images).props.images).toEqual({ ring: { ...location, scale: 3 } });
 });
 
 test('gives a layer its source and source layer', async () => {
@@ -95,7 +161,7 @@ test('retains the native source when another layer is turned on', async () => {
 
   screen.rerender(<MapboxMapView {...props} content={buildContent(['claims', 'bedrock'])} />);
 
-  expect(screen.UNSAFE_getAllByType(VectorSource)[0].instance === firstSource).toBe(true);
+  expect(listComponents().includes(firstSource)).toBe(true);
 });
 
 test('raises the terrain from the elevation source', async () => {

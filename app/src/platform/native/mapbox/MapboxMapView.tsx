@@ -1,10 +1,9 @@
 import { toLatLon, toPosition } from '@mining-claims/core/geometry/types';
-import { Camera, Images, MapView, type MapState } from '@rnmapbox/maps';
+import { Camera, Images, MapView, type ImageEntry, type MapState } from '@rnmapbox/maps';
 import {
   useEffect,
   useImperativeHandle,
   useLayoutEffect,
-  useMemo,
   useRef,
   useState,
   type ComponentProps,
@@ -13,11 +12,11 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Camera as CameraPosition, MapViewProps, Viewport } from '../../map-view';
+import { prepareMapImages } from './map-images';
 import { MapboxContent } from './MapboxContent';
 import { OWN_STYLE_FONT, prepareOwnStyle } from './own-style';
 import { applyTileAuthorization } from './tile-authorization';
 
-const IMAGE_PIXEL_RATIO = 3;
 const ORNAMENT_MARGIN = 6;
 const LOGO_WIDTH = 88;
 /** A style without glyphs still draws everything but labels. */
@@ -60,13 +59,7 @@ export function MapboxMapView({
   const mapRef = useRef<MapView>(null);
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const [ownStyleJson, setOwnStyleJson] = useState<string | null>(null);
-  const imageEntries = useMemo(
-    () =>
-      Object.fromEntries(
-        Object.entries(images).map(([name, image]) => [name, { image, scale: IMAGE_PIXEL_RATIO }]),
-      ),
-    [images],
-  );
+  const [imageEntries, setImageEntries] = useState<Record<string, ImageEntry>>({});
   const { urlPrefix, token } = tileAuthorization ?? {};
 
   useLayoutEffect(
@@ -80,6 +73,10 @@ export function MapboxMapView({
       setOwnStyleJson(BLANK_STYLE_JSON);
     });
   }, []);
+
+  useEffect(() => {
+    prepareMapImages(images).then(setImageEntries, console.error);
+  }, [images]);
 
   useImperativeHandle(
     ref,
