@@ -35,6 +35,9 @@ export function Slider({
         {label}
       </Text>
       <NativeSlider
+        // Only React Native's own components translate `aria-*` props for a phone.
+        accessibilityLabel={accessibleName}
+        accessibilityValue={{ text: valueText }}
         aria-label={accessibleName}
         aria-valuemin={min}
         aria-valuemax={max}
