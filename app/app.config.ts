@@ -63,11 +63,11 @@ export const baseConfig: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: ['CAMERA', 'POST_NOTIFICATIONS'],
+    // expo-image-picker needs WRITE_EXTERNAL_STORAGE to open the camera on Android 9 and earlier.
     blockedPermissions: [
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-    ].map((name) => `android.permission.${name}`),
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
     '@rnmapbox/maps',
