@@ -45,8 +45,13 @@ async function readJson(response: Response): Promise<unknown> {
   return text === '' ? null : JSON.parse(text);
 }
 
+/** On Android, Expo's `fetch` resolves with a partial body after a dropped connection or an abort. */
 async function readBytes(response: Response): Promise<Uint8Array> {
-  return new Uint8Array(await response.arrayBuffer());
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const contentLength = Number(response.headers.get('content-length'));
+  if (bytes.length < contentLength)
+    throw new Error(`Received ${bytes.length} of ${contentLength} bytes`);
+  return bytes;
 }
 
 function buildQueryString(query: RequestOptions['query'] = {}): string {
