@@ -108,6 +108,16 @@ test('acceptance 12: in airplane mode with a ready pack, searching an occurrence
   expect(await screen.findByRole('button', { name: 'Sample Ridge' })).toBeOnTheScreen();
 });
 
+test('search says that its results are from the phone while the server fails', async () => {
+  const { phone } = await createPhoneWithPack();
+  interceptRequests(phone, () => Promise.reject(new TypeError('Network request failed')));
+  await restartApp(phone, { isOnline: true });
+
+  await search('sample rid');
+
+  expect(await screen.findByText(/^Weak connection.*on this phone/)).toBeOnTheScreen();
+});
+
 test('a cold start with every request failing draws the map and opens a claim', async () => {
   const { phone } = await createPhoneWithPack();
   interceptRequests(phone, () => Promise.reject(new TypeError('Network request failed')));

@@ -100,6 +100,16 @@ describe('the staking calculator', () => {
     expect(screen.getByText('$100')).toBeOnTheScreen();
   });
 
+  test('Undo after closing it restores the selection', async () => {
+    const phone = await openCalculator();
+    await pressCells(phone, 2);
+    await press('Close');
+
+    await press('Undo');
+
+    expect(await screen.findByText('$100')).toBeOnTheScreen();
+  });
+
   test('a held cell is priced, with a warning that names the claim', async () => {
     const phone = await openCalculator({ claims: [buildClaim()] });
 

@@ -206,6 +206,16 @@ describe('notes', () => {
     );
   });
 
+  test('disables Save while a photo is being added', async () => {
+    const { phone } = await launchWithItems('pro');
+    phone.services.photoPicker.pickPhotos = () => new Promise(() => {});
+    await startNote('Trench');
+
+    await press('Camera');
+
+    expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
+  });
+
   test('leaves no draft once a note is saved', async () => {
     const { phone } = await launchWithItems(null);
     await startNote('Outcrop');

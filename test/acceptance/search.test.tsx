@@ -50,7 +50,7 @@ test('acceptance 10: Near me explains a denied location permission and disables 
   await openSearchTab();
 
   await press('Near me');
-  await press('Open Settings');
+  await press('Open settings');
 
   expect(screen.getByText(/Near me uses your position/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Radius').props.disabled).toBe(true);

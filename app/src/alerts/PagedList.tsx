@@ -49,7 +49,7 @@ export function PagedList<Item>({
   const items = data?.flatMap((page) => page.items) ?? [];
   const hasNextPage = data?.at(-1)?.nextCursor !== null;
 
-  async function refresh(): Promise<void> {
+  async function refreshPages(): Promise<void> {
     setIsRefreshing(true);
     await setSize(1);
     await mutate();
@@ -92,7 +92,7 @@ export function PagedList<Item>({
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
-      onRefresh={() => void refresh()}
+      onRefresh={() => void refreshPages()}
       onEndReached={() => {
         if (data && hasNextPage && !isValidating) void setSize(data.length + 1);
       }}

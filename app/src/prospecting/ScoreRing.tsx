@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
+
+/** The ring grows with its text, up to this factor. */
+const MAX_FONT_SCALE = 1.2;
 
 interface ScoreRingProps {
   /** From 0 to 100. */
@@ -12,7 +15,9 @@ interface ScoreRingProps {
 
 export function ScoreRing({ score, isCompact }: ScoreRingProps): ReactNode {
   const { colors } = useTheme();
-  const [size, strokeWidth] = isCompact ? [48, 4] : [120, 11];
+  const { fontScale } = useWindowDimensions();
+  const [baseSize, strokeWidth] = isCompact ? [48, 4] : [120, 11];
+  const size = baseSize * Math.min(fontScale, MAX_FONT_SCALE);
   const centre = size / 2;
   const radius = centre - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
@@ -35,11 +40,16 @@ export function ScoreRing({ score, isCompact }: ScoreRingProps): ReactNode {
           />
         )}
       </Svg>
-      <Text weight="bold" isTabular maxFontSizeMultiplier={1.2} style={!isCompact && styles.score}>
+      <Text
+        weight="bold"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={!isCompact && styles.score}
+      >
         {score}
       </Text>
       {!isCompact && (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           of 100
         </Text>
       )}

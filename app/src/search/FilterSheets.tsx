@@ -18,6 +18,7 @@ import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { ModalSheet } from '../ui/ModalSheet';
+import { Footnote } from '../ui/Notice';
 import { Row } from '../ui/Stack';
 import { SPACING } from '../ui/theme';
 
@@ -74,11 +75,12 @@ export function CommodityFilterSheet({
   value,
   onSelect,
   onClose,
-}: FilterSheetProps<string>): ReactNode {
+  footnote,
+}: FilterSheetProps<string> & { footnote?: string }): ReactNode {
   return (
     <ModalSheet title="Commodity" onClose={onClose}>
       <Row isWrapping style={{ columnGap: SPACING.sm }}>
-        <Chip label="Any" isSelected={!value} onPress={() => onSelect(undefined)} />
+        <Chip label="Any commodity" isSelected={!value} onPress={() => onSelect(undefined)} />
         {FILTER_COMMODITIES.map((commodity) => (
           <Chip
             key={commodity}
@@ -88,6 +90,7 @@ export function CommodityFilterSheet({
           />
         ))}
       </Row>
+      {footnote && <Footnote>{footnote}</Footnote>}
     </ModalSheet>
   );
 }

@@ -2,7 +2,6 @@ import type { LayerDefinition } from '@mining-claims/core/layers/layer-definitio
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@mining-claims/core/search/search-request';
 import { formatDistance } from '@mining-claims/core/text/format-measure';
 import { useAtomValue } from 'jotai';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
@@ -12,11 +11,11 @@ import { unitsAtom } from '../settings/preferences';
 import { useServices } from '../state/services';
 import { ProBadge } from '../ui/Badge';
 import { Chip, ChipRow } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Slider } from '../ui/Slider';
 import { Column } from '../ui/Stack';
 import { CommodityFilterSheet, LayerFilterSheet } from './FilterSheets';
+import { MenuChip } from './MenuChip';
 import type { NearMe } from './use-near-me';
 
 export interface SearchFilters {
@@ -31,26 +30,6 @@ interface SearchFilterBarProps {
   onChange(change: Partial<SearchFilters>): void;
 }
 
-function MenuChip({
-  label,
-  value,
-  onPress,
-}: {
-  label: string;
-  value?: string;
-  onPress(): void;
-}): ReactNode {
-  const chevron = <Icon icon={ChevronDown} size={15} color={value ? 'onPrimary' : 'text'} />;
-  return (
-    <Chip
-      label={value ?? label}
-      isSelected={value !== undefined}
-      trailing={chevron}
-      onPress={onPress}
-    />
-  );
-}
-
 function LocationNotice({ nearMe }: { nearMe: NearMe }): ReactNode {
   const { system } = useServices();
   switch (nearMe.state.status) {
@@ -60,7 +39,7 @@ function LocationNotice({ nearMe }: { nearMe: NearMe }): ReactNode {
           icon={MapPinOff}
           title="Location is off for this app"
           message="Near me uses your position to find what is around you. Allow location in Settings."
-          action={{ label: 'Open Settings', onPress: () => void system.openAppSettings() }}
+          action={{ label: 'Open settings', onPress: () => void system.openAppSettings() }}
         />
       );
     case 'no-fix':

@@ -15,6 +15,7 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useProGate } from '../account/use-pro-gate';
 import { ErrorState } from '../api/QueryView';
+import { useIsServerSlow } from '../offline/server-speed';
 import { useProvince } from '../state/province';
 import { useIsOnline } from '../state/services';
 import { Button, IconButton } from '../ui/Button';
@@ -91,6 +92,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactNode {
   const { name: provinceName } = useProvince();
   const isOnline = useIsOnline();
+  const isServerSlow = useIsServerSlow();
   const [expandedRequest, setExpandedRequest] = useState<object>();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const limit = expandedRequest === request ? MAX_RESULT_LIMIT : DEFAULT_RESULT_LIMIT;
@@ -140,7 +142,7 @@ export function SearchResults({
     );
   }
 
-  function refresh(): void {
+  function refreshResults(): void {
     setIsRefreshing(true);
     void onRefresh()
       .then(() => mutate())
@@ -152,11 +154,11 @@ export function SearchResults({
     : formatCount(results.length, 'result');
   const header = (
     <Column gap="xs">
-      {!isOnline && (
+      {(!isOnline || isServerSlow) && (
         <Notice
           tone="info"
           icon={CloudOff}
-          message="Offline. These results are from data on this phone."
+          message={`${isOnline ? 'Weak connection' : 'Offline'}. These results are from data on this phone.`}
         />
       )}
       <Row justify="space-between" aria-live="polite" style={styles.heading}>
@@ -192,7 +194,7 @@ export function SearchResults({
       // Each keystroke is a new list, which must not stay anchored to a row of the last one.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshResults}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item, index }) => (

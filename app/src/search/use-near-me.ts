@@ -18,7 +18,7 @@ export interface NearMe {
 /** About a metre, which is finer than a phone's fix. */
 const POSITION_DECIMAL_COUNT = 5;
 
-async function locate(location: LocationService): Promise<NearMeState> {
+async function locateUser(location: LocationService): Promise<NearMeState> {
   if ((await location.getPermission()) !== 'granted') return { status: 'denied' };
   try {
     const { lat, lon } = await location.getCurrentPosition();
@@ -38,20 +38,20 @@ export function useNearMe(): NearMe {
   // Part of the cache key, so that a position from an earlier use is never shown.
   const [startedAt, setStartedAt] = useState<number | null>(null);
   const isOn = isPro && startedAt !== null;
-  const query = useSWR(isOn ? ['near-me', startedAt] : null, () => locate(location), {
+  const query = useSWR(isOn ? ['near-me', startedAt] : null, () => locateUser(location), {
     dedupingInterval: 0,
     focusThrottleInterval: 0,
   });
 
-  async function start(): Promise<void> {
-    // A request that fails leaves the permission as it was, which `locate` then reports.
+  async function startLocating(): Promise<void> {
+    // A request that fails leaves the permission as it was, which `locateUser` then reports.
     await location.requestPermission().catch(() => null);
     setStartedAt(clock.getNow().getTime());
   }
 
   return {
     state: isOn ? (query.data ?? { status: 'locating' }) : { status: 'off' },
-    toggle: () => (isOn ? setStartedAt(null) : runWithPro('near-me', () => void start())),
+    toggle: () => (isOn ? setStartedAt(null) : runWithPro('near-me', () => void startLocating())),
     locateAgain: () => query.mutate(),
   };
 }

@@ -1,8 +1,8 @@
 import type { SearchRequest, SearchResponse } from '@mining-claims/core/search/search-request';
-import { useEffect, useState } from 'react';
 import useSWR, { type SWRResponse } from 'swr';
 import { useGeodata } from '../api/use-api';
 import { useProvince } from '../state/province';
+import { useDebouncedValue } from './use-debounced-value';
 
 const TYPING_DELAY_MS = 150;
 
@@ -10,11 +10,7 @@ const TYPING_DELAY_MS = 150;
 export function useSearch(request: SearchRequest): SWRResponse<SearchResponse> {
   const geodata = useGeodata();
   const { code } = useProvince();
-  const [settledRequest, setSettledRequest] = useState(request);
-  useEffect(() => {
-    const timeout = setTimeout(() => setSettledRequest(request), TYPING_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [request]);
+  const settledRequest = useDebouncedValue(request, TYPING_DELAY_MS);
   return useSWR(
     ['search', code, settledRequest],
     () => geodata.searchProvince(code, settledRequest),

@@ -12,7 +12,7 @@ const claimsContentSchema = z.object({
 });
 
 /** The facts of an alert. Its text is made from them when it is sent or listed. */
-export const alertContentSchema = z.discriminatedUnion('kind', [
+const alertContentSchema = z.discriminatedUnion('kind', [
   claimsContentSchema.extend({ kind: z.literal('reminder'), expiresAt: calendarDateSchema }),
   claimsContentSchema.extend({
     kind: z.literal('removal'),
@@ -38,7 +38,7 @@ export const alertContentSchema = z.discriminatedUnion('kind', [
 ]);
 export type AlertContent = z.infer<typeof alertContentSchema>;
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id: z.int(),
   createdAt: z.iso.datetime(),
   content: alertContentSchema,

@@ -36,7 +36,7 @@ const listedGroundSchema = z.object({
 });
 
 /** One holder's adjoining claims with one date. `tenureId` is the lowest of their numbers. */
-export const claimGroupSchema = listedGroundSchema.extend({
+const claimGroupSchema = listedGroundSchema.extend({
   expiresAt: calendarDateSchema,
   claimCount: z.int(),
 });
@@ -44,7 +44,7 @@ export type ClaimGroup = z.infer<typeof claimGroupSchema>;
 export const claimGroupPageSchema = createPageSchema(claimGroupSchema);
 
 /** The cells that the title `tenureId` gave up on one date. */
-export const releaseSchema = listedGroundSchema.extend({
+const releaseSchema = listedGroundSchema.extend({
   lapsedAt: calendarDateSchema,
   cellCount: z.int(),
   restakedCellCount: z.int(),

@@ -13,7 +13,7 @@ import { createPageSchema } from './page';
 const MAX_FEED_LAG_DAYS = 2;
 
 /** What lapsed in one area on one date. */
-export const ledgerEntrySchema = z.object({
+const ledgerEntrySchema = z.object({
   province: provinceCodeSchema,
   areaWatchId: z.uuid(),
   areaName: z.string(),

@@ -14,7 +14,7 @@ export type PushToken = z.infer<typeof pushTokenSchema>;
 export type PushPlatform = PushToken['platform'];
 
 /** What the app opens for an alert. */
-export const alertTargetSchema = z.discriminatedUnion('type', [
+const alertTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('claim'), province: provinceCodeSchema, tenureId: z.string() }),
   z.object({ type: z.literal('claims'), province: provinceCodeSchema, alertId: z.int() }),
   z.object({

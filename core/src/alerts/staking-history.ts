@@ -4,7 +4,7 @@ import { calendarDateSchema } from '../time/calendar-date';
 
 export const MAX_TITLE_PERIOD_COUNT = 200;
 
-export const titlePeriodSchema = z.object({
+const titlePeriodSchema = z.object({
   tenureId: z.string(),
   tenureRight: tenureRightSchema,
   holder: z.string().nullable(),

@@ -40,7 +40,7 @@ export function describeLocation(evidence: Evidence, units: UnitSystem): string 
     : `${formatDistance(evidence.distanceMetres, units)} ${formatCompassPoint(evidence.bearingDegrees)}`;
 }
 
-export function formatSearchRadius(units: UnitSystem): string {
+function formatSearchRadius(units: UnitSystem): string {
   return formatDistance(SEARCH_RADIUS_METRES, units).replace('.0 ', ' ');
 }
 

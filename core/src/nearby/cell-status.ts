@@ -10,7 +10,7 @@ import {
 } from '../ground/cell-conditions';
 
 /** In order of precedence. Only `unheld` says that nothing on record stands in the way. */
-export const cellVerdictSchema = z.enum([
+const cellVerdictSchema = z.enum([
   'held',
   'closed',
   'outside-designated-area',

@@ -8,7 +8,7 @@ import { calendarDateSchema } from '../time/calendar-date';
 export const feeKindSchema = z.enum(['staking', 'work', 'reduced-work']);
 export type FeeKind = z.infer<typeof feeKindSchema>;
 
-export const feeSchema = z.object({
+const feeSchema = z.object({
   kind: feeKindSchema,
   tenureRight: tenureRightSchema,
   /** Where the tier begins: the title's cell count for `staking`, and its year for work. */

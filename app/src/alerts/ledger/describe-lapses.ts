@@ -53,7 +53,7 @@ export function groupCells(cells: CellCondition[]): CellGroup[] {
   return [...groups.values()];
 }
 
-/** Returns a few words on whether the ground can be staked. The gravest fact comes first. */
+/** Returns a short label for the most severe condition of the cells, or null. */
 export function summarizeGround(ground: LapsedGround, today: CalendarDate): string | null {
   const restakedCount = countCells(ground, 'restaked');
   const restrictedCount = countCells(ground, 'restricted');

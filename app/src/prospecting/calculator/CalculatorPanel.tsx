@@ -33,11 +33,14 @@ import { useCellSelection } from './use-cell-selection';
 import { useGroundCheck } from './use-ground-check';
 import { useSelectionOverlay } from './use-selection-overlay';
 import { useStakingQuote, type StakingQuote } from './use-staking-quote';
+import { useUndoOnClose } from './use-undo-on-close';
 
 export interface CalculatorParams {
   /** Preselected. Those beyond the limit are left out, with a notice. */
   cellKeys?: CellKey[];
   tenureRight?: TenureRight;
+  /** True when `cellKeys` is the user's own selection, restored by Undo. */
+  isRestored?: boolean;
 }
 
 /** Below this window height, at the user's text size, the footnote scrolls to leave room for the warnings. */
@@ -118,6 +121,9 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
   const quote = useStakingQuote(selection.cellKeys, tenureRight);
   const check = useGroundCheck(selection.cellKeys, tenureRight);
   useSelectionOverlay(selection.cellKeys, check);
+  // An unchanged preselection can be opened again from its target or ledger entry.
+  const isUserSelection = selection.canUndo || params.isRestored;
+  useUndoOnClose(isUserSelection ? selection.cellKeys : [], tenureRight);
 
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < COMPACT_HEIGHT;

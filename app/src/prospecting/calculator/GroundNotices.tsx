@@ -32,7 +32,7 @@ interface GroundNoticesProps {
 export function GroundNotices({ check, onShowAll }: GroundNoticesProps): ReactNode {
   const { status, warnings, missingLayerNames } = check;
   const [firstWarning, ...otherWarnings] = warnings;
-  const isUneventful = !firstWarning && missingLayerNames.length === 0;
+  const hasNoWarning = !firstWarning && missingLayerNames.length === 0;
   return (
     <>
       {firstWarning && (
@@ -47,10 +47,10 @@ export function GroundNotices({ check, onShowAll }: GroundNoticesProps): ReactNo
         />
       )}
       <IncompleteCheckNotice check={check} />
-      {isUneventful && status === 'checking' && (
+      {hasNoWarning && status === 'checking' && (
         <Notice tone="neutral" icon={Search} message="Checking for claims and closures…" />
       )}
-      {isUneventful && status === 'checked' && (
+      {hasNoWarning && status === 'checked' && (
         <Notice
           tone="primary"
           icon={CircleCheck}

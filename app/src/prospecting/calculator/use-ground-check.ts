@@ -8,9 +8,11 @@ import {
 import { useMemo } from 'react';
 import useSWR from 'swr';
 import { useGeodata } from '../../api/use-api';
+import { useDebouncedValue } from '../../search/use-debounced-value';
 import { useProvince } from '../../state/province';
 import { useToday } from '../../state/use-today';
-import { useDebouncedValue } from './use-debounced-value';
+
+const TAP_DELAY_MS = 250;
 
 export interface GroundCheck {
   /** Only with `checked` do `warnings` cover every selected cell. */
@@ -26,7 +28,7 @@ export function useGroundCheck(cellKeys: CellKey[], tenureRight: TenureRight): G
   const geodata = useGeodata();
   const { code: province, grid } = useProvince();
   const today = useToday(province);
-  const requestedKeys = useDebouncedValue(cellKeys);
+  const requestedKeys = useDebouncedValue(cellKeys, TAP_DELAY_MS);
   const { data, error, mutate } = useSWR(
     requestedKeys.length > 0 ? ['cell-conditions', province, tenureRight, requestedKeys] : null,
     async () => ({

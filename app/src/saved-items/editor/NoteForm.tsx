@@ -8,11 +8,9 @@ import { useWatch } from 'react-hook-form';
 import { entitlementAtom } from '../../account/entitlement';
 import { Button } from '../../ui/Button';
 import { ValueRow } from '../../ui/ListRow';
-import { ModalSheet } from '../../ui/ModalSheet';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { FormTextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
 import { deleteDraft, draftsAtom, type NoteDraft } from '../note-drafts';
@@ -20,30 +18,11 @@ import { PhotoField } from '../photos/PhotoField';
 import { PositionSection } from '../PositionSection';
 import { useSavedItems } from '../saved-item-state';
 import { STORAGE_ERROR_MESSAGE, useItemActions, useSaveGate } from '../use-item-actions';
+import { KeepDraftSheet } from './KeepDraftSheet';
 import { useNoteForm, type NoteFormValues } from './use-note-form';
 
 /** The length from which the editor shows how much room is left. */
 const COUNTER_MIN_LENGTH = 4500;
-
-interface CloseSheetProps {
-  onKeep(): void;
-  onDiscard(): void;
-  onCancel(): void;
-}
-
-function CloseSheet({ onKeep, onDiscard, onCancel }: CloseSheetProps): ReactNode {
-  return (
-    <ModalSheet title="Keep this draft?" onClose={onCancel}>
-      <Text color="textSecondary">
-        A draft waits in the Saved tab, on this phone only, until you save it.
-      </Text>
-      <Column gap="sm">
-        <Button label="Keep draft" onPress={onKeep} />
-        <Button label="Discard" variant="danger" onPress={onDiscard} />
-      </Column>
-    </ModalSheet>
-  );
-}
 
 export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): ReactNode {
   const store = useStore();
@@ -54,18 +33,19 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
   const { form, writeDraft, hasDraftFailed } = useNoteForm({ input, original });
   const [body, photoIds] = useWatch({ control: form.control, name: ['body', 'photoIds'] });
   const [saveState, setSaveState] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const isFree = useAtomValue(entitlementAtom) === 'free';
   const otherNoteCount = useSavedItems('note').filter(({ id }) => id !== input.id).length;
 
-  function close(): void {
+  function closeEditor(): void {
     setIsConfirmingClose(false);
     navigation.goBack();
   }
 
   function closeWithoutDraft(): void {
     deleteDraft(store, input.id).catch(console.error);
-    close();
+    closeEditor();
   }
 
   async function saveNote(values: NoteFormValues): Promise<void> {
@@ -86,7 +66,7 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
   function requestClose(): void {
     if (store.get(draftsAtom).some((draft) => draft.input.id === input.id))
       setIsConfirmingClose(true);
-    else close();
+    else closeEditor();
   }
 
   return (
@@ -99,7 +79,12 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
           {(saveState === 'failed' || hasDraftFailed) && (
             <Notice tone="danger" message={STORAGE_ERROR_MESSAGE} />
           )}
-          <Button label="Save note" isBusy={saveState === 'saving'} onPress={() => void submit()} />
+          <Button
+            label="Save note"
+            isBusy={saveState === 'saving'}
+            isDisabled={isAddingPhotos}
+            onPress={() => void submit()}
+          />
         </Column>
       }
     >
@@ -135,13 +120,15 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
         photoIds={photoIds}
         onChange={(changedIds) => form.setValue('photoIds', changedIds)}
         onPickStart={writeDraft}
+        onBusyChange={setIsAddingPhotos}
       />
       <PositionSection point={input.point} accuracyMetres={input.accuracyMetres}>
         {input.record && <ValueRow label="About" value={input.record.label} />}
       </PositionSection>
       {isConfirmingClose && (
-        <CloseSheet
-          onKeep={close}
+        <KeepDraftSheet
+          message="A draft waits in the Saved tab, on this phone only, until you save it."
+          onKeep={closeEditor}
           onDiscard={closeWithoutDraft}
           onCancel={() => setIsConfirmingClose(false)}
         />

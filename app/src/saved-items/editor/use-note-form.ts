@@ -1,41 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_PHOTO_COUNTS, noteSchema } from '@mining-claims/core/saved-items/saved-item';
 import { useStore } from 'jotai';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useServices } from '../../state/services';
 import { draftsAtom, storeDraft, type NoteDraft } from '../note-drafts';
 import { importPhotos } from '../photos/import-photos';
+import { useDraftWriter, type DraftWriter } from './use-draft-writer';
 
 const formSchema = noteSchema.pick({ title: true, body: true, photoIds: true });
 export type NoteFormValues = z.infer<typeof formSchema>;
 
-interface NoteFormState {
+interface NoteFormState extends DraftWriter {
   form: UseFormReturn<NoteFormValues>;
-  /** Each change of the form calls it. */
-  writeDraft(): void;
-  hasDraftFailed: boolean;
 }
 
-/** A form whose values are kept as a draft, so that they survive the app being killed. */
+/** A form whose values are stored as a draft. */
 export function useNoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): NoteFormState {
   const store = useStore();
   const services = useServices();
-  const [hasDraftFailed, setHasDraftFailed] = useState(false);
   const form = useForm<NoteFormValues>({
     resolver: zodResolver(formSchema),
     defaultValues: { title: input.title, body: input.body, photoIds: input.photoIds },
   });
 
-  const writeDraft = useCallback(() => {
-    storeDraft(store, { input: { ...input, ...form.getValues() }, original }).then(
-      () => setHasDraftFailed(false),
-      () => setHasDraftFailed(true),
-    );
-  }, [store, form, input, original]);
-
-  useEffect(() => form.watch(writeDraft).unsubscribe, [form, writeDraft]);
+  const storeValues = useCallback(
+    (values: NoteFormValues) => storeDraft(store, { input: { ...input, ...values }, original }),
+    [store, input, original],
+  );
+  const draftWriter = useDraftWriter(form, storeValues);
 
   // If Android ended the app while its camera was open, the photo belongs to the newest draft.
   useEffect(() => {
@@ -51,5 +45,5 @@ export function useNoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): No
     addRecoveredPhotos().catch(console.error);
   }, [store, services, form, input.id]);
 
-  return { form, writeDraft, hasDraftFailed };
+  return { form, ...draftWriter };
 }

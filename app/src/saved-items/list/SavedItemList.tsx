@@ -72,7 +72,7 @@ export function SavedItemList({ items }: { items: PlacedItem[] }): ReactNode {
     setKind(null);
   }
 
-  function refresh(): void {
+  function refreshItems(): void {
     setIsRefreshing(true);
     void retrySync().then(() => setIsRefreshing(false));
   }
@@ -104,7 +104,7 @@ export function SavedItemList({ items }: { items: PlacedItem[] }): ReactNode {
         // Otherwise a new first row, or a new order, is scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refreshItems}
         contentContainerStyle={{ paddingBottom: SPACING.lg }}
         ListHeaderComponent={
           <Column gap="sm" style={{ paddingBottom: SPACING.xs }}>

@@ -24,6 +24,8 @@ interface PhotoFieldProps {
   onChange(photoIds: string[]): void;
   /** Called before the camera or the library opens. Android may then destroy the app's activity. */
   onPickStart?(): void;
+  /** True until picked photos have reached `onChange`. A save before then would omit them. */
+  onBusyChange(isBusy: boolean): void;
 }
 
 /** A form field that adds, shows and removes photos. */
@@ -33,6 +35,7 @@ export function PhotoField({
   photoIds,
   onChange,
   onPickStart,
+  onBusyChange,
 }: PhotoFieldProps): ReactNode {
   const services = useServices();
   const isFree = useAtomValue(entitlementAtom) === 'free';
@@ -40,23 +43,25 @@ export function PhotoField({
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [problem, setProblem] = useState<'denied' | 'failed' | null>(null);
   const maxCount = MAX_PHOTO_COUNTS[item.kind];
-  const keptPhotoIds = maxCount === 1 ? [] : photoIds;
-  const remainingCount = maxCount - keptPhotoIds.length;
+  const retainedPhotoIds = maxCount === 1 ? [] : photoIds;
+  const remainingCount = maxCount - retainedPhotoIds.length;
 
   async function addPhotos(source: PhotoSource): Promise<void> {
     setProblem(null);
     setActiveSource(source);
+    onBusyChange(true);
     onPickStart?.();
     try {
       const result = await services.photoPicker.pickPhotos(source, remainingCount);
       if (result.status === 'denied') return setProblem('denied');
       // Not every Android picker honours the limit.
       const addedIds = await importPhotos(services, result.uris.slice(0, remainingCount));
-      if (addedIds.length > 0) onChange([...keptPhotoIds, ...addedIds]);
+      if (addedIds.length > 0) onChange([...retainedPhotoIds, ...addedIds]);
     } catch {
       setProblem('failed');
     } finally {
       setActiveSource(null);
+      onBusyChange(false);
     }
   }
 

@@ -1,4 +1,3 @@
-import type { TenureRight } from '@mining-claims/core/claims/claim';
 import type { TitleSummary } from '@mining-claims/core/ground/cell-conditions';
 import type { Restriction } from '@mining-claims/core/ground/restrictions';
 import { findLayer } from '@mining-claims/core/layers/catalog';
@@ -10,6 +9,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ban from 'lucide-react-native/icons/ban';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { TENURE_RIGHT_NAMES } from '../../claims/describe-claim';
 import { LayerSymbol } from '../../layers/LayerSymbol';
 import { useMapPanels } from '../../map/map-panels';
 import { useProvince } from '../../state/province';
@@ -22,11 +22,6 @@ import type { Tone } from '../../ui/theme';
 import { TitleRow } from '../TitleRow';
 import { describeCell } from './describe-cell';
 
-const RIGHT_LABELS: Record<TenureRight, string> = {
-  mineral: 'Mineral',
-  placer: 'Placer',
-  coal: 'Coal',
-};
 const ICONS_BY_TONE: Partial<Record<Tone, IconComponent>> = {
   primary: CircleCheck,
   warning: TriangleAlert,
@@ -40,7 +35,8 @@ function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => string): 
 function VerdictNotice({ status }: { status: CellStatus }): ReactNode {
   const province = useProvince();
   const { title, message, tone } = describeCell(status, province);
-  const prefix = province.tenureRights.length > 1 ? `${RIGHT_LABELS[status.tenureRight]}: ` : '';
+  const prefix =
+    province.tenureRights.length > 1 ? `${TENURE_RIGHT_NAMES[status.tenureRight]}: ` : '';
   return <Notice title={prefix + title} message={message} tone={tone} icon={ICONS_BY_TONE[tone]} />;
 }
 

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { KeepDraftSheet } from '../../saved-items/editor/KeepDraftSheet';
 import { PhotoField } from '../../saved-items/photos/PhotoField';
 import { ItemSyncNotices } from '../../saved-items/SyncBadge';
 import {
@@ -17,11 +18,9 @@ import {
 } from '../../saved-items/use-item-actions';
 import { useToday } from '../../state/use-today';
 import { Button, IconButton } from '../../ui/Button';
-import { ModalSheet } from '../../ui/ModalSheet';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { FormTextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
 import { DateField } from '../DateField';
@@ -96,6 +95,7 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }): React
   const { form, writeDraft, hasDraftFailed } = useEntryForm(initialDraft);
   const [date, photoIds] = useWatch({ control: form.control, name: ['date', 'photoIds'] });
   const [saveState, setSaveState] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
 
@@ -156,6 +156,7 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }): React
           <Button
             label="Save entry"
             isBusy={saveState === 'saving'}
+            isDisabled={isAddingPhotos}
             onPress={() => void submit()}
           />
         </Column>
@@ -185,19 +186,16 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }): React
         photoIds={photoIds}
         onChange={(changedIds) => form.setValue('photoIds', changedIds)}
         onPickStart={writeDraft}
+        onBusyChange={setIsAddingPhotos}
       />
       <ReportFields form={form} />
       {isConfirmingClose && (
-        <ModalSheet title="Keep this draft?" onClose={() => setIsConfirmingClose(false)}>
-          <Text color="textSecondary">
-            A draft waits in this work record, on this phone only. It doesn’t count until you save
-            it.
-          </Text>
-          <Column gap="sm">
-            <Button label="Keep draft" onPress={navigation.goBack} />
-            <Button label="Discard" variant="danger" onPress={closeWithoutDraft} />
-          </Column>
-        </ModalSheet>
+        <KeepDraftSheet
+          message="A draft waits in this work record, on this phone only. It doesn’t count until you save it."
+          onKeep={navigation.goBack}
+          onDiscard={closeWithoutDraft}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
       )}
     </Screen>
   );

@@ -5,39 +5,33 @@ import {
   type EntryFormValues,
 } from '@mining-claims/core/work-tracker/entry-form';
 import { useStore } from 'jotai';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useDraftWriter, type DraftWriter } from '../../saved-items/editor/use-draft-writer';
 import { importPhotos } from '../../saved-items/photos/import-photos';
 import { useServices } from '../../state/services';
 import { entryDraftsAtom, storeEntryDraft, type EntryDraft } from '../work-state';
 
 export type EntryFormHandle = UseFormReturn<EntryFormValues, unknown, EntryFields>;
 
-interface EntryFormState {
+interface EntryFormState extends DraftWriter {
   form: EntryFormHandle;
-  /** Each change of the form calls it. */
-  writeDraft(): void;
-  hasDraftFailed: boolean;
 }
 
-/** A form whose values are kept as a draft, so that they survive the app being killed. */
+/** A form whose values are stored as a draft. */
 export function useEntryForm(initialDraft: EntryDraft): EntryFormState {
   const store = useStore();
   const services = useServices();
-  const [hasDraftFailed, setHasDraftFailed] = useState(false);
   const form = useForm({
     resolver: zodResolver(entryFormSchema),
     defaultValues: initialDraft.values,
   });
 
-  const writeDraft = useCallback(() => {
-    storeEntryDraft(store, { ...initialDraft, values: form.getValues() }).then(
-      () => setHasDraftFailed(false),
-      () => setHasDraftFailed(true),
-    );
-  }, [store, form, initialDraft]);
-
-  useEffect(() => form.watch(writeDraft).unsubscribe, [form, writeDraft]);
+  const storeValues = useCallback(
+    (values: EntryFormValues) => storeEntryDraft(store, { ...initialDraft, values }),
+    [store, initialDraft],
+  );
+  const draftWriter = useDraftWriter(form, storeValues);
 
   // If Android ended the app while its camera was open, the photo belongs to the newest draft.
   useEffect(() => {
@@ -50,5 +44,5 @@ export function useEntryForm(initialDraft: EntryDraft): EntryFormState {
     addRecoveredReceipt().catch(console.error);
   }, [store, services, form, initialDraft.id]);
 
-  return { form, writeDraft, hasDraftFailed };
+  return { form, ...draftWriter };
 }
