@@ -205,7 +205,7 @@ test.each([
     const response = await send();
     if (!url.includes(PACK_FILE_PATH)) return response;
     const bytes = damage(new Uint8Array(await response.arrayBuffer()));
-    return { status: response.status, arrayBuffer: async () => bytes.buffer };
+    return { status: response.status, headers: new Map(), arrayBuffer: async () => bytes.buffer };
   });
   await launchApp(phone);
   await openPacksScreen();

@@ -49,7 +49,7 @@ async function readJson(response: Response): Promise<unknown> {
 async function readBytes(response: Response): Promise<Uint8Array> {
   const bytes = new Uint8Array(await response.arrayBuffer());
   const contentLength = Number(response.headers.get('content-length'));
-  if (bytes.length < contentLength)
+  if (!response.headers.has('content-encoding') && bytes.length < contentLength)
     throw new Error(`Received ${bytes.length} of ${contentLength} bytes`);
   return bytes;
 }
