@@ -3,14 +3,11 @@ import { tenureRightSchema, type TenureRight } from '../claims/claim';
 import type { GeodataStore } from '../geodata/geodata-store';
 import { measureCellsHectares, type CellKey } from '../grids/staking-grid';
 import { cellConditionsSchema, getCellConditions } from '../ground/cell-conditions';
-import { getReopening, reopeningSchema, type Reopening } from '../ground/reopening';
-import { provinceCodeSchema, type ProvinceCode } from '../provinces/province-config';
+import { getReopening, reopeningSchema } from '../ground/reopening';
+import { provinceCodeSchema } from '../provinces/province-config';
 import { PROVINCES } from '../provinces/provinces';
-import { addDays, calendarDateSchema, type CalendarDate } from '../time/calendar-date';
+import { calendarDateSchema, type CalendarDate } from '../time/calendar-date';
 import { createPageSchema } from './page';
-
-/** How long after its reopening a registry's feed may still list a title. */
-const MAX_FEED_LAG_DAYS = 2;
 
 /** What lapsed in one area on one date. */
 const ledgerEntrySchema = z.object({
@@ -55,16 +52,6 @@ export const lapsedGroundSchema = z.object({
 });
 export type LapsedGround = z.infer<typeof lapsedGroundSchema>;
 
-/** The rule counts from the due date, so it says nothing of a title that stayed listed long after it. */
-function findReopening(
-  province: ProvinceCode,
-  dueDate: CalendarDate | null,
-  lapsedAt: CalendarDate,
-): Reopening | null {
-  const reopening = getReopening({ province, expiresAt: dueDate, removedAt: lapsedAt });
-  return reopening && reopening.date >= addDays(lapsedAt, -MAX_FEED_LAG_DAYS) ? reopening : null;
-}
-
 /** Adds to the `records` of `lapsedAt` what is true of their cells at `now`. */
 export async function getLapsedGround(
   store: GeodataStore,
@@ -85,7 +72,7 @@ export async function getLapsedGround(
       lapses.push({
         ...title,
         areaHectares: measureCellsHectares(PROVINCES[province].grid, cellKeys),
-        reopening: findReopening(province, dueDate, lapsedAt),
+        reopening: getReopening({ province, expiresAt: dueDate, removedAt: lapsedAt }),
         cells: cellKeys.flatMap((cellKey) => cellsByKey.get(cellKey) ?? []),
       });
   }
