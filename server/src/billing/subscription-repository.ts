@@ -39,6 +39,20 @@ export function listOverdueRenewals(
     .execute();
 }
 
+export async function listUsersWithOverdueRenewal(
+  database: Database,
+  now: Date,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('subscriptions')
+    .select('userId')
+    .distinct()
+    .where('willRenew', '=', true)
+    .where('expiresAt', '<=', now)
+    .execute();
+  return rows.flatMap(({ userId }) => userId ?? []);
+}
+
 /** Locks `key`, stored or not, until `transaction` ends. Returns its row. */
 export async function lockSubscription(
   transaction: Database,

@@ -3,6 +3,7 @@ import { encodeFakePurchase } from '../../../dev/stand-ins/fake-purchase-token';
 import { createTestServer, createTestUser } from '../../../test/support/backend';
 import { createAccessToken } from '../accounts/access';
 import { createCli } from '../create-cli';
+import { SCHEDULED_JOBS } from '../jobs/job-definitions';
 import { createStoreVerifiers } from './create-store-verifiers';
 
 const FIRST_EXPIRY = '2027-02-10T17:00:00.000Z';
@@ -169,6 +170,21 @@ describe('notification', () => {
     backend.clock.setNow('2027-02-11T17:00:00Z');
 
     expect((await getUser()).proExpiresAt).toBe(SECOND_EXPIRY);
+  });
+
+  test('is not needed for a renewal: the reminder job asks the store', async () => {
+    const { backend, submitPurchase, updateStore } = await createBuyer();
+    await submitPurchase();
+    updateStore({ expiresAt: new Date(SECOND_EXPIRY) });
+    backend.clock.setNow('2027-02-11T17:00:00Z');
+
+    await SCHEDULED_JOBS.find(({ name }) => name === 'record-reminders').run(backend);
+
+    const user = await backend.database
+      .selectFrom('users')
+      .select('proExpiresAt')
+      .executeTakeFirst();
+    expect(user.proExpiresAt.toISOString()).toBe(SECOND_EXPIRY);
   });
 });
 

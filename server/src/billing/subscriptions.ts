@@ -6,6 +6,7 @@ import type { Dependencies } from '../dependencies';
 import { VerificationError, type StoreNotification, type StoreVerifier } from './store-verifier';
 import {
   listOverdueRenewals,
+  listUsersWithOverdueRenewal,
   lockSubscription,
   updateProExpiry,
   upsertSubscription,
@@ -86,6 +87,15 @@ export async function handleNotification(
     verifier.readNotification(notification),
   );
   if (subscriptionId !== null) await syncSubscription(dependencies, { store, subscriptionId });
+}
+
+/** Rechecks every user whose subscription should have renewed, so that no reminder is withheld from one who paid. */
+export async function recheckAllOverdueRenewals(dependencies: BillingDependencies): Promise<void> {
+  for (const userId of await listUsersWithOverdueRenewal(
+    dependencies.database,
+    dependencies.clock.getNow(),
+  ))
+    await recheckOverdueRenewals(dependencies, userId);
 }
 
 /** Recovers a renewal whose notification is late or lost. The stored state stays if the store fails. */

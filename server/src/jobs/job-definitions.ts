@@ -3,6 +3,7 @@ import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { removeExpiredCredentials } from '../accounts/remove-expired-credentials';
 import { deliverAlerts } from '../alerts/deliver-alerts';
 import { recordReminders } from '../alerts/record-reminders';
+import { recheckAllOverdueRenewals } from '../billing/subscriptions';
 import type { Dependencies } from '../dependencies';
 import { importProvince } from '../import/import-province';
 import { removeUnusedMedia } from '../media/remove-unused-media';
@@ -42,7 +43,10 @@ const REMINDER_JOB: ScheduledJob = {
   // Morning in all three provinces.
   cron: '0 14 * * *',
   recordsAlerts: true,
-  run: (dependencies) => recordReminders(dependencies),
+  async run(dependencies) {
+    await recheckAllOverdueRenewals(dependencies);
+    await recordReminders(dependencies);
+  },
 };
 
 export const DELIVERY_JOB: ScheduledJob = {

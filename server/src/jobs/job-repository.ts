@@ -37,17 +37,17 @@ export async function finishJobRun(
     .execute();
 }
 
-/** Deletes the job's successful runs other than `keptId`. */
+/** Deletes the job's successful runs other than `retainedId`. */
 export async function deleteOtherSuccessfulRuns(
   database: Database,
   jobName: string,
-  keptId: number,
+  retainedId: number,
 ): Promise<void> {
   await database
     .deleteFrom('jobRuns')
     .where('jobName', '=', jobName)
     .where('status', '=', 'succeeded')
-    .where('id', '<>', keptId)
+    .where('id', '<>', retainedId)
     .execute();
 }
 
