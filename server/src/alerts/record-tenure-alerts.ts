@@ -1,7 +1,6 @@
 import { measureCellsHectares } from '@mining-claims/core/grids/staking-grid';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import type { Database } from '../database/database';
-import { rebuildStaleClaimGroups } from './lists/claim-group-builder';
 import { insertRemovalAlerts, refreshClaimWatches } from './recording/claim-alert-repository';
 import { lockProvince, lockWatchers } from './recording/lock-repository';
 import {
@@ -20,7 +19,6 @@ export async function recordTenureAlerts(
 ): Promise<void> {
   const { province, now } = comparison;
   await lockProvince(transaction, province);
-  await rebuildStaleClaimGroups(transaction, province);
 
   await lockWatchers(transaction, province);
   await refreshClaimWatches(transaction, province);

@@ -1,5 +1,6 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
+import { ensureClaimGroups } from '../alerts/lists/claim-group-builder';
 import type { Dependencies } from '../dependencies';
 import { deriveLayers } from '../features/derive-layers';
 import { importFeatureLayer } from '../features/import-feature-layer';
@@ -71,6 +72,17 @@ async function* runBuildSteps(
   }
 }
 
+/** The tiles are Node's work and the groups are PostgreSQL's, so they run side by side. */
+export async function buildTenureProducts(
+  dependencies: Dependencies,
+  province: ProvinceCode,
+): Promise<void> {
+  await Promise.all([
+    buildTenureTiles(dependencies, province),
+    ensureClaimGroups(dependencies.database, province),
+  ]);
+}
+
 async function* runImport(
   dependencies: Dependencies,
   request: ImportRequest,
@@ -78,7 +90,7 @@ async function* runImport(
   if (listTenureLayerIds(request.province).some((layerId) => isLayerRequested(request, layerId))) {
     yield* await importTenure(dependencies, request);
     // The night's alerts are already recorded, so the map must not wait for the other layers.
-    yield* runBuildSteps(dependencies, request, { 'tenure-tiles': buildTenureTiles });
+    yield* runBuildSteps(dependencies, request, { 'tenure-tiles': buildTenureProducts });
   }
   yield* importOtherLayers(dependencies, request);
   yield* runBuildSteps(dependencies, request, BUILD_STEPS);

@@ -25,7 +25,7 @@ async function findUnbuiltVersion(
 }
 
 /** Call it under `lockProvince`. Writes only the groups that changed. */
-export async function rebuildStaleClaimGroups(
+async function rebuildStaleClaimGroups(
   transaction: Database,
   province: ProvinceCode,
 ): Promise<void> {
@@ -79,7 +79,7 @@ export async function rebuildStaleClaimGroups(
     .execute();
 }
 
-/** A complete tenure import builds the groups itself. This builds them after a partial one. */
+/** Builds the groups if they are behind the tenure. Both the import and the first request after it call this. */
 export async function ensureClaimGroups(database: Database, province: ProvinceCode): Promise<void> {
   if ((await findUnbuiltVersion(database, province)) === null) return;
   await database.transaction().execute(async (transaction) => {
