@@ -1,4 +1,5 @@
 import type { ClaimRecord } from '../claims/claim';
+import type { Reduction } from '../claims/reduction';
 import type { FeatureRecord } from '../features/feature';
 import type { Bounds } from '../geometry/types';
 import type { ProvinceCode } from '../provinces/province-config';
@@ -18,6 +19,8 @@ export interface GeodataStore {
   listHeldClaims(bounds: Bounds): Promise<ClaimRecord[]>;
   /** Selects the titles that left the registry on or after `since`, a calendar date. */
   listRemovedClaims(bounds: Bounds, since: string): Promise<ClaimRecord[]>;
+  /** Selects the province's reductions from `since` on. */
+  listReductions(since: string): Promise<Reduction[]>;
   findFeature(layerId: string, featureId: string): Promise<FeatureRecord | null>;
   /** A large geometry may be clipped to a little beyond `bounds`. */
   listFeatures(layerIds: string[], bounds: Bounds): Promise<FeatureRecord[]>;

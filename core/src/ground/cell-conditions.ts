@@ -12,6 +12,7 @@ import {
   type CellKey,
   type StakingGrid,
 } from '../grids/staking-grid';
+import type { ProvinceCode } from '../provinces/province-config';
 import { getProvinceDate, PROVINCES } from '../provinces/provinces';
 import { addDays, calendarDateSchema } from '../time/calendar-date';
 import { getReopening, reopeningSchema } from './reopening';
@@ -25,10 +26,8 @@ import {
   type Restriction,
 } from './restrictions';
 
-export const MAX_CONDITION_CELL_COUNT = 2500;
-
 /** A lapse this recent is reported, since the registry may not have reopened the cell. */
-const RECENT_LAPSE_DAYS = 15;
+export const RECENT_LAPSE_DAYS = 15;
 /** A restriction is reported from about 200 m² of overlap. */
 const MIN_RESTRICTION_FRACTION = 0.001;
 /** Cells are read in square batches of this side, so that scattered cells do not load what lies between them. */
@@ -127,13 +126,21 @@ function createRestrictionFinder(
   };
 }
 
-function toRecentLapse(formerClaims: ClaimRecord[]): CellCondition['recentLapse'] {
-  const [latest] = formerClaims.sort(
-    (a, b) => String(b.removedAt).localeCompare(String(a.removedAt)) || compareTitles(a, b),
-  );
-  return latest?.removedAt
-    ? { tenureId: latest.tenureId, removedAt: latest.removedAt, reopening: getReopening(latest) }
-    : null;
+/** A title, or a part of one, that no longer holds `cellKeys`. */
+type Release = Pick<
+  ClaimRecord,
+  'tenureId' | 'tenureRight' | 'cellKeys' | 'expiresAt' | 'removedAt'
+>;
+
+function toRecentLapse(province: ProvinceCode, releases: Release[]): CellCondition['recentLapse'] {
+  const getSortKey = ({ removedAt, tenureId }: Release): string => `${removedAt} ${tenureId}`;
+  const [latest] = releases.sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1));
+  if (!latest?.removedAt) return null;
+  return {
+    tenureId: latest.tenureId,
+    removedAt: latest.removedAt,
+    reopening: getReopening({ ...latest, province }),
+  };
 }
 
 /** Says of each cell what stands between it and staking `tenureRight` on it. */
@@ -153,6 +160,11 @@ export async function getCellConditions(
     hasDesignatedAreas(layer, tenureRight),
   );
   const lapsedSince = addDays(getProvinceDate(province, now), -RECENT_LAPSE_DAYS);
+  // No due date applies to cells that a title gave up.
+  const reductions = (await store.listReductions(lapsedSince)).map((reduction) => ({
+    ...reduction,
+    expiresAt: null,
+  }));
 
   const conditionsByCellKey = new Map<CellKey, CellCondition>();
   for (const batch of splitIntoBatches(cellKeys)) {
@@ -165,9 +177,10 @@ export async function getCellConditions(
         bounds,
       ),
     ]);
+    const releases = [...removedClaims, ...reductions];
     const findRestrictions = createRestrictionFinder(grid, features, tenureRight);
     for (const cellKey of batch) {
-      const coversCell = (claim: ClaimRecord): boolean =>
+      const coversCell = (claim: Release): boolean =>
         claim.tenureRight === tenureRight && claim.cellKeys.includes(cellKey);
       const heldBy = heldClaims.filter(coversCell).map(toTitleSummary).sort(compareTitles);
       const restrictions = findRestrictions(cellKey);
@@ -178,7 +191,8 @@ export async function getCellConditions(
         restrictions: restrictions.filter(({ effect }) => effect !== 'designated'),
         isOutsideDesignatedArea:
           needsDesignatedArea && !restrictions.some(({ effect }) => effect === 'designated'),
-        recentLapse: heldBy.length > 0 ? null : toRecentLapse(removedClaims.filter(coversCell)),
+        recentLapse:
+          heldBy.length > 0 ? null : toRecentLapse(province, releases.filter(coversCell)),
       });
     }
   }

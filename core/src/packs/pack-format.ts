@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { reductionSchema } from '../claims/reduction';
 import { boundsSchema } from '../geometry/types';
 import { listLegendClasses } from '../layers/catalog';
 import type { LayerDefinition } from '../layers/layer-definition';
@@ -54,6 +55,8 @@ export const packMetadataSchema = z.object({
   /** The server's layer catalog and fees when the file was built. Those of the tenure file are used. */
   layerList: layerListSchema,
   feeTable: feeTableSchema,
+  /** Those that are still recent on `dataDate`. */
+  reductions: z.array(reductionSchema),
 });
 export type PackMetadata = z.infer<typeof packMetadataSchema>;
 

@@ -39,6 +39,9 @@ export function createPackGeodataStore(pack: Pack): GeodataStore {
         sql`${joinClaims(bounds)} where removed_day >= ${toEpochDay(since)} or is_undecided`,
       ),
 
+    listReductions: async (since) =>
+      tenure.reductions.filter(({ removedAt }) => removedAt >= since),
+
     async findFeature(layerId, featureId) {
       const location = findPackLayer(pack, layerId);
       if (!location) return null;

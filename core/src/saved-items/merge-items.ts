@@ -24,10 +24,10 @@ function mergeFields(
   local: SavedItem,
   remote: SavedItem,
 ): SavedItem | null {
-  const keptPhotoIds = remote.photoIds.filter(
+  const retainedPhotoIds = remote.photoIds.filter(
     (photoId) => local.photoIds.includes(photoId) || !base?.photoIds.includes(photoId),
   );
-  const photoIds = [...keptPhotoIds, ...listAddedPhotoIds(base, local, remote)];
+  const photoIds = [...retainedPhotoIds, ...listAddedPhotoIds(base, local, remote)];
   if (photoIds.length > MAX_PHOTO_COUNTS[remote.kind]) return null;
 
   const updatedAt = local.updatedAt > remote.updatedAt ? local.updatedAt : remote.updatedAt;

@@ -53,7 +53,6 @@ export const noteTextSchema = z.object({
     .max(MAX_TITLE_LENGTH, 'Keep the title to 120 characters.'),
   body: z.string().max(MAX_BODY_LENGTH, 'Keep the note to 5,000 characters, or split it in two.'),
 });
-export type NoteText = z.infer<typeof noteTextSchema>;
 
 export const noteSchema = createItemSchema('note').extend({
   ...noteTextSchema.shape,

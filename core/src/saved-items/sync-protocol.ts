@@ -52,7 +52,6 @@ export const pullResponseSchema = z.object({
   /** Changes when the server may have lost revisions. A cursor of another epoch is invalid. */
   epoch: z.string(),
 });
-export type PullResponse = z.infer<typeof pullResponseSchema>;
 
 export interface PhotoAddress {
   userId: string;

@@ -1,6 +1,8 @@
 import type { ClaimRecord } from '@mining-claims/core/claims/claim';
+import type { Reduction } from '@mining-claims/core/claims/reduction';
 import type { AreaGeometry } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import { selectGeoJson } from '../database/geometry-sql';
@@ -50,4 +52,18 @@ export async function findClaimRecord(
       .where('tenureId', '=', tenureId)
       .executeTakeFirst()) ?? null
   );
+}
+
+export function listReductions(
+  database: Database,
+  province: ProvinceCode,
+  since: CalendarDate,
+): Promise<Reduction[]> {
+  return database
+    .selectFrom('titleRecords')
+    .select(['tenureId', 'tenureRight', 'cellKeys', sql<CalendarDate>`to_date`.as('removedAt')])
+    .where('province', '=', province)
+    .where('endReason', '=', 'reduced')
+    .where('toDate', '>=', since)
+    .execute();
 }

@@ -10,11 +10,11 @@ const PROVINCE_MARGIN_METRES = 100_000;
 function removeShortLines(geometry: Geometry): Geometry {
   if (geometry.type !== 'LineString' && geometry.type !== 'MultiLineString') return geometry;
   const lines = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;
-  const keptLines = lines.filter((line) => line.length >= 2);
-  if (keptLines.length === 0) throw new Error('geometry has no line of 2 positions');
-  return keptLines.length === lines.length
+  const retainedLines = lines.filter((line) => line.length >= 2);
+  if (retainedLines.length === 0) throw new Error('geometry has no line of 2 positions');
+  return retainedLines.length === lines.length
     ? geometry
-    : { type: 'MultiLineString', coordinates: keptLines };
+    : { type: 'MultiLineString', coordinates: retainedLines };
 }
 
 /** Returns a geometry that PostGIS can parse. Throws when there is none, or it is not in `province`. */

@@ -10,7 +10,7 @@ import {
   recordArchives,
 } from '../import/data-date-guard';
 import {
-  assertRowCountKept,
+  assertRowCountStable,
   BrokenRowCounter,
   describeFailure,
   ImportRejectedError,
@@ -114,7 +114,7 @@ async function importSources(
   const archives = hasRestrictions(layer) ? listArchives(sources) : [];
   if (!allowRowCountDecrease) {
     await assertArchivesInOrder(database, archives);
-    assertRowCountKept(layerId, { previousRowCount: previous?.rowCount ?? 0, rowCount });
+    assertRowCountStable(layerId, { previousRowCount: previous?.rowCount ?? 0, rowCount });
     // A loaded layer without rows would say that no ground is closed and nothing is nearby.
     if (rowCount === 0)
       throw new ImportRejectedError(

@@ -1,7 +1,7 @@
 import type { GeodataStore } from '@mining-claims/core/geodata/geodata-store';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { sql, type SqlBool } from 'kysely';
-import { findClaimRecord, selectClaimRecords } from '../claims/claim-repository';
+import { findClaimRecord, listReductions, selectClaimRecords } from '../claims/claim-repository';
 import type { Database } from '../database/database';
 import { matchBounds } from '../database/geometry-sql';
 import { findFeatureRecord, listFeatureRecords } from './feature-repository';
@@ -43,6 +43,8 @@ export function createPostgisGeodataStore(
         .where((where) => where.or([where('removedAt', '>=', since), hasVacatedCells]))
         .where(matchBounds('geometry', bounds))
         .execute(),
+
+    listReductions: (since) => listReductions(database, province, since),
 
     findFeature: (layerId, featureId) => findFeatureRecord(database, province, layerId, featureId),
 

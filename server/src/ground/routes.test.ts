@@ -10,6 +10,7 @@ import {
   markLayerLoaded,
 } from '../../../test/support/insert-records';
 import { buildClaim, buildFeature, TEST_POINTS } from '../../../test/support/records';
+import { toPostgisGeometry } from '../database/geometry-sql';
 
 function buildArea(province, layerId) {
   const { grid } = PROVINCES[province];
@@ -23,12 +24,31 @@ function buildArea(province, layerId) {
   });
 }
 
+async function insertReduction(
+  { database },
+  { province, tenureId, tenureRight, cellKeys, geometry },
+) {
+  const ending = { toDate: '2027-01-10', endReason: 'reduced', origin: 'import' };
+  await database
+    .insertInto('titleRecords')
+    .values({
+      province,
+      tenureId,
+      tenureRight,
+      cellKeys,
+      geometry: toPostgisGeometry(geometry),
+      ...ending,
+    })
+    .execute();
+}
+
 async function requestGround(
   route,
   {
     province = 'ON',
     claims = [],
     features = [],
+    reducedClaim = null,
     isLoaded = true,
     tenureRight = 'mineral',
     point = TEST_POINTS[province],
@@ -36,6 +56,7 @@ async function requestGround(
 ) {
   const { backend, server } = await createTestServer();
   if (claims.length > 0) await insertClaims(backend, claims);
+  if (reducedClaim) await insertReduction(backend, reducedClaim);
   if (features.length > 0) await insertFeatures(backend, features);
   for (const { id } of isLoaded ? listMissingGroundLayers(province, ['mineral', 'placer'], []) : [])
     await markLayerLoaded(backend, province, id);
@@ -84,6 +105,24 @@ describe('cell conditions', () => {
       date: '2027-01-12',
       localTime: '10:00',
       isConfirmed: true,
+    });
+  });
+
+  test('give no reopening time for a claim that stayed listed long after its date', async () => {
+    const cell = await getCell({
+      claims: [buildClaim({ expiresAt: '2026-11-01', removedAt: '2027-01-10' })],
+    });
+
+    expect(cell.recentLapse.reopening).toBeNull();
+  });
+
+  test('report a cell that a listed claim gave up as a recent lapse', async () => {
+    const cell = await getCell({ reducedClaim: buildClaim() });
+
+    expect(cell.recentLapse).toEqual({
+      tenureId: '612847',
+      removedAt: '2027-01-10',
+      reopening: null,
     });
   });
 

@@ -7,7 +7,7 @@ export class ImportRejectedError extends Error {}
 const MAX_DECREASE_PERCENT = 5;
 
 /** Rejects a fall in the row count of more than `maxDecreasePercent`. `name` is for the message. */
-export function assertRowCountKept(
+export function assertRowCountStable(
   name: string,
   { previousRowCount, rowCount }: { previousRowCount: number; rowCount: number },
   maxDecreasePercent: number = MAX_DECREASE_PERCENT,

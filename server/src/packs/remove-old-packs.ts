@@ -19,9 +19,9 @@ export async function removeOldPacks(
     await withImportSession(dependencies, getPackLockName(province), async () => {
       const directory = getPackDirectory(settings.dataDirectory, province);
       await mkdir(directory, { recursive: true });
-      const keptNames = (await listPackFileIds(database, province)).map(getPackFileName);
+      const retainedNames = (await listPackFileIds(database, province)).map(getPackFileName);
       for (const name of await readdir(directory))
-        if (!keptNames.includes(name)) await rm(path.join(directory, name), { force: true });
+        if (!retainedNames.includes(name)) await rm(path.join(directory, name), { force: true });
     });
   }
 }

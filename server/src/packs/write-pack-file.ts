@@ -1,3 +1,5 @@
+import { RECENT_LAPSE_DAYS } from '@mining-claims/core/ground/cell-conditions';
+import { addDays } from '@mining-claims/core/time/calendar-date';
 import {
   PACK_INDEXES_SQL,
   type PackLayer,
@@ -5,6 +7,7 @@ import {
 } from '@mining-claims/core/packs/pack-format';
 import { isTenureLayer } from '@mining-claims/core/search/search-layers';
 import type { Dependencies } from '../dependencies';
+import { listReductions } from '../claims/claim-repository';
 import { getFeeTable } from '../prospecting/fee-repository';
 import { listLayerStatuses } from '../tiles/list-layer-statuses';
 import { createPackWriter, type PackWriter } from './pack-writer';
@@ -58,6 +61,11 @@ export async function writePackFile(
       layers: await writeLayers(writer, dependencies, plan),
       termLayers: await writeSearchIndex(writer, database, province, termLayerIds),
       feeTable: await getFeeTable(database, province),
+      reductions: await listReductions(
+        database,
+        province,
+        addDays(plan.dataDate, -RECENT_LAPSE_DAYS),
+      ),
       layerList: {
         layers: await listLayerStatuses(dependencies, province),
         dataLabel: settings.dataLabel,

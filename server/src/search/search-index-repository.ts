@@ -8,7 +8,6 @@ import {
   getEntryTerms,
   SEARCH_INDEX_FORMAT,
   type IndexedEntry,
-  type TermRow,
 } from '@mining-claims/core/search/search-entry';
 import { PLACE_NAMES_LAYER_ID } from '@mining-claims/core/search/search-layers';
 import { sql, type RawBuilder } from 'kysely';
@@ -212,16 +211,3 @@ export async function vacuumTerms(database: Database): Promise<void> {
 /** The select list of a `TermRow`. */
 export const TERM_ROW_COLUMNS = sql`term, tier, all_terms, layer_id, id, name, category, commodities,
   detail, weight, json_build_array(west, south, east, north) as bounds`;
-
-/** Streams the rows of `layerIds`, for a copy of the index. */
-export function streamTermRows(
-  database: Database,
-  province: ProvinceCode,
-  layerIds: string[],
-): AsyncIterable<TermRow> {
-  const terms = sql<TermRow>`(
-    select ${TERM_ROW_COLUMNS} from search_terms
-    where province = ${province} and layer_id = any(${layerIds})
-  )`;
-  return database.selectFrom(terms.as('terms')).selectAll().stream(STREAM_BATCH_SIZE);
-}

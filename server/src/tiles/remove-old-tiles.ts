@@ -14,9 +14,9 @@ export async function removeOldTiles({
   // Directories are listed before rows, so a build that starts in between is not removed.
   const directories = await listTileSetDirectories(dataDirectory);
   const tileSets = await listTileSets(database);
-  const keptDirectories = new Set(
+  const retainedDirectories = new Set(
     tileSets.map((tileSet) => getTileSetDirectory(dataDirectory, tileSet)),
   );
   for (const directory of directories)
-    if (!keptDirectories.has(directory)) await removeTileSetDirectory(directory);
+    if (!retainedDirectories.has(directory)) await removeTileSetDirectory(directory);
 }

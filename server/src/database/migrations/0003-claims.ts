@@ -64,6 +64,8 @@ export const claimsMigration = `
     cell_keys integer[] not null,
     geometry geometry(Geometry, 4326) not null
   );
+  create index title_records_reduction_index on title_records (province, to_date)
+    where end_reason = 'reduced';
   create index title_records_geometry_index on title_records using gist (geometry);
   create index title_records_tenure_index on title_records (province, tenure_id);
 `;

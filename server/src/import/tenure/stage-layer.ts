@@ -3,7 +3,7 @@ import type { TenureSource } from '../../sources/source-definition';
 import type { CopyRow } from '../copy-format';
 import { assertArchivesInOrder, assertImportDateInOrder } from '../data-date-guard';
 import {
-  assertRowCountKept,
+  assertRowCountStable,
   BrokenRowCounter,
   describeFailure,
   ImportRejectedError,
@@ -114,7 +114,7 @@ function sumRows(counts: SourceRowCount[], isIncluded: (id: string | null) => bo
   return counts.reduce((sum, count) => sum + (isIncluded(count.sourceId) ? count.rowCount : 0), 0);
 }
 
-function assertTitlesKept(
+function assertTitleCountsStable(
   { layerId, sources, unreadSourceIds }: TenureLayer,
   listedCounts: SourceRowCount[],
   stagedCounts: SourceRowCount[],
@@ -126,10 +126,10 @@ function assertTitlesKept(
   const auxiliaryIds = sources.filter((source) => source.isAuxiliary).map((source) => source.id);
   const uncountedIds = [...unreadSourceIds, ...auxiliaryIds];
   const layerCounts = compareCounts((sourceId) => !uncountedIds.includes(sourceId ?? ''));
-  assertRowCountKept(layerId, layerCounts);
+  assertRowCountStable(layerId, layerCounts);
   for (const { id } of sources.filter((source) => !source.isAuxiliary)) {
     const sourceCounts = compareCounts((sourceId) => sourceId === id);
-    assertRowCountKept(id, sourceCounts, MAX_SOURCE_DECREASE_PERCENT);
+    assertRowCountStable(id, sourceCounts, MAX_SOURCE_DECREASE_PERCENT);
   }
   if (layerId === CLAIMS_LAYER_ID && layerCounts.rowCount === 0)
     throw new ImportRejectedError('The source lists no claims, so all ground would look open');
@@ -154,7 +154,7 @@ export async function stageLayer(
   if (!(request.allowRowCountDecrease && isLayerRequested(request, layer.layerId))) {
     await assertArchivesInOrder(database, stagedLayer.archives);
     const listedCounts = await countListedTitles(database, request.province, layer.layerId);
-    assertTitlesKept(stagedLayer, listedCounts, stagedCounts);
+    assertTitleCountsStable(stagedLayer, listedCounts, stagedCounts);
   }
   return { ...stagedLayer, rowCount: sumRows(stagedCounts, () => true) };
 }

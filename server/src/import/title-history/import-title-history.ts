@@ -3,7 +3,7 @@ import type { SourceContents } from '../../sources/read-source';
 import type { TitleHistorySource } from '../../sources/tenure/title-history-source';
 import type { CopyRow } from '../copy-format';
 import { assertImportDateInOrder } from '../data-date-guard';
-import { assertRowCountKept, BrokenRowCounter, describeFailure } from '../import-guard';
+import { assertRowCountStable, BrokenRowCounter, describeFailure } from '../import-guard';
 import { openSource, type ImportRequest } from '../import-request';
 import { avoidNestedLoops, withImportSession, type ImportSession } from '../import-session';
 import type { LayerImportResult } from '../layer-import-result';
@@ -67,7 +67,7 @@ async function refreshHistory(
 
   const brokenRowCount = await stageRevisions(session, request, source, rows);
   const rowCount = await stageLastRevisions(database);
-  if (!request.allowRowCountDecrease) assertRowCountKept(layerId, { previousRowCount, rowCount });
+  if (!request.allowRowCountDecrease) assertRowCountStable(layerId, { previousRowCount, rowCount });
   return database.transaction().execute(async (transaction) => {
     const hasChanged = await avoidNestedLoops(transaction, () =>
       replaceRegistryRecords(transaction, province),
