@@ -1,6 +1,6 @@
 import { toEpochDay } from '@mining-claims/core/time/calendar-date';
 import { expression } from '@mapbox/mapbox-gl-style-spec';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhone,
   insertClaims,
@@ -184,6 +184,14 @@ describe('the map', () => {
     expect(screen.getByText('Claims are out of date')).toBeOnTheScreen();
   });
 
+  test('tilts over raised terrain when a Pro user turns on 3D', async () => {
+    const { map } = await launchWithData({ user: 'pro' });
+
+    await press('3D view');
+
+    expect([map.props.content.terrainSourceId, map.camera.pitch]).toEqual(['terrain-3d', 60]);
+  });
+
   test('opens an occurrence with its labelled values', async () => {
     const { map } = await launchWithData({
       features: [buildFeature({ commodities: ['Gold', 'Silver'] })],
@@ -206,6 +214,27 @@ describe('the Layers sheet', () => {
 
     await waitFor(() =>
       expect(Object.keys(map.props.content.sources)).toEqual(['claims', 'staking-grid']),
+    );
+  });
+
+  test('turns on the layers of a preset', async () => {
+    await launchWithData();
+    await press('Layers');
+
+    await press('Geology view');
+
+    expect(screen.getByRole('switch', { name: /^Bedrock/ })).toBeChecked();
+  });
+
+  test('applies a layer’s opacity to the map', async () => {
+    const { map } = await launchWithData();
+    await press('Layers');
+    await press('Claims legend');
+
+    fireEvent(screen.getByLabelText('Claims opacity'), 'valueChange', 50);
+
+    await waitFor(() =>
+      expect(findStyleLayer(map, 'claims-outline').paint['line-opacity']).toBe(0.5),
     );
   });
 
@@ -262,6 +291,14 @@ describe('the field tools', () => {
     await press('Tools');
 
     await waitFor(() => expect(phone.services.location.countWatchers()).toBe(0));
+  });
+
+  test('turn the map with the compass on a second press of the GPS button', async () => {
+    const { map } = await locateAt({ ...TEST_POINTS.ON, accuracyMetres: 5 });
+
+    await press('Turn the map with me');
+
+    await waitFor(() => expect(map.camera).toMatchObject({ centre: TEST_POINTS.ON, heading: 30 }));
   });
 
   test('explain a denied location permission', async () => {
