@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -34,4 +36,6 @@ export default {
   globalSetup: '<rootDir>/test/support/jest-global-setup.cjs',
   globalTeardown: '<rootDir>/test/support/jest-global-teardown.cjs',
   testTimeout: 120_000,
+  // Jest would otherwise leave one core idle.
+  maxWorkers: Math.min(availableParallelism(), 4),
 };

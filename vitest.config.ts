@@ -1,8 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Tests that render the app (app/**, and *.test.tsx under test/) run in Jest: see jest.config.js.
 export default defineConfig({
   test: {
+    // The default leaves one core idle. More than four would exhaust PostgreSQL's default connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {
