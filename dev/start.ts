@@ -85,18 +85,14 @@ async function start(): Promise<void> {
     : sampleDatabaseUrl;
   await ensureDatabase(databaseUrl);
 
-  console.log('Starting Metro for the preview and for the phone…');
+  console.log('Building the preview…');
   await copyPreviewVendorFiles();
   startMetro(
     PREVIEW_DIRECTORY,
     ['--web', '--localhost', '--port', String(PREVIEW_PORT)],
     localApiUrl,
   );
-  startMetro(
-    path.join(ROOT_DIRECTORY, 'dev/native'),
-    ['--dev-client', '--port', String(METRO_PORT)],
-    phoneApiUrl,
-  );
+
   const previewBundle = buildPreviewBundle();
 
   const dataDirectory = path.join(ROOT_DIRECTORY, '.data', isLive ? 'live' : 'sample');
@@ -117,6 +113,12 @@ async function start(): Promise<void> {
   const data = server.loadData();
   // A live import takes hours, and the map fills in as it goes.
   await Promise.all([previewBundle, isLive ? null : data]);
+  // Last, so that it takes no processor time from the preview.
+  startMetro(
+    path.join(ROOT_DIRECTORY, 'dev/native'),
+    ['--dev-client', '--port', String(METRO_PORT)],
+    phoneApiUrl,
+  );
   printInstructions();
   await data;
 }

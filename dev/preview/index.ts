@@ -4,6 +4,6 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createPreviewServices } from './src/create-preview-services';
 
-const services = createPreviewServices();
-
-registerRootComponent(() => createElement(App, { services }));
+void createPreviewServices().then((services) =>
+  registerRootComponent(() => createElement(App, { services })),
+);

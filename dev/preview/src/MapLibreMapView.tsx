@@ -1,6 +1,6 @@
 import type { MapViewProps, Viewport } from '@mining-claims/app/src/platform/map-view';
 import { Asset } from 'expo-asset';
-import * as maplibre from 'maplibre-gl';
+import type * as MapLibre from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import {
   useEffect,
@@ -15,15 +15,13 @@ import { toMapLibreStyle } from './to-maplibre-style';
 declare global {
   interface Window {
     /** Lets a screenshot scene or an end-to-end test inspect and move the map. */
-    map?: maplibre.Map;
+    map?: MapLibre.Map;
   }
 }
 
 const IMAGE_PIXEL_RATIO = 3;
 
-maplibre.setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
-
-function readViewport(map: maplibre.Map): Viewport {
+function readViewport(map: MapLibre.Map): Viewport {
   const { lat, lng } = map.getCenter();
   const bounds = map.getBounds();
   return {
@@ -35,14 +33,16 @@ function readViewport(map: maplibre.Map): Viewport {
   };
 }
 
+type MapLibreMapViewProps = MapViewProps & { maplibre: typeof MapLibre };
+
 /** The preview's `MapView`. A right click stands in for a long press. */
-export function MapLibreMapView({ ref, ...props }: MapViewProps): ReactNode {
+export function MapLibreMapView({ ref, ...props }: MapLibreMapViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
-  const [loadedMap, setLoadedMap] = useState<maplibre.Map | null>(null);
+  const [loadedMap, setLoadedMap] = useState<MapLibre.Map | null>(null);
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
-    const { initialCamera, images } = getProps();
+    const { maplibre, initialCamera, images } = getProps();
     const map = new maplibre.Map({
       container: containerRef.current as HTMLElement,
       style: { version: 8, sources: {}, layers: [] },

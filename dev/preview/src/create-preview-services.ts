@@ -8,7 +8,7 @@ import { createBrowserPackStorage } from './browser-pack-storage';
 import { createBrowserPhotoPicker } from './browser-photo-picker';
 import { createBrowserSqlite } from './browser-sqlite';
 import { browserSystem } from './browser-system';
-import { MapLibreMapView } from './MapLibreMapView';
+import { loadMapView } from './load-map-view';
 
 declare global {
   interface Window {
@@ -18,7 +18,7 @@ declare global {
 }
 
 /** The page's query string may set `api` (the server's origin), `now` (a fixed instant) and `offline`. */
-export function createPreviewServices(): PlatformServices {
+export async function createPreviewServices(): Promise<PlatformServices> {
   const query = new URLSearchParams(location.search);
   const fixedInstant = query.get('now');
   const apiUrl = query.get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -32,7 +32,7 @@ export function createPreviewServices(): PlatformServices {
   const storage = createKeyValueStorage(localStorage);
   return {
     ...standIns,
-    MapView: MapLibreMapView,
+    MapView: await loadMapView(),
     hasMapboxStyles: false,
     system: browserSystem,
     settingsStorage: storage,
