@@ -52,6 +52,9 @@ const useStyles = createUseStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: 14, backgroundColor: colors.surfaceMuted },
   target: { flex: 1, minHeight: TOUCH_TARGET, padding: SPACING.xs },
   segment: { flex: 1, justifyContent: 'center', borderRadius: 10 },
-  selected: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(10, 16, 13, 0.16)' },
+  selected: {
+    backgroundColor: colors.surface,
+    boxShadow: '0 1px 3px rgba(10, 16, 13, 0.16), 0 0 0 1px rgba(255, 255, 255, 0.24)',
+  },
   label: { fontSize: 14 },
 }));
