@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { useFollowMode } from '../field-tools/use-follow-mode';
 import { usePositionOverlay } from '../field-tools/use-position-overlay';
 import { layerChoicesAtom } from '../layers/layer-settings';
 import { PANELS } from '../navigation/panels';
+import { probeServer } from '../offline/server-speed';
 import type { MapViewHandle } from '../platform/map-view';
 import { SavedItemsOverlay } from '../saved-items/SavedItemsOverlay';
 import { useProvince } from '../state/province';
@@ -38,6 +39,7 @@ const TOOL_BAR_HEIGHT = 60;
 
 function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
   const { MapView } = useServices();
+  const store = useStore();
   const province = useProvince();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -63,7 +65,7 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
   useEffect(() => setHasTileError(false), [isOnline, layerChoices]);
 
   function retry(): void {
-    layers.reloadLayerList();
+    void probeServer(store).then(layers.reloadLayerList);
     onReload();
   }
 

@@ -1,8 +1,7 @@
 import type { PackStorage } from '@mining-claims/app/src/platform/pack-storage';
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import * as maplibre from 'maplibre-gl';
-import type { BaseStandIns } from '../../stand-ins/create-base-stand-ins';
+import type * as MapLibre from 'maplibre-gl';
 import {
   deleteBrowserFile,
   listBrowserFiles,
@@ -22,7 +21,7 @@ async function readFile(path: string): Promise<Blob> {
   return (await readBrowserFile(path)) ?? new Blob();
 }
 
-export const createBrowserPackStorage: (standIns: BaseStandIns) => PackStorage = () => {
+export function createBrowserPackStorage(maplibre: typeof MapLibre): PackStorage {
   // MapLibre draws an empty image as a transparent tile.
   maplibre.addProtocol(PROTOCOL, async ({ url }) => ({
     data: await (await readFile(url)).arrayBuffer(),
@@ -46,4 +45,4 @@ export const createBrowserPackStorage: (standIns: BaseStandIns) => PackStorage =
     },
     deleteFile: (fileName) => deleteBrowserFile(getPath(fileName)),
   };
-};
+}

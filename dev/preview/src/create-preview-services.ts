@@ -1,4 +1,5 @@
 import type { PlatformServices } from '@mining-claims/app/src/platform/platform-services';
+import { createElement } from 'react';
 import { createBaseStandIns, type BaseStandIns } from '../../stand-ins/create-base-stand-ins';
 import { createDevClock } from '../../stand-ins/dev-clock';
 import { createFakeClock } from '../../stand-ins/fake-clock';
@@ -8,7 +9,8 @@ import { createBrowserPackStorage } from './browser-pack-storage';
 import { createBrowserPhotoPicker } from './browser-photo-picker';
 import { createBrowserSqlite } from './browser-sqlite';
 import { browserSystem } from './browser-system';
-import { loadMapView } from './load-map-view';
+import { loadMapLibre } from './load-maplibre';
+import { MapLibreMapView } from './MapLibreMapView';
 
 declare global {
   interface Window {
@@ -29,10 +31,11 @@ export async function createPreviewServices(): Promise<PlatformServices> {
   addEventListener('offline', () => standIns.connectivity.update({ isOnline: false }));
   window.standIns = standIns;
 
+  const maplibre = await loadMapLibre();
   const storage = createKeyValueStorage(localStorage);
   return {
     ...standIns,
-    MapView: await loadMapView(),
+    MapView: (props) => createElement(MapLibreMapView, { ...props, maplibre }),
     hasMapboxStyles: false,
     system: browserSystem,
     settingsStorage: storage,
@@ -40,6 +43,6 @@ export async function createPreviewServices(): Promise<PlatformServices> {
     sqlite: createBrowserSqlite(standIns),
     fileStorage: createBrowserFileStorage(standIns),
     photoPicker: createBrowserPhotoPicker(standIns),
-    packStorage: createBrowserPackStorage(standIns),
+    packStorage: createBrowserPackStorage(maplibre),
   };
 }

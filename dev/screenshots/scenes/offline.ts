@@ -83,6 +83,8 @@ export const scenes: Scene[] = [
       await page.getByText('Ready offline').waitFor();
       await press('Add a LiDAR area');
       await moveMap(TIMMINS, 9);
+      // The fake registries render the hillshade in the API's process, which can make the API look slow.
+      await page.getByText('No server').waitFor({ state: 'hidden' });
       await capture('lidar-too-large');
       await moveMap(TIMMINS, 13.5);
       await page
