@@ -1,5 +1,4 @@
 import type { FileStorage } from '@mining-claims/app/src/platform/file-storage';
-import type { BaseStandIns } from '../../stand-ins/create-base-stand-ins';
 import {
   deleteBrowserFile,
   listBrowserFiles,
@@ -7,7 +6,7 @@ import {
   writeBrowserFile,
 } from './browser-files';
 
-export const createBrowserFileStorage: (standIns: BaseStandIns) => FileStorage = () => ({
+export const browserFileStorage: FileStorage = {
   async findUri(path) {
     const file = await readBrowserFile(path);
     return file && URL.createObjectURL(file);
@@ -21,5 +20,7 @@ export const createBrowserFileStorage: (standIns: BaseStandIns) => FileStorage =
     writeBrowserFile(path, await (await fetch(sourceUri)).blob()),
   listFiles: listBrowserFiles,
   deleteFile: deleteBrowserFile,
-  writeCacheFile: async (_fileName, content) => URL.createObjectURL(new Blob([content.slice()])),
-});
+  // The fragment carries the file's name to the download.
+  writeCacheFile: async (fileName, content) =>
+    `${URL.createObjectURL(new Blob([content.slice()]))}#${fileName}`,
+};

@@ -1,5 +1,4 @@
 import type { PhotoPicker } from '@mining-claims/app/src/platform/photo-picker';
-import type { BaseStandIns } from '../../stand-ins/create-base-stand-ins';
 
 const WIDTH = 1200;
 const HEIGHT = 900;
@@ -43,7 +42,7 @@ async function drawSamplePhoto(hue: number): Promise<string> {
 }
 
 /** Each pick returns one drawing of a quartz vein in rock. */
-export const createBrowserPhotoPicker: (standIns: BaseStandIns) => PhotoPicker = () => {
+export function createBrowserPhotoPicker(): PhotoPicker {
   let pickCount = 0;
   return {
     pickPhotos: async () => ({
@@ -52,4 +51,4 @@ export const createBrowserPhotoPicker: (standIns: BaseStandIns) => PhotoPicker =
     }),
     recoverPhotos: async () => [],
   };
-};
+}

@@ -1,6 +1,5 @@
 import type { Sqlite, SqliteDatabase } from '@mining-claims/app/src/platform/sqlite';
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import type { BaseStandIns } from '../../stand-ins/create-base-stand-ins';
 import { readBrowserFile, writeBrowserFile } from './browser-files';
 
 // Metro cannot bundle sqlite-wasm, so the browser loads it from the public directory.
@@ -45,10 +44,10 @@ async function openDatabaseFile(sqlite3: Sqlite3Static, path: string): Promise<S
   };
 }
 
-export const createBrowserSqlite: (standIns: BaseStandIns) => Sqlite = () => {
+export function createBrowserSqlite(): Sqlite {
   let sqlite3: Promise<Sqlite3Static> | undefined;
   return {
     openDatabase: async (name, directory = 'databases') =>
       openDatabaseFile(await (sqlite3 ??= loadSqlite()), `${directory}/${name}`),
   };
-};
+}

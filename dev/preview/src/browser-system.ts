@@ -3,7 +3,8 @@ import type { SystemService } from '@mining-claims/app/src/platform/system';
 export const browserSystem: SystemService = {
   shareText: (text) => navigator.clipboard.writeText(text),
   async shareFile({ uri }) {
-    Object.assign(document.createElement('a'), { href: uri, download: '' }).click();
+    const [href, fileName = ''] = uri.split('#');
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
   copyText: (text) => navigator.clipboard.writeText(text),
   async openUrl(url) {

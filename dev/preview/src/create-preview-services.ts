@@ -4,7 +4,7 @@ import { createBaseStandIns, type BaseStandIns } from '../../stand-ins/create-ba
 import { createDevClock } from '../../stand-ins/dev-clock';
 import { createFakeClock } from '../../stand-ins/fake-clock';
 import { createKeyValueStorage } from '../../stand-ins/key-value-storage';
-import { createBrowserFileStorage } from './browser-file-storage';
+import { browserFileStorage } from './browser-file-storage';
 import { createBrowserPackStorage } from './browser-pack-storage';
 import { createBrowserPhotoPicker } from './browser-photo-picker';
 import { createBrowserSqlite } from './browser-sqlite';
@@ -40,9 +40,9 @@ export async function createPreviewServices(): Promise<PlatformServices> {
     system: browserSystem,
     settingsStorage: storage,
     secureStorage: storage,
-    sqlite: createBrowserSqlite(standIns),
-    fileStorage: createBrowserFileStorage(standIns),
-    photoPicker: createBrowserPhotoPicker(standIns),
+    sqlite: createBrowserSqlite(),
+    fileStorage: browserFileStorage,
+    photoPicker: createBrowserPhotoPicker(),
     packStorage: createBrowserPackStorage(maplibre),
   };
 }
