@@ -96,6 +96,7 @@ describe('the generated native projects', () => {
       'READ_CALENDAR',
       'VIBRATE',
       'WRITE_CALENDAR',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 
