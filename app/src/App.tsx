@@ -45,7 +45,7 @@ export function App({ services }: { services: PlatformServices }): ReactNode {
   const areFontsReady = useAppFonts();
   const [startup, setStartup] = useState<Startup>({ state: 'loading' });
 
-  const start = useCallback(() => {
+  const startApp = useCallback(() => {
     createAppStore(services).then(
       (store) => setStartup({ state: 'ready', store }),
       (error: unknown) => {
@@ -54,7 +54,7 @@ export function App({ services }: { services: PlatformServices }): ReactNode {
       },
     );
   }, [services]);
-  useEffect(start, [start]);
+  useEffect(startApp, [startApp]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
@@ -67,7 +67,7 @@ export function App({ services }: { services: PlatformServices }): ReactNode {
             tone="warning"
             title="Couldn’t open your data"
             message="Nothing was deleted. Check that the phone has free space, then try again."
-            action={{ label: 'Try again', onPress: start }}
+            action={{ label: 'Try again', onPress: startApp }}
           />
         )}
       </SafeAreaProvider>

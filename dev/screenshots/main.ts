@@ -5,7 +5,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 import { ROOT_DIRECTORY } from '../expo-cli';
 import { startLoopbackServer } from '../server/start-loopback-server';
-import { setLargeText } from './large-text';
+import { applyFontScale, resetFontScale } from './font-scale';
 import { openScene, PHONE_SIZE, waitUntilSettled } from './open-scene';
 import { startPreviewSite } from './preview-site';
 import { createSampleBackend } from './sample-backend';
@@ -14,6 +14,7 @@ import type { Scene } from './scene';
 const SCENE_DIRECTORY = path.join(import.meta.dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const NARROW_SIZE = { width: 320, height: 568 };
+const LARGE_FONT_SCALE = 2;
 
 const VARIANTS = [
   { name: 'light', colorScheme: 'light', size: PHONE_SIZE },
@@ -70,13 +71,13 @@ async function captureVariants(page: Page, name: string): Promise<void> {
   for (const variant of variants) {
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.setViewportSize(variant.size);
-    await setLargeText(page, variant.name === 'large-text');
+    await applyFontScale(page, variant.name === 'large-text' ? LARGE_FONT_SCALE : 1);
     await waitUntilSettled(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`) });
     if (variant.name === variant.colorScheme)
       await checkAccessibility(page, `${variant.name}/${name}`);
+    await resetFontScale(page);
   }
-  await setLargeText(page, false);
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(PHONE_SIZE);
   console.log(`Captured ${name}`);

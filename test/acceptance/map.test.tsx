@@ -1,37 +1,9 @@
 import { toEpochDay } from '@mining-claims/core/time/calendar-date';
 import { expression } from '@mapbox/mapbox-gl-style-spec';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  createPhone,
-  insertClaims,
-  insertFeatures,
-  launchApp,
-  loadNodeModule,
-  markLayerLoaded,
-  press,
-  startBackend,
-} from '../support/app-harness';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createPhone, launchApp, press, startBackend } from '../support/app-harness';
+import { launchWithData } from '../support/map-flows';
 import { buildClaim, buildFeature, TEST_POINTS } from '../support/records';
-
-const { buildTiles } = loadNodeModule('server/src/tiles/build-tiles.ts');
-
-async function launchWithData({
-  claims = [buildClaim()],
-  features = [],
-  province = 'ON',
-  user = null,
-  prepare = async () => {},
-} = {}) {
-  const backend = await startBackend();
-  await insertClaims(backend, claims);
-  if (features.length > 0) await insertFeatures(backend, features);
-  await prepare(backend);
-  await buildTiles(backend, province);
-  const phone = await createPhone(backend, { province, user });
-  await launchApp(phone);
-  await screen.findByText(/^Claims updated/);
-  return { backend, phone, map: phone.map };
-}
 
 function findStyleLayer(map, layerId) {
   return map.props.content.layers.find(({ id }) => id === layerId);
@@ -172,6 +144,43 @@ describe('the map', () => {
     expect(screen.getByText('Map data unavailable')).toBeOnTheScreen();
   });
 
+  test('says that a part is missing when a tile fails while the server answers', async () => {
+    const { map } = await launchWithData();
+
+    await act(async () => map.props.onLoadError());
+
+    expect(screen.getByText('Part of the map didn’t load')).toBeOnTheScreen();
+  });
+
+  test('stops warning of a failed tile once a layer is turned off', async () => {
+    const { map } = await launchWithData({ features: [buildFeature()] });
+    await act(async () => map.props.onLoadError());
+
+    await press('Layers');
+    await press('Mineral occurrences');
+
+    expect(screen.queryByText('Part of the map didn’t load')).toBeNull();
+  });
+
+  test('keeps the open tool when it is reloaded after a failed tile', async () => {
+    const { map } = await launchWithData();
+    await press('Measure');
+    await press('Area');
+    await act(async () => map.props.onLoadError());
+
+    await press('Retry');
+
+    expect(screen.getByRole('radio', { name: 'Area' })).toBeChecked();
+  });
+
+  test('says that it is still loading while tiles are outstanding', async () => {
+    const { map } = await launchWithData();
+
+    await map.panWithoutIdle(TEST_POINTS.ON);
+
+    expect(await screen.findByText('Still loading')).toBeOnTheScreen();
+  });
+
   test('says that claims are not loaded in a province without an import', async () => {
     await launchApp(await createPhone(await startBackend()));
 
@@ -259,73 +268,5 @@ describe('the Layers sheet', () => {
     expect(screen.getByRole('button', { name: 'Aeromagnetics legend' })).toHaveTextContent(
       /Needs connection/,
     );
-  });
-});
-
-describe('the field tools', () => {
-  async function locateAt(position) {
-    const context = await launchWithData({
-      prepare: (backend) => markLayerLoaded(backend, 'ON', 'patents-leases'),
-    });
-    context.phone.services.location.position = position;
-    await press('Show my position');
-    return context;
-  }
-
-  test('name the claim and holder under the GPS position', async () => {
-    await locateAt({ ...TEST_POINTS.ON, accuracyMetres: 5 });
-
-    expect(await screen.findByText('Mining claim 612847 · Sample Minerals Ltd.')).toBeOnTheScreen();
-  });
-
-  test('cannot tell when the boundary is closer than the GPS accuracy', async () => {
-    await locateAt({ lat: 48.5001, lon: -81.328, accuracyMetres: 20 });
-
-    expect(await screen.findByText('Can’t tell whose ground this is')).toBeOnTheScreen();
-  });
-
-  test('stop reading the location when the map leaves the screen', async () => {
-    const { phone } = await locateAt({ ...TEST_POINTS.ON, accuracyMetres: 5 });
-    await screen.findByText(/GPS ±5 m/);
-
-    await press('Tools');
-
-    await waitFor(() => expect(phone.services.location.countWatchers()).toBe(0));
-  });
-
-  test('turn the map with the compass on a second press of the GPS button', async () => {
-    const { map } = await locateAt({ ...TEST_POINTS.ON, accuracyMetres: 5 });
-
-    await press('Turn the map with me');
-
-    await waitFor(() => expect(map.camera).toMatchObject({ centre: TEST_POINTS.ON, heading: 30 }));
-  });
-
-  test('explain a denied location permission', async () => {
-    const { phone } = await launchWithData();
-    phone.services.location.permission = 'denied';
-
-    await press('Show my position');
-
-    expect(await screen.findByText('Location is off')).toBeOnTheScreen();
-  });
-
-  test('copy the position in UTM', async () => {
-    const { phone } = await locateAt({ lat: 48.51, lon: -81.33, accuracyMetres: 5 });
-
-    await press(/^Copy your position/);
-
-    expect(phone.services.system.copyText).toHaveBeenCalledWith('17U 475627 5373040');
-  });
-
-  test('measure a line to the crosshair', async () => {
-    const { map } = await launchWithData();
-    await press('Measure');
-    await map.panTo({ lat: 48.51, lon: -81.33 }, 12);
-    await press('Add point');
-
-    await map.panTo({ lat: 48.51, lon: -81.3 });
-
-    expect(screen.getByText('2.2 km')).toBeOnTheScreen();
   });
 });

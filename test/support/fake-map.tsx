@@ -54,6 +54,10 @@ export function createFakeMap() {
     longPress: (point) => act(async () => map.props.onLongPress(point)),
 
     panTo: (centre, zoom = map.camera.zoom) => act(async () => setCamera({ centre, zoom }, true)),
+
+    /** Pans to ground whose tiles never arrive. */
+    panWithoutIdle: (centre) =>
+      act(async () => map.props.onCameraChange(toViewport({ ...map.camera, centre }), true)),
   };
   return map;
 }

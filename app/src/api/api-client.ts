@@ -73,10 +73,10 @@ export function createApiClient(
   ): Promise<{ status: number; content: unknown }> {
     const { method = 'GET', query, body, file, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
     const controller = new AbortController();
-    const abort = (): void => controller.abort();
-    const timeout = setTimeout(abort, timeoutMs);
-    if (signal?.aborted) abort();
-    signal?.addEventListener('abort', abort);
+    const abortRequest = (): void => controller.abort();
+    const timeout = setTimeout(abortRequest, timeoutMs);
+    if (signal?.aborted) abortRequest();
+    signal?.addEventListener('abort', abortRequest);
     const headers = { ...options.headers };
     if (token !== null) headers.authorization = `Bearer ${token}`;
     if (body !== undefined) headers['content-type'] = 'application/json';
@@ -94,7 +94,7 @@ export function createApiClient(
       throw new NetworkError(`${method} ${path} got no readable response`, { cause });
     } finally {
       clearTimeout(timeout);
-      signal?.removeEventListener('abort', abort);
+      signal?.removeEventListener('abort', abortRequest);
     }
   }
 

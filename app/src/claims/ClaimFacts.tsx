@@ -114,6 +114,9 @@ export function ClaimFacts({
             )
           }
         />
+        {claim.isHeld && claim.registryStatus && (
+          <ValueRow label="Registry status" value={claim.registryStatus} />
+        )}
         {courseText && <ValueRow label="From you" value={courseText} />}
       </Section>
       {isCellListOpen && (

@@ -52,9 +52,8 @@ function ClaimDetails({ claim }: { claim: Claim }): ReactNode {
 
   return (
     <>
-      <Row gap="sm" isWrapping>
+      <Row>
         <Badge icon={Clock} tone={STATUS_TONES[status]} label={statusText} />
-        {isHeld && claim.registryStatus && <Badge label={`Registry: ${claim.registryStatus}`} />}
       </Row>
       {hasTimeline && (
         <ClaimTimeline

@@ -55,7 +55,7 @@ export function GroundStatusLine({ position }: { position: GpsPosition }): React
       detail={detail}
       action={
         tenureId && tone === 'info'
-          ? { label: 'Open', onPress: () => openPanel('Claim', { tenureId }) }
+          ? { label: 'View', onPress: () => openPanel('Claim', { tenureId }) }
           : undefined
       }
     />

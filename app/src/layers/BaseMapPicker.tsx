@@ -81,14 +81,14 @@ export function BaseMapPicker(): ReactNode {
         const { label, drawing } = THUMBNAILS[baseMap];
         const isSelected = baseMap === getAllowedBaseMap(chosenBaseMap, isPro);
         const isLocked = getAllowedBaseMap(baseMap, isPro) !== baseMap;
-        const select = (): void => void setBaseMap(baseMap);
+        const selectBaseMap = (): void => void setBaseMap(baseMap);
         return (
           <Touchable
             key={baseMap}
             role="radio"
             aria-label={label}
             aria-checked={isSelected}
-            onPress={isLocked ? () => runWithPro('terrain', select) : select}
+            onPress={isLocked ? () => runWithPro('terrain', selectBaseMap) : selectBaseMap}
             style={styles.option}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
@@ -102,14 +102,16 @@ export function BaseMapPicker(): ReactNode {
                 >
                   {drawing}
                 </Svg>
+                {isLocked && (
+                  <View style={styles.lock}>
+                    <ProBadge />
+                  </View>
+                )}
               </View>
             </View>
-            <Row gap="xs" justify="center" isWrapping>
-              <Text variant="caption" weight={isSelected ? 'semibold' : 'medium'}>
-                {label}
-              </Text>
-              {isLocked && <ProBadge />}
-            </Row>
+            <Text variant="caption" weight={isSelected ? 'semibold' : 'medium'} align="center">
+              {label}
+            </Text>
           </Touchable>
         );
       })}
@@ -121,5 +123,6 @@ const useStyles = createUseStyles((colors) => ({
   option: { flex: 1, gap: SPACING.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.card, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
+  lock: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
   thumbnail: { borderRadius: RADIUS.control, overflow: 'hidden' },
 }));

@@ -53,10 +53,10 @@ export function SymbolGlyph({ layer, category }: LayerSymbolProps): ReactNode {
   const color =
     (category === undefined ? classes[0] : findLegendClass(layer, category))?.color ??
     colors.textSecondary;
-  const drawLine = (d: string, stroke: string, strokeWidth = 1.5): ReactNode => (
+  const renderLine = (d: string, stroke: string, strokeWidth = 1.5): ReactNode => (
     <Path d={d} stroke={stroke} strokeWidth={strokeWidth} strokeLinejoin="round" fill="none" />
   );
-  const frame = (content: ReactNode): ReactNode => (
+  const renderSvg = (content: ReactNode): ReactNode => (
     <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE} aria-hidden>
       {content}
     </Svg>
@@ -72,15 +72,17 @@ export function SymbolGlyph({ layer, category }: LayerSymbolProps): ReactNode {
     case 'area':
       if (symbol.fill !== 'solid' || category !== undefined || classes.length < BANDS.length)
         return <AreaSwatch color={color} fill={symbol.fill} />;
-      return frame(BANDS.map((d, index) => <Path key={d} d={d} fill={classes[index]?.color} />));
+      return renderSvg(
+        BANDS.map((d, index) => <Path key={d} d={d} fill={classes[index]?.color} />),
+      );
     case 'point':
-      return frame(
+      return renderSvg(
         buildSymbolPaths(symbol.shape, color).map((path, index) => (
           <Path key={index} {...path} strokeLinecap="round" strokeLinejoin="round" />
         )),
       );
     case 'line':
-      return frame(
+      return renderSvg(
         <Path
           d="M2 19Q9 16 12 12T22 5"
           stroke={color}
@@ -90,7 +92,7 @@ export function SymbolGlyph({ layer, category }: LayerSymbolProps): ReactNode {
         />,
       );
     case 'raster':
-      return frame(
+      return renderSvg(
         symbol.ramp.map((rampColor, index) => (
           <Rect
             key={index}
@@ -103,32 +105,32 @@ export function SymbolGlyph({ layer, category }: LayerSymbolProps): ReactNode {
         )),
       );
     case 'heatmap':
-      return frame(
+      return renderSvg(
         HEATMAP_RAMP.map((rampColor, index) => (
           <Circle key={rampColor} cx={12} cy={12} r={10 - 3 * index} fill={rampColor} />
         )),
       );
     case 'grid':
-      return frame(drawLine(`${SQUARE_PATH}M9 3V21M15 3V21M3 9H21M3 15H21`, color));
+      return renderSvg(renderLine(`${SQUARE_PATH}M9 3V21M15 3V21M3 9H21M3 15H21`, color));
     case 'contours':
-      return frame(
-        drawLine(
+      return renderSvg(
+        renderLine(
           'M3 14C3 6 10 3 15 4S23 13 19 18 3 22 3 14zM8 13C8 9 12 8 14 8.5S18 13 15.5 15 8 17 8 13z',
           CONTOUR_COLOR,
         ),
       );
     case 'hillshade':
-      return frame(
+      return renderSvg(
         <>
-          {drawLine('M2 20L10 5L15 14L17 11L22 20z', color)}
+          {renderLine('M2 20L10 5L15 14L17 11L22 20z', color)}
           <Path d="M10 5L18 20H11z" fill={color} />
         </>,
       );
     case 'terrain':
-      return frame(drawLine('M12 3L21 8V16L12 21L3 16V8zM3 8L12 13L21 8M12 13V21', color));
+      return renderSvg(renderLine('M12 3L21 8V16L12 21L3 16V8zM3 8L12 13L21 8M12 13V21', color));
     case 'labels':
-      return frame(
-        drawLine(
+      return renderSvg(
+        renderLine(
           'M12 21C7 15 5.5 12.5 5.5 9.5a6.5 6.5 0 0 1 13 0C18.5 12.5 17 15 12 21zM12 7.5a2 2 0 1 0 0.01 0z',
           color,
           1.8,

@@ -122,7 +122,7 @@ export function AddButton(): ReactNode {
             <ListRow
               icon={NotebookPen}
               title="New note"
-              subtitle="Where you stand, or anywhere on the map"
+              subtitle="Where you stand, or anywhere"
               onPress={closeMenuAnd(() => openPanel('NewNote', undefined))}
             />
             <ListRow

@@ -1,8 +1,8 @@
 import { useAtomValue, useStore } from 'jotai';
-import { useMemo, type ReactNode, type RefObject } from 'react';
+import { useMemo, useState, type ReactNode, type RefObject } from 'react';
 import { MAP_IMAGES } from '../../assets/map-images';
 import { useTileToken } from '../account/use-tile-token';
-import type { MapViewComponent, MapViewHandle, Viewport } from '../platform/map-view';
+import type { MapViewComponent, MapViewHandle } from '../platform/map-view';
 import { useServices } from '../state/services';
 import { sheetHeightAtom } from './map-camera';
 import { overlaysAtom, pressListenerAtom } from './map-overlays';
@@ -10,16 +10,17 @@ import { useMapPanels } from './map-panels';
 import type { CameraControl } from './use-camera-control';
 import type { MapLayers } from './use-map-layers';
 import { useRecordPress } from './use-record-press';
+import type { TileLoading } from './use-tile-loading';
 
 interface MapCanvasProps {
   MapView: MapViewComponent;
   mapRef: RefObject<MapViewHandle | null>;
   layers: MapLayers;
   camera: CameraControl;
+  tileLoading: TileLoading;
   isToolOpen: boolean;
   onGesture(): void;
-  onIdle(viewport: Viewport): void;
-  onLoadError(): void;
+  onIdle(): void;
 }
 
 /** The map itself: the catalog's layers, the overlays above them, and what a tap does. */
@@ -28,10 +29,10 @@ export function MapCanvas({
   mapRef,
   layers,
   camera,
+  tileLoading,
   isToolOpen,
   onGesture,
   onIdle,
-  onLoadError,
 }: MapCanvasProps): ReactNode {
   const store = useStore();
   const { apiUrl, system } = useServices();
@@ -39,6 +40,7 @@ export function MapCanvas({
   const tileToken = useTileToken();
   const overlaysById = useAtomValue(overlaysAtom);
   const sheetHeight = useAtomValue(sheetHeightAtom);
+  const [initialCamera] = useState(camera.getInitialCamera);
   const openRecordAt = useRecordPress(mapRef, layers, camera.moveCamera);
 
   const content = useMemo(() => {
@@ -59,16 +61,21 @@ export function MapCanvas({
       baseStyleUrl={layers.baseStyleUrl}
       content={content}
       images={MAP_IMAGES}
-      initialCamera={camera.initialCamera}
+      initialCamera={initialCamera}
       tileAuthorization={
         tileToken === null ? null : { urlPrefix: `${apiUrl}/tiles/pro/`, token: tileToken }
       }
       bottomInset={sheetHeight}
       onCameraChange={(viewport, isGesture) => {
         camera.handleCameraChange(viewport);
+        tileLoading.handleCameraChange();
         if (isGesture) onGesture();
       }}
-      onIdle={onIdle}
+      onIdle={(viewport) => {
+        camera.handleIdle(viewport);
+        tileLoading.handleIdle();
+        onIdle();
+      }}
       onPress={(point, screenPoint) => {
         const listener = store.get(pressListenerAtom);
         if (listener) listener.onPress(point);
@@ -79,7 +86,10 @@ export function MapCanvas({
         system.playSelectionHaptic();
         openPanel('WhatIsHere', { point });
       }}
-      onLoadError={onLoadError}
+      onLoadError={() => {
+        tileLoading.handleLoadError();
+        if (!layers.isServerUnavailable) layers.reloadLayerList();
+      }}
     />
   );
 }

@@ -3,20 +3,28 @@ import { useWindowDimensions } from 'react-native';
 import { AreaSwatch } from '../layers/LayerSymbol';
 import { CLOSED_TENURE_COLOR } from '../layers/symbol-shapes';
 import type { MapContent, MapViewHandle } from '../platform/map-view';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { CLAIM_COLORS, createUseStyles, FLOATING_SHADOW, SPACING } from '../ui/theme';
+import { CLAIM_COLORS, createUseStyles, FLOATING_SHADOW, RADIUS, SPACING } from '../ui/theme';
 
-/** An entry with a `styleLayerSuffix` is shown only while such a style layer draws something. */
-const ENTRIES: {
+interface LegendEntry {
   label: string;
   color: string;
   fill: 'solid' | 'hatch';
-  styleLayerSuffix?: string;
-}[] = [
+}
+
+/** Shown only while a style layer whose ID ends in `styleLayerSuffix` draws something. */
+interface ConditionalEntry extends LegendEntry {
+  styleLayerSuffix: string;
+}
+
+const EXPIRY_ENTRIES: LegendEntry[] = [
   { label: 'Active', color: CLAIM_COLORS.active, fill: 'solid' },
   { label: 'Within a year', color: CLAIM_COLORS.expiring_year, fill: 'solid' },
   { label: '90 days', color: CLAIM_COLORS.expiring_90, fill: 'solid' },
+];
+
+const CONDITIONAL_ENTRIES: ConditionalEntry[] = [
   { label: 'Past date', color: CLAIM_COLORS.expired, fill: 'solid', styleLayerSuffix: '-expired' },
   {
     label: 'Application',
@@ -26,6 +34,22 @@ const ENTRIES: {
   },
   { label: 'Closed', color: CLOSED_TENURE_COLOR, fill: 'hatch', styleLayerSuffix: '-hatch' },
 ];
+
+function LegendRow({ entries }: { entries: LegendEntry[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row isWrapping style={styles.row}>
+      {entries.map(({ label, color, fill }) => (
+        <Row key={label} gap="xs">
+          <AreaSwatch color={color} fill={fill} size={12} />
+          <Text variant="small" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
 
 interface MapLegendProps {
   mapRef: RefObject<MapViewHandle | null>;
@@ -40,32 +64,25 @@ export function MapLegend({ mapRef, content, idleCount }: MapLegendProps): React
   const [areEntriesInView, setAreEntriesInView] = useState<boolean[]>([]);
 
   useEffect(() => {
-    async function isEntryInView({ styleLayerSuffix }: (typeof ENTRIES)[number]): Promise<boolean> {
+    async function isEntryInView({ styleLayerSuffix }: ConditionalEntry): Promise<boolean> {
       const layerIds = content.layers
         .map(({ id }) => id)
-        .filter((id) => styleLayerSuffix && id.endsWith(styleLayerSuffix));
+        .filter((id) => id.endsWith(styleLayerSuffix));
       if (layerIds.length === 0 || !mapRef.current) return false;
       return (await mapRef.current.queryFeatures([0, 0, width, height], layerIds)).length > 0;
     }
     // A query fails while the style is loading. The next idle event repeats it.
-    Promise.all(ENTRIES.map(isEntryInView)).then(setAreEntriesInView, () =>
+    Promise.all(CONDITIONAL_ENTRIES.map(isEntryInView)).then(setAreEntriesInView, () =>
       setAreEntriesInView([]),
     );
   }, [mapRef, content, idleCount, width, height]);
 
+  const entriesInView = CONDITIONAL_ENTRIES.filter((_entry, index) => areEntriesInView[index]);
   return (
-    <Row isWrapping style={styles.legend}>
-      {ENTRIES.filter((entry, index) => !entry.styleLayerSuffix || areEntriesInView[index]).map(
-        ({ label, color, fill }) => (
-          <Row key={label} gap="xs">
-            <AreaSwatch color={color} fill={fill} size={13} />
-            <Text variant="small" maxFontSizeMultiplier={1.5} style={styles.label}>
-              {label}
-            </Text>
-          </Row>
-        ),
-      )}
-    </Row>
+    <Column gap="xs" style={styles.legend}>
+      <LegendRow entries={EXPIRY_ENTRIES} />
+      {entriesInView.length > 0 && <LegendRow entries={entriesInView} />}
+    </Column>
   );
 }
 
@@ -73,13 +90,12 @@ const useStyles = createUseStyles((colors) => ({
   legend: {
     ...FLOATING_SHADOW,
     alignSelf: 'flex-start',
-    columnGap: 10,
-    rowGap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
-    borderRadius: 16,
+    borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  label: { fontSize: 12, lineHeight: 16 },
+  row: { columnGap: SPACING.sm, rowGap: SPACING.xs },
 }));

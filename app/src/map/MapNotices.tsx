@@ -1,6 +1,7 @@
 import { formatDayAndMonth } from '@mining-claims/core/time/calendar-date';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -11,11 +12,20 @@ import { useProvince } from '../state/province';
 import { useIsOnline, useServices } from '../state/services';
 import { MapBanner } from './MapBanner';
 import type { MapLayers } from './use-map-layers';
+import type { TileLoading } from './use-tile-loading';
 
 const STALE_AFTER_MS = 36 * 3_600_000;
 
+const BLANK_GROUND_WARNING = 'Blank ground may be held.';
+
+interface DataNoticeProps {
+  layers: MapLayers;
+  tileState: TileLoading['state'];
+  onRetry(): void;
+}
+
 /** Says when blank ground on the map may not be blank on the registry. */
-export function DataNotice({ layers, onRetry }: { layers: MapLayers; onRetry(): void }): ReactNode {
+export function DataNotice({ layers, tileState, onRetry }: DataNoticeProps): ReactNode {
   const { clock } = useServices();
   const province = useProvince();
   const isOnline = useIsOnline();
@@ -25,7 +35,8 @@ export function DataNotice({ layers, onRetry }: { layers: MapLayers; onRetry(): 
     return (
       <MapBanner
         icon={CloudOff}
-        title={`${isOnline ? 'No server' : 'Offline'} · using ${province.name} pack from ${formatDayAndMonth(layers.packDate)}`}
+        title={isOnline ? 'Weak connection' : 'Offline'}
+        detail={`Using ${province.name} pack from ${formatDayAndMonth(layers.packDate)}`}
         action={isOnline ? { label: 'Retry', onPress: onRetry } : undefined}
       />
     );
@@ -36,18 +47,31 @@ export function DataNotice({ layers, onRetry }: { layers: MapLayers; onRetry(): 
         icon={CloudOff}
         tone="warning"
         title="Map data unavailable"
-        detail="Blank ground may be held."
+        detail={BLANK_GROUND_WARNING}
         action={{ label: 'Retry', onPress: onRetry }}
       />
     );
   }
+  if (tileState === 'failed') {
+    return (
+      <MapBanner
+        icon={TriangleAlert}
+        tone="warning"
+        title="Part of the map didn’t load"
+        detail={BLANK_GROUND_WARNING}
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    );
+  }
+  if (tileState === 'slow')
+    return <MapBanner icon={Hourglass} title="Still loading" detail={BLANK_GROUND_WARNING} />;
   if (claims?.hasData === false)
     return (
       <MapBanner
         icon={TriangleAlert}
         tone="warning"
         title="Claims not loaded"
-        detail="Blank ground may be held."
+        detail={BLANK_GROUND_WARNING}
       />
     );
   if (claims && !layers.drawnLayers.some(({ layer }) => layer.id === 'claims'))
@@ -76,7 +100,7 @@ export function GpsNotice({ gps, isFollowing }: { gps: Gps; isFollowing: boolean
         icon={LocateOff}
         tone="warning"
         title="Location is off"
-        detail="Turn it on to see whose ground you’re on."
+        detail="It shows whose ground you’re on."
         action={{ label: 'Settings', onPress: () => void system.openAppSettings() }}
       />
     );

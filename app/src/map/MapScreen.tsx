@@ -7,13 +7,12 @@ import { AccountNotice } from '../account/AccountNotice';
 import { AreaWatchOverlay } from '../alerts/AreaWatchOverlay';
 import { useFollowMode } from '../field-tools/use-follow-mode';
 import { usePositionOverlay } from '../field-tools/use-position-overlay';
-import { layerChoicesAtom } from '../layers/layer-settings';
 import { PANELS } from '../navigation/panels';
 import { probeServer } from '../offline/server-speed';
 import type { MapViewHandle } from '../platform/map-view';
 import { SavedItemsOverlay } from '../saved-items/SavedItemsOverlay';
 import { useProvince } from '../state/province';
-import { useIsOnline, useServices } from '../state/services';
+import { useServices } from '../state/services';
 import { Column, Row } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { SPACING } from '../ui/theme';
@@ -30,6 +29,7 @@ import { PanelHost } from './PanelHost';
 import { TenureRightFilter } from './TenureRightFilter';
 import { useCameraControl } from './use-camera-control';
 import { useMapLayers } from './use-map-layers';
+import { useTileLoading } from './use-tile-loading';
 
 const TILT_DEGREES = 60;
 /** The row that has Mapbox's logo on the left and the data's credit on the right. */
@@ -37,20 +37,18 @@ const CREDIT_ROW_HEIGHT = 32;
 const MAPBOX_LOGO_WIDTH = 124;
 const TOOL_BAR_HEIGHT = 60;
 
-function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
+function ProvinceMap(): ReactNode {
   const { MapView } = useServices();
   const store = useStore();
   const province = useProvince();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const panel = useAtomValue(panelStackAtom).at(-1);
-  const layerChoices = useAtomValue(layerChoicesAtom);
   const sheetHeight = useAtomValue(sheetHeightAtom);
   const mapRef = useRef<MapViewHandle>(null);
-  const [hasTileError, setHasTileError] = useState(false);
   const [idleCount, setIdleCount] = useState(0);
   const camera = useCameraControl(province, mapRef);
-  const layers = useMapLayers(province, camera.idleViewport, hasTileError);
+  const layers = useMapLayers(province, camera.idleViewport);
+  const tileLoading = useTileLoading(layers.content);
   const follow = useFollowMode(camera.moveCamera);
   usePositionOverlay(follow.gps.position);
 
@@ -61,12 +59,10 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
   useEffect(() => {
     if (isMapLoaded) moveCamera({ pitch: is3d ? TILT_DEGREES : 0 });
   }, [is3d, isMapLoaded, moveCamera]);
-  // The failing source may be one that the user has just turned off.
-  useEffect(() => setHasTileError(false), [isOnline, layerChoices]);
 
-  function retry(): void {
+  function reloadMap(): void {
     void probeServer(store).then(layers.reloadLayerList);
-    onReload();
+    tileLoading.reloadTiles();
   }
 
   function resetNorth(): void {
@@ -78,17 +74,15 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
     <View style={styles.screen} onLayout={camera.handleLayout}>
       {MapView ? (
         <MapCanvas
+          key={tileLoading.reloadCount}
           MapView={MapView}
           mapRef={mapRef}
           layers={layers}
           camera={camera}
+          tileLoading={tileLoading}
           isToolOpen={isToolOpen}
           onGesture={follow.stopFollowing}
-          onIdle={(viewport) => {
-            camera.handleIdle(viewport);
-            setIdleCount((count) => count + 1);
-          }}
-          onLoadError={() => setHasTileError(true)}
+          onIdle={() => setIdleCount((count) => count + 1)}
         />
       ) : (
         <StateView
@@ -110,7 +104,7 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
           <Column gap="sm" isFlexible style={styles.passThrough}>
             {!panel && <MapLegend mapRef={mapRef} content={layers.content} idleCount={idleCount} />}
             {!panel && <TenureRightFilter />}
-            <DataNotice layers={layers} onRetry={retry} />
+            <DataNotice layers={layers} tileState={tileLoading.state} onRetry={reloadMap} />
             {!panel && <GpsNotice gps={follow.gps} isFollowing={follow.mode !== 'off'} />}
             {!panel && <AccountNotice />}
           </Column>
@@ -137,15 +131,7 @@ function ProvinceMap({ onReload }: { onReload(): void }): ReactNode {
 }
 
 export function MapScreen(): ReactNode {
-  const province = useProvince();
-  // A new key gives a new map, which requests the tiles that failed again.
-  const [reloadCount, setReloadCount] = useState(0);
-  return (
-    <ProvinceMap
-      key={`${province.code}-${reloadCount}`}
-      onReload={() => setReloadCount(reloadCount + 1)}
-    />
-  );
+  return <ProvinceMap key={useProvince().code} />;
 }
 
 const styles = StyleSheet.create({

@@ -29,7 +29,13 @@ export function MapSearchBar(): ReactNode {
         style={styles.search}
       >
         <Icon icon={Search} />
-        <Text color="textSecondary" numberOfLines={1} style={styles.prompt}>
+        <Text
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          style={styles.prompt}
+        >
           Claim, place or coordinates
         </Text>
       </Touchable>
@@ -39,7 +45,7 @@ export function MapSearchBar(): ReactNode {
         onPress={() => setIsPickerOpen(true)}
         style={styles.province}
       >
-        <Text weight="bold" color="primary">
+        <Text weight="bold" color="primary" maxFontSizeMultiplier={1.3}>
           {province.code}
         </Text>
         <Icon icon={ChevronDown} size={14} color="primary" />

@@ -67,7 +67,12 @@ export function MapSheet({
       <Row gap="xs" style={styles.header}>
         <Column isFlexible>
           {eyebrow && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
               {eyebrow}
             </Text>
           )}

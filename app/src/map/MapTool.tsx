@@ -25,7 +25,13 @@ export function MapToolBar({ title, onUndo, canUndo }: MapToolBarProps): ReactNo
   return (
     <Row style={[styles.bar, { top: insets.top + SPACING.sm }]}>
       <IconButton icon={X} label="Close" onPress={closePanel} />
-      <Text role="heading" weight="semibold" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        weight="semibold"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
       {onUndo && <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={onUndo} />}
@@ -77,6 +83,8 @@ export function ToolTotals({ totals }: { totals: { value: string; label: string 
             variant={hasLongValue ? 'subtitle' : 'title'}
             isTabular
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.4}
             style={styles.totalValue}
           >

@@ -35,7 +35,8 @@ function hasPannedFar(from: Viewport, to: Viewport): boolean {
 }
 
 export interface CameraControl {
-  initialCamera: Camera;
+  /** The camera for a map that is about to mount. */
+  getInitialCamera(): Camera;
   /** Where the camera last came to rest, or passed in a long pan. Null until the map has loaded. */
   idleViewport: Viewport | null;
   moveCamera(camera: Partial<Camera>): void;
@@ -60,16 +61,6 @@ export function useCameraControl(
     height: windowSize.height,
   });
   const [idleViewport, setIdleViewport] = useState<Viewport | null>(null);
-  const [initialCamera] = useState<Camera>(() => ({
-    ...(store.get(savedCamerasAtom)[province.code] ??
-      fitCamera(
-        province.bounds,
-        { width, height, topInset: 0, bottomInset: 0 },
-        PROVINCE_MAX_ZOOM,
-      )),
-    heading: 0,
-    pitch: 0,
-  }));
 
   const moveCamera = useCallback(
     (camera: Partial<Camera>) =>
@@ -93,7 +84,13 @@ export function useCameraControl(
   }, [request, idleViewport, width, height, topInset, sheetHeight, store, moveCamera, setRequest]);
 
   return {
-    initialCamera,
+    getInitialCamera() {
+      if (idleViewport) return idleViewport;
+      const frame = { width, height, topInset: 0, bottomInset: 0 };
+      const savedCamera = store.get(savedCamerasAtom)[province.code];
+      const camera = savedCamera ?? fitCamera(province.bounds, frame, PROVINCE_MAX_ZOOM);
+      return { ...camera, heading: 0, pitch: 0 };
+    },
     idleViewport,
     moveCamera,
     handleCameraChange(viewport) {

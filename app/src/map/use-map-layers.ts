@@ -36,15 +36,12 @@ export interface MapLayers {
   isServerUnavailable: boolean;
   /** Set while the map draws from an offline pack. */
   packDate: CalendarDate | null;
+  /** Fetches the current tile URLs, which also shows whether the server is reachable. */
   reloadLayerList(): void;
 }
 
 /** Decides what the map draws, and whether it comes from the server or from a pack. */
-export function useMapLayers(
-  province: ProvinceConfig,
-  viewport: Viewport | null,
-  hasTileError: boolean,
-): MapLayers {
+export function useMapLayers(province: ProvinceConfig, viewport: Viewport | null): MapLayers {
   const { hasMapboxStyles } = useServices();
   const theme = useTheme();
   const today = useToday(province.code);
@@ -53,9 +50,9 @@ export function useMapLayers(
   const forcedLayerIds = useAtomValue(forcedLayerIdsAtom);
   const rightFilter = useAtomValue(tenureRightFilterAtom);
   const baseMap = getAllowedBaseMap(useAtomValue(baseMapAtom), isPro);
-  const { data: layerList, error, mutate } = useLayerList(province.code);
+  const { data: layerList, error, isValidating, mutate } = useLayerList(province.code);
   const isServerSlow = useIsServerSlow();
-  const isServerUnavailable = !useIsOnline() || isServerSlow || error !== undefined || hasTileError;
+  const isServerUnavailable = !useIsOnline() || isServerSlow || error !== undefined;
 
   // What is on the phone stays readable while Pro cannot be verified.
   const canReadPacks = useAtomValue(canReadPacksAtom);
@@ -116,6 +113,8 @@ export function useMapLayers(
     layerList,
     isServerUnavailable,
     packDate: packData?.dataDate ?? null,
-    reloadLayerList: () => void mutate(),
+    reloadLayerList() {
+      if (!isValidating) void mutate();
+    },
   };
 }

@@ -23,7 +23,7 @@ export function ProvinceList({ title, selectedCode, onSelect }: ProvinceListProp
           subtitle={tagline}
           leading={
             <IconWell size={44}>
-              <Text weight="bold" color="primary">
+              <Text weight="bold" color="primary" maxFontSizeMultiplier={1.3}>
                 {code}
               </Text>
             </IconWell>

@@ -31,7 +31,7 @@ export function ProBadge(): ReactNode {
   return (
     <Row gap="xs" style={[styles.proBadge, { backgroundColor: colors.warningContainer }]}>
       <Icon icon={Lock} size={11} color="warning" />
-      <Text variant="small" weight="bold" color="warning">
+      <Text variant="small" weight="bold" color="warning" maxFontSizeMultiplier={1.4}>
         PRO
       </Text>
     </Row>

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconWell, type IconComponent } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { SPACING, TOUCH_TARGET, type Tone } from './theme';
 import { Touchable } from './Touchable';
@@ -73,16 +73,20 @@ interface ValueRowProps {
   onPress?(): void;
 }
 
-/** A labelled value of a record. */
+/** A labelled value of a record. A value that does not fit beside its label goes under it. */
 export function ValueRow({ label, value, trailing, onPress }: ValueRowProps): ReactNode {
   return (
     <RowFrame onPress={onPress}>
-      <Text color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
-      <Text weight="medium" align="right" selectable={!onPress} style={styles.value}>
-        {value}
-      </Text>
+      <Row isFlexible isWrapping justify="space-between" style={styles.labelledValue}>
+        <Text color="textSecondary" style={styles.wrappingText}>
+          {label}
+        </Text>
+        {value ? (
+          <Text weight="medium" selectable={!onPress} style={styles.wrappingText}>
+            {value}
+          </Text>
+        ) : null}
+      </Row>
       {trailing ?? (onPress && <Chevron />)}
     </RowFrame>
   );
@@ -98,6 +102,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { gap: 1 },
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  labelledValue: { columnGap: SPACING.md, rowGap: 2 },
+  wrappingText: { maxWidth: '100%' },
 });

@@ -41,7 +41,7 @@ export function Screen({
   const navigation = useNavigation();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function refresh(): void {
+  function refreshContent(): void {
     setIsRefreshing(true);
     void onRefresh?.().finally(() => setIsRefreshing(false));
   }
@@ -67,6 +67,7 @@ export function Screen({
             variant="headline"
             align="center"
             numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.fill}
           >
             {title}
@@ -79,7 +80,7 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
           refreshControl={
-            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
+            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />
           }
         >
           {children}

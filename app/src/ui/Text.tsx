@@ -12,6 +12,17 @@ const VARIANTS = {
   small: { fontSize: 11, lineHeight: 14, fontFamily: FONTS.medium },
 };
 
+/** Headings grow less than body text, as in the platforms' own type scales. */
+const MAX_FONT_SCALES: Record<keyof typeof VARIANTS, number> = {
+  largeTitle: 1.4,
+  title: 1.4,
+  subtitle: 1.7,
+  headline: 1.9,
+  body: 2,
+  caption: 2,
+  small: 2,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof FONTS;
@@ -33,7 +44,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         VARIANTS[variant],
