@@ -9,5 +9,7 @@ export const reductionSchema = z.object({
   cellKeys: z.array(z.int()),
   /** The date of the first import in which the title lacked them. */
   removedAt: calendarDateSchema,
+  /** True while another title may hold the cells. Absent in older packs. */
+  isUndecided: z.boolean().optional(),
 });
 export type Reduction = z.infer<typeof reductionSchema>;

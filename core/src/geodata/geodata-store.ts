@@ -17,11 +17,21 @@ export interface GeodataStore {
   findClaim(tenureId: string): Promise<ClaimRecord | null>;
   /** Selects the listed titles of every kind and right. */
   listHeldClaims(bounds: Bounds): Promise<ClaimRecord[]>;
-  /** Selects the titles that left the registry on or after `since`, a calendar date. */
+  /**
+   * Selects the titles that left the registry on or after `since`, a calendar date, and at any age
+   * the undecided ones: those whose ground another title may hold.
+   */
   listRemovedClaims(bounds: Bounds, since: string): Promise<ClaimRecord[]>;
-  /** Selects the province's reductions from `since` on. */
+  /** Selects the province's reductions from `since` on, and the undecided ones. */
   listReductions(since: string): Promise<Reduction[]>;
   findFeature(layerId: string, featureId: string): Promise<FeatureRecord | null>;
   /** A large geometry may be clipped to a little beyond `bounds`. */
   listFeatures(layerIds: string[], bounds: Bounds): Promise<FeatureRecord[]>;
+}
+
+const LAST_DATE = '9999-12-31';
+
+/** Selects the removed titles whose ground another title may hold. */
+export function listUndecidedClaims(store: GeodataStore, bounds: Bounds): Promise<ClaimRecord[]> {
+  return store.listRemovedClaims(bounds, LAST_DATE);
 }

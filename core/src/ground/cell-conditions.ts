@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { claimRecordSchema, type ClaimRecord, type TenureRight } from '../claims/claim';
 import type { FeatureRecord } from '../features/feature';
-import type { GeodataStore } from '../geodata/geodata-store';
+import { listUndecidedClaims, type GeodataStore } from '../geodata/geodata-store';
 import { getBounds, intersectsBounds, mergeBounds } from '../geometry/bounds';
-import { isAreaGeometry } from '../geometry/types';
+import { isAreaGeometry, type Bounds } from '../geometry/types';
 import { measureCellOverlap } from '../grids/cell-overlap';
 import {
   getCellBounds,
@@ -14,7 +14,7 @@ import {
 } from '../grids/staking-grid';
 import type { ProvinceCode } from '../provinces/province-config';
 import { getProvinceDate, PROVINCES } from '../provinces/provinces';
-import { addDays, calendarDateSchema } from '../time/calendar-date';
+import { addDays, calendarDateSchema, type CalendarDate } from '../time/calendar-date';
 import { getReopening, reopeningSchema } from './reopening';
 import {
   compareRestrictions,
@@ -104,13 +104,7 @@ function createRestrictionFinder(
       const restriction = getRestriction(feature, [tenureRight]);
       const { geometry } = feature;
       return restriction && isAreaGeometry(geometry)
-        ? [
-            {
-              restriction,
-              geometry,
-              bounds: getBounds(geometry),
-            },
-          ]
+        ? [{ restriction, geometry, bounds: getBounds(geometry) }]
         : [];
     })
     .sort((a, b) => compareRestrictions(a.restriction, b.restriction));
@@ -131,6 +125,21 @@ type Release = Pick<
   ClaimRecord,
   'tenureId' | 'tenureRight' | 'cellKeys' | 'expiresAt' | 'removedAt'
 >;
+
+/** An undecided title loses its due date, so that no reopening time is given for its ground. */
+async function listRemovals(
+  store: GeodataStore,
+  bounds: Bounds,
+  since: CalendarDate,
+): Promise<Release[]> {
+  const claims = await store.listRemovedClaims(bounds, since);
+  if (claims.length === 0) return [];
+  const undecidedClaims = await listUndecidedClaims(store, bounds);
+  const undecidedIds = new Set(undecidedClaims.map((claim) => claim.tenureId));
+  return claims.map((claim) =>
+    undecidedIds.has(claim.tenureId) ? { ...claim, expiresAt: null } : claim,
+  );
+}
 
 function toRecentLapse(province: ProvinceCode, releases: Release[]): CellCondition['recentLapse'] {
   const getSortKey = ({ removedAt, tenureId }: Release): string => `${removedAt} ${tenureId}`;
@@ -169,15 +178,15 @@ export async function getCellConditions(
   const conditionsByCellKey = new Map<CellKey, CellCondition>();
   for (const batch of splitIntoBatches(cellKeys)) {
     const bounds = mergeBounds(batch.map((cellKey) => getCellBounds(grid, cellKey)));
-    const [heldClaims, removedClaims, features] = await Promise.all([
+    const [heldClaims, removals, features] = await Promise.all([
       store.listHeldClaims(bounds),
-      store.listRemovedClaims(bounds, lapsedSince),
+      listRemovals(store, bounds, lapsedSince),
       store.listFeatures(
         restrictionLayers.map((layer) => layer.id),
         bounds,
       ),
     ]);
-    const releases = [...removedClaims, ...reductions];
+    const releases = [...removals, ...reductions];
     const findRestrictions = createRestrictionFinder(grid, features, tenureRight);
     for (const cellKey of batch) {
       const coversCell = (claim: Release): boolean =>

@@ -4,7 +4,7 @@ import { PROVINCES } from '../provinces/provinces';
 import { addDays, calendarDateSchema, formatDayAndMonth } from '../time/calendar-date';
 
 /** How long after its reopening a registry's feed may still list a title. */
-const MAX_FEED_LAG_DAYS = 2;
+export const MAX_FEED_LAG_DAYS = 2;
 
 export const reopeningSchema = z.object({
   date: calendarDateSchema,

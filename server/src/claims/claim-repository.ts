@@ -3,7 +3,7 @@ import type { Reduction } from '@mining-claims/core/claims/reduction';
 import type { AreaGeometry } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import { selectGeoJson } from '../database/geometry-sql';
 import type { Tables } from '../database/tables';
@@ -54,6 +54,16 @@ export async function findClaimRecord(
   );
 }
 
+/** True while no import has decided whether the cells of the row of `tableName` have opened. */
+export function hasVacatedCells(tableName: 'claims' | 'titleRecords'): RawBuilder<boolean> {
+  const table = sql.table(tableName);
+  return sql<boolean>`exists (
+    select from vacated_cells as vacated
+    where vacated.province = ${table}.province and vacated.tenure_right = ${table}.tenure_right
+      and vacated.cell_key = any(${table}.cell_keys)
+  )`;
+}
+
 export function listReductions(
   database: Database,
   province: ProvinceCode,
@@ -62,8 +72,9 @@ export function listReductions(
   return database
     .selectFrom('titleRecords')
     .select(['tenureId', 'tenureRight', 'cellKeys', sql<CalendarDate>`to_date`.as('removedAt')])
+    .select(hasVacatedCells('titleRecords').as('isUndecided'))
     .where('province', '=', province)
     .where('endReason', '=', 'reduced')
-    .where('toDate', '>=', since)
+    .where((where) => where.or([where('toDate', '>=', since), hasVacatedCells('titleRecords')]))
     .execute();
 }

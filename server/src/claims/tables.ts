@@ -27,13 +27,22 @@ export interface VacatedCellTable extends FormerTitleCell {
   vacatedAt: CalendarDate;
 }
 
-/** A listed title that has never had a usable polygon, so that its cells are unknown. */
+/** A listed title whose polygon is missing or damaged, so that some of its cells are unknown. */
 export interface UnlocatedTitleTable {
   province: ProvinceCode;
   sourceId: string;
-  /** Empty for the rows that also lack a number. */
   tenureId: string;
+  tenureRight: TenureRight;
+  holderNames: string[];
+  /** The first import that found it so. In a layer's first import, the title's issue date. */
   firstSeenDate: CalendarDate;
+  /** Contains the whole title. Null when none of its positions is known. */
+  vicinity: string | null;
+  /** True once the operator has looked the title up. */
+  isResolved: Generated<boolean>;
+  /** The location that the operator gave. Null for a title that holds no further ground. */
+  cellKeys: CellKey[] | null;
+  geometry: string | null;
 }
 
 /** A cell that one complete tenure import found unheld after the previous one found it held. */

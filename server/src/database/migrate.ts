@@ -14,6 +14,7 @@ import { savedItemsMigration } from './migrations/0010-saved-items';
 import { alertsMigration } from './migrations/0011-alerts';
 import { prospectingMigration } from './migrations/0012-prospecting';
 import { packsMigration } from './migrations/0013-packs';
+import { unlocatedTitlesMigration } from './migrations/0014-unlocated-titles';
 
 /** SQL scripts, applied in name order. A released migration is never edited: add another. */
 const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -30,6 +31,7 @@ const MIGRATION_SCRIPTS: Record<string, string> = {
   '0011-alerts': alertsMigration,
   '0012-prospecting': prospectingMigration,
   '0013-packs': packsMigration,
+  '0014-unlocated-titles': unlocatedTitlesMigration,
 };
 
 function toMigration(script: string): Migration {

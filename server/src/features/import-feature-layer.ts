@@ -73,8 +73,7 @@ async function normalizeStagedFeatures(
   brokenRows: BrokenRowCounter,
 ): Promise<void> {
   const droppedRowCount = await staging.repairStagedGeometries(database);
-  for (let index = 0; index < droppedRowCount; index++)
-    brokenRows.add(new Error('The geometry has no length or area'));
+  brokenRows.add('The geometry has no length or area', droppedRowCount);
   if (layer.symbol.kind === 'point') await staging.convertStagedToPoints(database);
   if (hasRestrictions(layer)) await staging.convertStagedToAreas(database);
   await staging.mergeStagedDuplicates(database);

@@ -1,17 +1,14 @@
 import type { GeodataStore } from '@mining-claims/core/geodata/geodata-store';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import { sql, type SqlBool } from 'kysely';
-import { findClaimRecord, listReductions, selectClaimRecords } from '../claims/claim-repository';
+import {
+  findClaimRecord,
+  hasVacatedCells,
+  listReductions,
+  selectClaimRecords,
+} from '../claims/claim-repository';
 import type { Database } from '../database/database';
 import { matchBounds } from '../database/geometry-sql';
 import { findFeatureRecord, listFeatureRecords } from './feature-repository';
-
-/** True while no complete tenure import has decided whether the title's cells have opened. */
-const hasVacatedCells = sql<SqlBool>`exists (
-  select from vacated_cells as vacated
-  where vacated.province = claims.province and vacated.tenure_right = claims.tenure_right
-    and vacated.cell_key = any(claims.cell_keys)
-)`;
 
 export function createPostgisGeodataStore(
   database: Database,
@@ -40,7 +37,7 @@ export function createPostgisGeodataStore(
     listRemovedClaims: (bounds, since) =>
       selectClaimRecords(database, province)
         .where('removedAt', 'is not', null)
-        .where((where) => where.or([where('removedAt', '>=', since), hasVacatedCells]))
+        .where((where) => where.or([where('removedAt', '>=', since), hasVacatedCells('claims')]))
         .where(matchBounds('geometry', bounds))
         .execute(),
 

@@ -1,15 +1,18 @@
+import type { AreaGeometry } from '@mining-claims/core/geometry/types';
 import {
   PROVINCE_CODES,
   provinceCodeSchema,
   type ProvinceCode,
 } from '@mining-claims/core/provinces/province-config';
 import { calendarDateSchema, type CalendarDate } from '@mining-claims/core/time/calendar-date';
-import { InvalidArgumentError, type Command } from 'commander';
+import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { Dependencies } from '../dependencies';
 import { getImportJobName } from '../jobs/job-definitions';
 import { printJobOutcomes } from '../jobs/print-job-outcomes';
 import { runJob } from '../jobs/run-job';
 import { importProvince, listImportableLayerIds } from './import-province';
+import { locateTitle } from './tenure/locate-title';
+import { resolveUnlocatedTitle } from './tenure/unlocated-title-repository';
 
 interface ImportCommandOptions {
   province: ProvinceCode;
@@ -17,6 +20,13 @@ interface ImportCommandOptions {
   file?: string;
   date?: CalendarDate;
   allowRowCountDecrease?: boolean;
+}
+
+interface ResolveTitleOptions {
+  province: ProvinceCode;
+  tenureId: string;
+  bounds?: AreaGeometry;
+  dismiss?: boolean;
 }
 
 function parseProvince(text: string): ProvinceCode {
@@ -31,13 +41,29 @@ function parseDate(text: string): CalendarDate {
   return text;
 }
 
+function parseRectangle(text: string): AreaGeometry {
+  const [west = NaN, south = NaN, east = NaN, north = NaN, ...rest] = text.split(',').map(Number);
+  if (!(west < east && south < north) || rest.length > 0)
+    throw new InvalidArgumentError(
+      'It must be WEST,SOUTH,EAST,NORTH in decimal degrees, such as -81.34,48.5,-81.32,48.51.',
+    );
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: 'Polygon', coordinates: [ring] };
+}
+
 /** An empty value, as from an unset shell variable, must not select the live services. */
 function parseFile(text: string): string {
   if (text.trim() === '') throw new InvalidArgumentError('It must be a path or a URL.');
   return text;
 }
 
-export function registerImportCommands(program: Command, dependencies: Dependencies): void {
+function registerImportCommand(program: Command, dependencies: Dependencies): void {
   program
     .command('import')
     .description("import a province's layers and build its tiles; prints one JSON line a layer")
@@ -63,4 +89,33 @@ export function registerImportCommands(program: Command, dependencies: Dependenc
       });
       printJobOutcomes([outcome]);
     });
+}
+
+function registerResolveTitleCommand(program: Command, dependencies: Dependencies): void {
+  program
+    .command('resolve-title')
+    .description('say where a title without a usable polygon lies, for the next import')
+    .requiredOption('--province <code>', PROVINCE_CODES.join(', '), parseProvince)
+    .requiredOption('--tenure-id <id>', "as the import's message names it")
+    .option('--bounds <west,south,east,north>', 'a rectangle around the title', parseRectangle)
+    .addOption(
+      new Option('--dismiss', 'it holds only the ground already drawn').conflicts('bounds'),
+    )
+    .action(async (options: ResolveTitleOptions, command: Command) => {
+      const { province, tenureId, bounds, dismiss } = options;
+      if (!bounds && !dismiss) command.error('error: --bounds or --dismiss is required');
+      const location = bounds ? locateTitle(province, { geometry: bounds, isLegacy: false }) : null;
+      if (!(await resolveUnlocatedTitle(dependencies.database, options, location)))
+        command.error(
+          `error: --tenure-id must name a title of ${province} without a usable polygon, received ${tenureId}`,
+        );
+      console.log(
+        JSON.stringify({ province, tenureId, cellCount: location?.cellKeys.length ?? 0 }),
+      );
+    });
+}
+
+export function registerImportCommands(program: Command, dependencies: Dependencies): void {
+  registerImportCommand(program, dependencies);
+  registerResolveTitleCommand(program, dependencies);
 }

@@ -41,6 +41,17 @@ export async function assertArchivesInOrder(
   }
 }
 
+/** True when there are archives, and each has the date of the last one imported from its source. */
+export async function areArchivesRepeated(
+  database: Database,
+  archives: SourceArchiveTable[],
+): Promise<boolean> {
+  const lastArchives = await database.selectFrom('sourceArchives').selectAll().execute();
+  const isRepeated = ({ sourceId, archiveDate }: SourceArchiveTable): boolean =>
+    lastArchives.some((last) => last.sourceId === sourceId && last.archiveDate === archiveDate);
+  return archives.length > 0 && archives.every(isRepeated);
+}
+
 /** A date after `importDate` is recorded as `importDate`, so that it cannot block later archives. */
 export async function recordArchives(
   database: Database,

@@ -23,9 +23,9 @@ export class BrokenRowCounter {
   count = 0;
   firstMessage: string | null = null;
 
-  add(error: unknown): void {
-    this.count++;
-    this.firstMessage ??= getErrorMessage(error);
+  add(error: unknown, rowCount = 1): void {
+    this.count += rowCount;
+    if (rowCount > 0) this.firstMessage ??= getErrorMessage(error);
   }
 
   /** Most rows are broken when the source changed its format, or a file is another layer's. */

@@ -10,7 +10,7 @@ import { removeUnusedMedia } from '../media/remove-unused-media';
 import { removeOldPacks } from '../packs/remove-old-packs';
 import { removeOldTiles } from '../tiles/remove-old-tiles';
 import { deleteJobRunsBefore } from './job-repository';
-import { reportStaleClaims } from './operator-notices';
+import { reportStaleClaims, reportUnlocatedTitles } from './operator-notices';
 import type { Job } from './run-job';
 import { subtractHours } from './subtract-hours';
 
@@ -60,7 +60,10 @@ const DATA_AGE_JOB: ScheduledJob = {
   name: 'check-data-age',
   cron: '15 * * * *',
   isFrequent: true,
-  run: reportStaleClaims,
+  async run(dependencies) {
+    await reportStaleClaims(dependencies);
+    await reportUnlocatedTitles(dependencies);
+  },
 };
 
 function defineCleanupJob(

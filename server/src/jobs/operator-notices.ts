@@ -2,6 +2,7 @@ import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import type { Dependencies } from '../dependencies';
 import { findLayerVersion } from '../import/layer-versions';
+import { describeUnlocatedTitles } from '../import/tenure/describe-unlocated-titles';
 import { CLAIMS_LAYER_ID } from '../import/tenure/stage-layer';
 import { reserveOperatorNotice, type JobOutcome } from './job-repository';
 import { subtractHours } from './subtract-hours';
@@ -55,5 +56,13 @@ export async function reportStaleClaims(dependencies: NoticeDependencies): Promi
       `${PROVINCES[province].name} claims are over ${MAX_CLAIM_AGE_HOURS} hours old`,
       `The last successful import was at ${version.updatedAt.toISOString()}.`,
     );
+  }
+}
+
+export async function reportUnlocatedTitles(dependencies: NoticeDependencies): Promise<void> {
+  for (const province of PROVINCE_CODES) {
+    const description = await describeUnlocatedTitles(dependencies.database, province);
+    const subject = `${PROVINCES[province].name} lists titles without a polygon`;
+    if (description) await notifyOperator(dependencies, subject, description);
   }
 }

@@ -3,7 +3,7 @@ import type { Geometry } from '@mining-claims/core/geometry/types';
 import { getCellKeyAt, toCell, type Cell } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import type { GridSource } from './grid-sources';
+import type { ClaimNumberReader, GridSource } from './grid-sources';
 import { readSource } from './read-source';
 import { resolveLocation } from './resolve-location';
 import type { SourceAccess } from './source-access';
@@ -29,13 +29,14 @@ function getCentreCell(province: ProvinceCode, geometry: Geometry): Cell {
 async function locateSingleCellClaims(
   province: ProvinceCode,
   claimSource: TenureSource,
+  readClaimNumber: ClaimNumberReader,
   sourceAccess: SourceAccess,
 ): Promise<Map<string, Cell>> {
   const { columnsPerDegree, rowsPerDegree } = PROVINCES[province].grid;
   const cellsByTenureId = new Map<string, Cell>();
   const { rows } = await readSource(resolveLocation(claimSource, sourceAccess), { sourceAccess });
   for await (const row of rows) {
-    const tenureId = claimSource.readTenureId(row);
+    const tenureId = readClaimNumber(row);
     if (!tenureId || !row.geometry) continue;
     const [west, south, east, north] = getBounds(row.geometry);
     const extent = Math.max((east - west) * columnsPerDegree, (north - south) * rowsPerDegree);
@@ -51,10 +52,16 @@ async function createRowLocator(
   sourceAccess: SourceAccess,
 ): Promise<(row: SourceRow) => Cell | null | undefined> {
   const [claimSource] = listTenureSources(province);
-  if (!source.isClaimTable || !claimSource)
+  const { readClaimNumber } = source;
+  if (!readClaimNumber || !claimSource)
     return ({ geometry }) => geometry && getCentreCell(province, geometry);
-  const cellsByTenureId = await locateSingleCellClaims(province, claimSource, sourceAccess);
-  return (row) => cellsByTenureId.get(claimSource.readTenureId(row) ?? '');
+  const cellsByTenureId = await locateSingleCellClaims(
+    province,
+    claimSource,
+    readClaimNumber,
+    sourceAccess,
+  );
+  return (row) => cellsByTenureId.get(readClaimNumber(row) ?? '');
 }
 
 /** Ignores case, punctuation and leading zeros. */
@@ -96,7 +103,7 @@ export async function checkCellLabels(
   const locateRow = await createRowLocator(province, source, sourceAccess);
   const { rows } = await readSource(resolveLocation(source, sourceAccess), {
     sourceAccess,
-    isTable: source.isClaimTable,
+    isTable: source.readClaimNumber !== undefined,
   });
   const samples: LocatedRow[] = [];
   for await (const row of rows) {

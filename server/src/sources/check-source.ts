@@ -28,8 +28,8 @@ export interface SourceCheck {
 function listParseErrors(source: RowSource, rows: SourceRow[], today: CalendarDate): string[] {
   return rows.flatMap((row) => {
     try {
-      source.parseRow(row, today);
-      return [];
+      const isImported = source.parseRow(row, today) !== null;
+      return isImported && !row.geometry ? 'The row has no readable geometry' : [];
     } catch (error) {
       return getErrorMessage(error);
     }

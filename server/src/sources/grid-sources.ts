@@ -4,7 +4,10 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { locateNovaScotiaGeoscience } from './layers/service-locations';
 import { OPERATIONAL_ARCHIVE_URL } from './ontario-archive';
-import type { SourceLocation } from './source-definition';
+import type { SourceLocation, SourceRow } from './source-definition';
+import { readClaimNumber } from './tenure/ontario';
+
+export type ClaimNumberReader = (row: SourceRow) => string | null;
 
 /** A registry's own cell labels. Only `check-sources` reads them. */
 export interface GridSource {
@@ -13,8 +16,8 @@ export interface GridSource {
   needsPermission: boolean;
   /** Returns our label for the part of the grid that a row at `cell` describes. */
   formatLabel(cell: Cell): string;
-  /** True for a table without geometry, whose rows are located by their claim. */
-  isClaimTable?: boolean;
+  /** Set for a table without geometry, whose rows are located by the claim with the same number. */
+  readClaimNumber?: ClaimNumberReader;
 }
 
 const NOVA_SCOTIA_INDEX_SERVICE = 'index/Grids_and_Map_Sheet_Index';
@@ -43,7 +46,7 @@ const GRID_SOURCES: Record<ProvinceCode, GridSource[]> = {
         memberPattern: /Operational_Cell_Claims_GRID_ID_\d+\.csv$/i,
       },
       needsPermission: true,
-      isClaimTable: true,
+      readClaimNumber,
       formatLabel: PROVINCES.ON.grid.formatCellId,
     },
   ],

@@ -40,7 +40,7 @@ export interface SourceDefinition {
 
 export type TenureRow = Omit<
   ClaimRecord,
-  'province' | 'removedAt' | 'lastSeenImport' | 'cellKeys' | 'areaHectares'
+  'province' | 'removedAt' | 'lastSeenImport' | 'cellKeys' | 'areaHectares' | 'geometry'
 >;
 
 export interface TenureSource extends SourceDefinition {
@@ -49,10 +49,8 @@ export interface TenureSource extends SourceDefinition {
    * failure postpones open ground without failing its layer.
    */
   isAuxiliary?: boolean;
-  /** Returns the row's tenure ID, also when the rest of the row cannot be read. */
-  readTenureId(row: SourceRow): string | null;
-  /** Returns null for a terminated title. Throws for a row that cannot be read. */
-  parseRow(row: SourceRow): TenureRow | null;
+  /** Returns null for a terminated title. Throws `UnreadableFieldError` for a malformed field. */
+  parseRow(row: SourceRow, importDate: CalendarDate): TenureRow | null;
 }
 
 export type FeatureRow = Omit<FeatureRecord, 'province' | 'layerId'>;

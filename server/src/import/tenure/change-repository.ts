@@ -2,6 +2,7 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { UNNUMBERED_ID_PREFIX } from '../../sources/tenure/tenure-fields';
 import { listFieldColumns } from './staging-repository';
 
 // These functions work on two temporary tables: `title_changes` has the staged titles that are new,
@@ -26,11 +27,38 @@ const differsFromClaim = sql`
   is distinct from (${listFieldColumns('claims')}, claims.cell_keys, claims.geometry)
 `;
 
-/** Fills `title_changes`. Returns the layer ID of each title that repair left without an area. */
+/** The assignments that add the stored ground of `claims` to the row `staged`. */
+const addStoredGround = sql`
+  cell_keys = array(select distinct unnest(claims.cell_keys || staged.cell_keys) order by 1),
+  geometry = case
+    when staged.cell_keys is null or staged.cell_keys <@ claims.cell_keys then claims.geometry
+    else ST_Union(claims.geometry, repair_geometry(staged.geometry))
+  end
+`;
+
+/** Completes each partly unreadable row with the stored title, so that it can only gain ground. */
+export async function completeStagedTitles(
+  database: Database,
+  { province }: ChangeScope,
+): Promise<void> {
+  await sql`
+    update staged_titles as staged set (${listFieldColumns()}) = (${listFieldColumns('claims')})
+    from claims
+    where not has_readable_fields and claims.removed_at is null
+      and claims.province = ${province} and claims.tenure_id = staged.tenure_id
+  `.execute(database);
+  await sql`
+    update staged_titles as staged set ${addStoredGround} from claims
+    where not (has_readable_fields and is_located)
+      and claims.province = ${province} and claims.tenure_id = staged.tenure_id
+  `.execute(database);
+}
+
+/** Fills `title_changes`. */
 export async function findChangedTitles(
   database: Database,
   { province }: ChangeScope,
-): Promise<string[]> {
+): Promise<void> {
   // Repair is slow, so it runs only on what differs. The comparison is then repeated on the result.
   await sql`
     create temporary table title_changes as
@@ -40,10 +68,8 @@ export async function findChangedTitles(
       claims.removed_at is not null as is_returning
     from staged_titles as staged
     left join claims on claims.province = ${province} and claims.tenure_id = staged.tenure_id
-    where staged.kind is not null and (
-      claims.tenure_id is null or claims.removed_at is not null
-      or (staged.is_readable and ${differsFromClaim})
-    )
+    where staged.cell_keys is not null
+      and (claims.tenure_id is null or claims.removed_at is not null or ${differsFromClaim})
   `.execute(database);
   await sql`analyze title_changes (tenure_id, is_new, is_returning)`.execute(database);
   await sql`
@@ -52,12 +78,6 @@ export async function findChangedTitles(
       and claims.province = ${province} and claims.tenure_id = staged.tenure_id
       and not ${differsFromClaim}
   `.execute(database);
-  const { rows } = await sql<{ layerId: string }>`
-    with collapsed as (delete from title_changes where ST_IsEmpty(geometry) returning tenure_id)
-    update staged_titles set cell_keys = null
-    where tenure_id in (table collapsed) returning layer_id
-  `.execute(database);
-  return rows.map((row) => row.layerId);
 }
 
 /** Fills `missing_titles`, and keeps `last_seen_date` set on exactly those that are not listed. */
@@ -72,11 +92,14 @@ export async function findMissingTitles(
       and coalesce(source_id, '') <> all(${unreadSourceIds})
       and not exists (select from staged_titles where tenure_id = claims.tenure_id)
   `.execute(database);
-  // An unreadable row may be a known title without its number, or a title that replaces it.
+  // A row without a number may be a known title.
   await sql`
     delete from missing_titles where tenure_id in (
       select tenure_id from missing_titles, unnest(cell_keys) as cell_key
-      where cell_key in (select unnest(cell_keys) from staged_titles where kind is null)
+      where cell_key in (
+        select unnest(cell_keys) from staged_titles
+        where not has_readable_fields and starts_with(tenure_id, ${UNNUMBERED_ID_PREFIX})
+      )
     )
   `.execute(database);
   await sql`analyze missing_titles (tenure_id)`.execute(database);
@@ -94,7 +117,7 @@ export async function findMissingTitles(
   `.execute(database);
 }
 
-/** Drops every change that gives up ground. The next import finds those changes again. */
+/** Lets no title give up ground, while it may still gain some. The next import finds the rest again. */
 export async function postponeReleases(
   database: Database,
   { province }: ChangeScope,
@@ -104,7 +127,12 @@ export async function postponeReleases(
     delete from title_changes as staged using claims
     where claims.province = ${province} and claims.tenure_id = staged.tenure_id
       and claims.removed_at is null
-      and not (staged.cell_keys @> claims.cell_keys and staged.tenure_right = claims.tenure_right)
+      and staged.tenure_right <> claims.tenure_right
+  `.execute(database);
+  await sql`
+    update title_changes as staged set ${addStoredGround} from claims
+    where claims.province = ${province} and claims.tenure_id = staged.tenure_id
+      and claims.removed_at is null and not staged.cell_keys @> claims.cell_keys
   `.execute(database);
 }
 

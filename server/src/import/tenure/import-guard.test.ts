@@ -145,6 +145,22 @@ describe('older data', () => {
 
     expect(await importArchive(registry, second, options)).toMatchObject({ status });
   });
+
+  test.each([
+    ['2027-01-09', '2027-01-10'],
+    ['2027-01-10', '2027-01-11'],
+  ])(
+    'after an archive of 2027-01-09, one of %s dates the claims %s',
+    async (archiveDate, importDate) => {
+      const registry = await createTenureRegistry('ON');
+      await importArchive(registry, '2027-01-09');
+
+      await importArchive(registry, archiveDate);
+
+      const version = await findLayerVersion(registry.backend.database, 'ON', 'claims');
+      expect(version.importDate).toBe(importDate);
+    },
+  );
 });
 
 describe('concurrency', () => {

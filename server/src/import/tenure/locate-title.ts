@@ -1,5 +1,12 @@
 import { expandBounds, getBounds } from '@mining-claims/core/geometry/bounds';
-import type { AreaGeometry } from '@mining-claims/core/geometry/types';
+import { listPaths } from '@mining-claims/core/geometry/nearest-point';
+import {
+  isAreaGeometry,
+  listPolygons,
+  type AreaGeometry,
+  type Geometry,
+  type Position,
+} from '@mining-claims/core/geometry/types';
 import { listCoveredCellKeys } from '@mining-claims/core/grids/covered-cells';
 import type { CellKey } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
@@ -10,25 +17,62 @@ import { formatGeometry } from '../format-geometry';
 /** Titles reach offshore. */
 const PROVINCE_MARGIN_METRES = 100_000;
 
-function assertInProvince(province: ProvinceCode, geometry: AreaGeometry): void {
+export interface TitleLocation {
+  cellKeys: CellKey[];
+  /** Hexadecimal EWKB. */
+  geometry: string;
+}
+
+function createProvinceFilter(province: ProvinceCode): (position: Position) => boolean {
   const [west, south, east, north] = expandBounds(
     PROVINCES[province].bounds,
     PROVINCE_MARGIN_METRES,
   );
-  const bounds = getBounds(geometry);
-  if (bounds[0] < west || bounds[1] < south || bounds[2] > east || bounds[3] > north)
-    throw new Error(`geometry must be in ${province}, received the bounds ${bounds.join(', ')}`);
+  return ([lon, lat]) => lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
-/** Returns a title's cells and its geometry for COPY. Throws when the geometry is not usable. */
+/** Throws when the geometry is not usable. */
 export function locateTitle(
   province: ProvinceCode,
   title: { geometry: AreaGeometry; isLegacy: boolean },
-): { cellKeys: CellKey[]; geometry: string } {
+): TitleLocation {
   const geometry = closeRings(title.geometry);
-  assertInProvince(province, geometry);
+  const isInProvince = createProvinceFilter(province);
+  if (!listPaths(geometry).every((ring) => ring.every(isInProvince)))
+    throw new Error(
+      `geometry must be in ${province}, received the bounds ${getBounds(geometry).join(', ')}`,
+    );
   return {
     cellKeys: listCoveredCellKeys(PROVINCES[province].grid, { geometry, isLegacy: title.isLegacy }),
     geometry: formatGeometry(geometry),
   };
+}
+
+/** Locates what remains of an unusable `geometry` without its positions outside `province`. */
+export function locateRemainder(
+  province: ProvinceCode,
+  geometry: Geometry | null,
+): TitleLocation | null {
+  if (!geometry || !isAreaGeometry(geometry)) return null;
+  const isInProvince = createProvinceFilter(province);
+  const coordinates = listPolygons(geometry).map((rings) =>
+    rings.map((ring) => ring.filter(isInProvince)),
+  );
+  try {
+    return locateTitle(province, {
+      geometry: { type: 'MultiPolygon', coordinates },
+      isLegacy: false,
+    });
+  } catch {
+    return null;
+  }
+}
+
+/** Returns the positions of `geometry` that are in `province` as hexadecimal EWKB, or null if none is. */
+export function formatKnownPositions(
+  province: ProvinceCode,
+  geometry: Geometry | null,
+): string | null {
+  const coordinates = geometry && listPaths(geometry).flat().filter(createProvinceFilter(province));
+  return coordinates?.length ? formatGeometry({ type: 'MultiPoint', coordinates }) : null;
 }

@@ -1,6 +1,6 @@
 import { getCellCentre } from '@mining-claims/core/grids/staking-grid';
+import { MAX_FEED_LAG_DAYS } from '@mining-claims/core/ground/reopening';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { sql } from 'kysely';
 import type { FormerTitleCell } from '../../claims/tables';
 import type { Database } from '../../database/database';
@@ -33,17 +33,33 @@ export async function recordVacatedCells(
   `.execute(database);
 }
 
-/** Deletes the cells vacated up to `lastVacatedDate`, and returns those that no title holds. */
+/**
+ * True when an unresolved, unlocated title may hold the row `vacated`. A title can take over only
+ * ground that was given up by the time it appeared, unless it replaces a title of its own holder,
+ * as a lease does.
+ */
+const mayBeHeldByUnlocatedTitle = sql`exists (
+  select from unlocated_titles as unlocated
+  where unlocated.province = vacated.province and unlocated.tenure_right = vacated.tenure_right
+    and not is_resolved and (vicinity is null or vicinity && former.geometry)
+    and (
+      vacated_at <= unlocated.first_seen_date + ${sql.lit(MAX_FEED_LAG_DAYS)}
+      or (former.holder_names && unlocated.holder_names and former.expires_at >= vacated_at)
+    )
+)`;
+
+/** Deletes the vacated cells that can be decided, and returns those that no title holds. */
 async function takeUnheldCells(
   database: Database,
   { province }: ChangeScope,
-  lastVacatedDate: CalendarDate | null,
 ): Promise<Omit<FormerTitleCell, 'province'>[]> {
   const { rows } = await sql<Omit<FormerTitleCell, 'province'>>`
     with vacated as (
-      delete from vacated_cells
-      where province = ${province} and vacated_at <= ${lastVacatedDate ?? 'infinity'}
-      returning *
+      delete from vacated_cells as vacated using claims as former
+      where vacated.province = ${province}
+        and former.province = ${province} and former.tenure_id = former_tenure_id
+        and not ${mayBeHeldByUnlocatedTitle}
+      returning vacated.*
     ),
     unheld as (
       select tenure_right, cell_key from vacated
@@ -58,17 +74,10 @@ async function takeUnheldCells(
   return rows;
 }
 
-/**
- * Records the vacated cells that no title holds as opened, and returns their number. Those vacated
- * after `lastVacatedDate`, unless it is null, wait for a later import.
- */
-export async function recordOpenedCells(
-  database: Database,
-  scope: ChangeScope,
-  lastVacatedDate: CalendarDate | null,
-): Promise<number> {
+/** Records the vacated cells that no title holds or may hold as opened, and returns their number. */
+export async function recordOpenedCells(database: Database, scope: ChangeScope): Promise<number> {
   const { grid } = PROVINCES[scope.province];
-  const cells = (await takeUnheldCells(database, scope, lastVacatedDate)).map((cell) => ({
+  const cells = (await takeUnheldCells(database, scope)).map((cell) => ({
     ...cell,
     ...getCellCentre(grid, cell.cellKey),
   }));

@@ -1,46 +1,58 @@
-import type { CellKey } from '@mining-claims/core/grids/staking-grid';
-import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { SourceRow, TenureRow, TenureSource } from '../../sources/source-definition';
 import { requireAreaGeometry, UnreadableFieldError } from '../../sources/tenure/tenure-fields';
-import { locateTitle } from './locate-title';
+import type { ImportRequest } from '../import-request';
+import {
+  formatKnownPositions,
+  locateRemainder,
+  locateTitle,
+  type TitleLocation,
+} from './locate-title';
 
 /** As much of a source row as could be read. */
 export interface StagedTitle {
-  tenureId: string | null;
-  /** Null when the row cannot be stored as a title. */
-  fields: Omit<TenureRow, 'geometry'> | null;
-  location: { cellKeys: CellKey[]; geometry: string } | null;
-  /** Why some or all of the row is unreadable. Such a row never replaces a listed title. */
-  error: unknown;
+  fields: TenureRow;
+  /** Set when a field of `fields` has its fallback value. */
+  fieldError: UnreadableFieldError | null;
+  location: TitleLocation | null;
+  /** Set when `location` is null or only a part of the title. */
+  locationError: unknown;
+  /** With `locationError`: the row's positions that are in the province, as hexadecimal EWKB. */
+  knownPositions: string | null;
 }
 
-function findLocation(province: ProvinceCode, row: SourceRow): StagedTitle['location'] {
+function readFields(
+  source: TenureSource,
+  row: SourceRow,
+  request: ImportRequest,
+): Pick<StagedTitle, 'fields' | 'fieldError'> | null {
   try {
-    return locateTitle(province, { geometry: requireAreaGeometry(row), isLegacy: true });
-  } catch {
-    return null;
+    const fields = source.parseRow(row, request.importDate);
+    return fields && { fields, fieldError: null };
+  } catch (error) {
+    if (!(error instanceof UnreadableFieldError)) throw error;
+    const attributes = { ...row.attributes, [error.fieldName]: error.fallbackValue };
+    const title = readFields(source, { ...row, attributes }, request);
+    return title && { fields: title.fields, fieldError: error };
   }
 }
 
 /** Returns null for a terminated title. */
 export function readStagedTitle(
-  province: ProvinceCode,
   source: TenureSource,
   row: SourceRow,
+  request: ImportRequest,
 ): StagedTitle | null {
+  const title = readFields(source, row, request);
+  if (!title) return null;
+  const { province } = request;
+  const { fields, fieldError } = title;
   try {
-    const title = source.parseRow(row);
-    if (!title) return null;
-    const location = locateTitle(province, title);
-    return { tenureId: title.tenureId, fields: title, location, error: null };
-  } catch (error) {
-    if (error instanceof UnreadableFieldError) {
-      // A new title holds its ground even when one of its fields is malformed.
-      const attributes = { ...row.attributes, [error.fieldName]: null };
-      const partialTitle = readStagedTitle(province, source, { ...row, attributes });
-      return partialTitle && { ...partialTitle, error };
-    }
-    const location = findLocation(province, row);
-    return { tenureId: source.readTenureId(row), fields: null, location, error };
+    const geometry = requireAreaGeometry(row);
+    const location = locateTitle(province, { geometry, isLegacy: fields.isLegacy });
+    return { fields, fieldError, location, locationError: null, knownPositions: null };
+  } catch (locationError) {
+    const location = locateRemainder(province, row.geometry);
+    const knownPositions = formatKnownPositions(province, row.geometry);
+    return { fields, fieldError, location, locationError, knownPositions };
   }
 }

@@ -17,6 +17,7 @@ import {
   countListedTitles,
   countStagedTitles,
   discardStagedSources,
+  markCollapsedTitles,
   mergeDuplicateTitles,
   STAGING_TABLE,
   toStagingRow,
@@ -61,12 +62,15 @@ async function stageSource(
   async function* convertRows(): AsyncGenerator<CopyRow> {
     for await (const row of rows) {
       rowCount++;
-      const title = readStagedTitle(request.province, source, row);
-      if (title?.error) brokenRows.add(title.error);
-      if (title) yield toStagingRow(source, title);
+      const title = readStagedTitle(source, row, request);
+      if (!title) continue;
+      const error = title.fieldError ?? title.locationError;
+      if (error) brokenRows.add(error);
+      yield toStagingRow(source, title);
     }
   }
   await session.copyRows(STAGING_TABLE, convertRows());
+  brokenRows.add('geometry has no area', await markCollapsedTitles(session.database, source.id));
 
   brokenRows.assertMinority(rowCount);
   if (brokenRows.count > 0)

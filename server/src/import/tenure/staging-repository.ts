@@ -7,6 +7,9 @@ import type { StagedTitle } from './read-staged-title';
 
 export const STAGING_TABLE = 'staged_titles';
 
+/** About 1 m². Only a smaller polygon can have collapsed, and repair is too slow to try on all. */
+const MIN_AREA_SQUARE_DEGREES = 1e-10;
+
 /** The columns that `staged_titles` shares with `claims`, apart from the key and the location. */
 const FIELD_COLUMNS = [
   'layer_id',
@@ -34,33 +37,46 @@ export function listFieldColumns(tableName?: string): RawBuilder<unknown> {
 export async function createStagingTable(database: Database): Promise<void> {
   await sql`
     create temporary table staged_titles as
-    select tenure_id, ${listFieldColumns()}, cell_keys, geometry, true as is_readable
+    select tenure_id, ${listFieldColumns()}, cell_keys, geometry,
+      true as has_readable_fields, true as is_located, geometry as known_positions
     from claims with no data
   `.execute(database);
 }
 
-export function toStagingRow(
-  source: TenureSource,
-  { tenureId, fields, location, error }: StagedTitle,
-): CopyRow {
+export function toStagingRow(source: TenureSource, title: StagedTitle): CopyRow {
+  const { fields, location } = title;
   return [
-    tenureId,
+    fields.tenureId,
     source.layerId,
     source.id,
-    fields?.kind ?? null,
-    fields?.tenureRight ?? null,
-    fields?.typeLabel ?? null,
-    fields?.name ?? null,
-    fields?.holder ?? null,
-    fields?.holderNames ?? null,
-    fields?.registryStatus ?? null,
-    fields?.isLegacy ?? null,
-    fields?.issuedAt ?? null,
-    fields?.expiresAt ?? null,
+    fields.kind,
+    fields.tenureRight,
+    fields.typeLabel,
+    fields.name,
+    fields.holder,
+    fields.holderNames,
+    fields.registryStatus,
+    fields.isLegacy,
+    fields.issuedAt,
+    fields.expiresAt,
     location?.cellKeys ?? null,
     location?.geometry ?? null,
-    error === null,
+    title.fieldError === null,
+    title.locationError === null,
+    title.knownPositions,
   ];
+}
+
+/** Marks the source's polygons that enclose no area as unlocated, and returns their number. */
+export async function markCollapsedTitles(database: Database, sourceId: string): Promise<number> {
+  const { numAffectedRows } = await sql`
+    update staged_titles
+    set is_located = false, known_positions = geometry, geometry = null, cell_keys = null
+    where source_id = ${sourceId} and case
+      when ST_Area(geometry) < ${MIN_AREA_SQUARE_DEGREES} then ST_IsEmpty(repair_geometry(geometry))
+    end
+  `.execute(database);
+  return Number(numAffectedRows);
 }
 
 export async function discardStagedSources(
@@ -73,7 +89,9 @@ export async function discardStagedSources(
 
 /** Joins the rows of one tenure ID into one title, with the fields of the latest to expire. */
 export async function mergeDuplicateTitles(database: Database, layerId: string): Promise<void> {
-  await sql`analyze staged_titles (tenure_id, layer_id, kind, is_readable)`.execute(database);
+  await sql`analyze staged_titles (tenure_id, layer_id, has_readable_fields, is_located)`.execute(
+    database,
+  );
   await sql`
     with duplicates as (
       delete from staged_titles
@@ -84,7 +102,8 @@ export async function mergeDuplicateTitles(database: Database, layerId: string):
       returning *
     ),
     merged as (
-      select tenure_id, bool_and(is_readable) as is_readable,
+      select tenure_id, bool_and(has_readable_fields) as has_readable_fields,
+        bool_and(is_located) as is_located, ST_Collect(known_positions) as known_positions,
         ST_Union(distinct repair_geometry(geometry)) as geometry
       from duplicates group by tenure_id
     ),
@@ -94,9 +113,10 @@ export async function mergeDuplicateTitles(database: Database, layerId: string):
     )
     insert into staged_titles
     select distinct on (tenure_id) tenure_id, ${listFieldColumns()},
-      merged_cells.cell_keys, merged.geometry, merged.is_readable
+      merged_cells.cell_keys, merged.geometry, merged.has_readable_fields, merged.is_located,
+      merged.known_positions
     from duplicates join merged using (tenure_id) left join merged_cells using (tenure_id)
-    order by tenure_id, kind is null, expires_at desc nulls last, ${listFieldColumns()}
+    order by tenure_id, expires_at desc nulls last, ${listFieldColumns()}
   `.execute(database);
 }
 
@@ -110,7 +130,7 @@ export async function countStagedTitles(
   layerId: string,
 ): Promise<SourceRowCount[]> {
   const { rows } = await sql<SourceRowCount>`
-    select source_id, count(tenure_id) as row_count from staged_titles
+    select source_id, count(*) as row_count from staged_titles
     where layer_id = ${layerId} group by source_id
   `.execute(database);
   return rows;

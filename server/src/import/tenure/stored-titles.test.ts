@@ -119,15 +119,31 @@ describe('geometry repair', () => {
 });
 
 describe('an unreadable row', () => {
+  test('with a malformed date keeps the previous fields', async () => {
+    const row = buildRow({ GOOD_TO_DATE: 'soon', CLAIM_NAME: 'NEW' });
+
+    const { claim, result } = await importNights([buildRow()], [row]);
+
+    expect(result).toMatchObject({ status: 'unchanged', brokenRowCount: 1 });
+    expect(claim).toMatchObject({ removedAt: null, name: null, expiresAt: '2027-03-11' });
+  });
+
+  const renewed = buildRow({ GOOD_TO_DATE: '2028-03-11Z' });
+
   test.each([
-    ['a malformed date', buildRow({ GOOD_TO_DATE: 'soon', CLAIM_NAME: 'NEW' })],
-    ['no geometry', { ...buildRow({ CLAIM_NAME: 'NEW' }), geometry: null }],
-    ['no area', withRing(buildRow({ CLAIM_NAME: 'NEW' }), ([a, b]) => [a, b, b, a])],
-  ])('with %s keeps the previous version', async (_, row) => {
+    ['no geometry', { ...renewed, geometry: null }],
+    ['no area', withRing(renewed, ([a, b]) => [a, b, b, a])],
+  ])('with %s is renewed on its previous polygon', async (_, row) => {
     const { claim, result } = await importNights([buildRow()], [row]);
 
     expect(result).toMatchObject({ brokenRowCount: 1, openedCellCount: 0 });
-    expect(claim).toMatchObject({ removedAt: null, name: null, expiresAt: '2027-03-11' });
+    expect(claim).toMatchObject({ expiresAt: '2028-03-11', cellKeys: [getTestCellKey('BC', 0)] });
+  });
+
+  test('of an unknown type holds its ground as a mineral title', async () => {
+    const { claim } = await importNights([buildRow({ TENURE_TYPE_CODE: 'X' })]);
+
+    expect(claim).toMatchObject({ tenureRight: 'mineral', removedAt: null });
   });
 
   test('without a number keeps the titles under it', async () => {

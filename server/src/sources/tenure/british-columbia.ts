@@ -1,11 +1,13 @@
 import type { TenureKind, TenureRight } from '@mining-claims/core/claims/claim';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { SourceRow, TenureRow, TenureSource } from '../source-definition';
 import {
+  hasTerminationPassed,
   readDate,
   readText,
-  requireAreaGeometry,
-  requireText,
+  requireTenureId,
   toSentenceCase,
+  UnreadableFieldError,
 } from './tenure-fields';
 
 const ID_FIELD = 'TENURE_NUMBER_ID';
@@ -26,10 +28,14 @@ const KINDS_BY_SUBTYPE = new Map<string, TenureKind>([
 ]);
 
 function readRight(row: SourceRow): TenureRight {
-  const type = requireText(row, 'TENURE_TYPE_CODE', 'TENURE_TYPE_DESCRIPTION');
-  const right = RIGHTS_BY_CODE.get(type.charAt(0).toUpperCase());
-  if (!right) throw new Error(`TENURE_TYPE_CODE must be M, P or C, received ${type}`);
-  return right;
+  const type = readText(row, 'TENURE_TYPE_CODE', 'TENURE_TYPE_DESCRIPTION');
+  const right = RIGHTS_BY_CODE.get(type?.charAt(0).toUpperCase() ?? '');
+  if (right) return right;
+  throw new UnreadableFieldError(
+    `TENURE_TYPE_CODE must be M, P or C, received ${type}`,
+    'TENURE_TYPE_CODE',
+    'M',
+  );
 }
 
 /** The feed names one owner of a title, and counts the others. */
@@ -41,9 +47,9 @@ function readHolders(row: SourceRow): Pick<TenureRow, 'holder' | 'holderNames'> 
   return { holder: otherCount > 0 ? `${name} and ${others}` : name, holderNames: [name] };
 }
 
-function parseTitle(row: SourceRow): TenureRow | null {
-  if (readDate(row, 'TERMINATION_DATE')) return null;
-  const tenureId = requireText(row, ID_FIELD);
+function parseTitle(row: SourceRow, importDate: CalendarDate): TenureRow | null {
+  if (hasTerminationPassed(row, importDate)) return null;
+  const tenureId = requireTenureId(row, ID_FIELD);
   const tenureRight = readRight(row);
   // Only the subtype identifies an application: it has a good-to date like a claim.
   const subtype = readText(row, 'TENURE_SUB_TYPE_DESCRIPTION') ?? '';
@@ -59,7 +65,6 @@ function parseTitle(row: SourceRow): TenureRow | null {
     isLegacy: Number(tenureId) < FIRST_CELL_TITLE_NUMBER,
     issuedAt: readDate(row, 'ISSUE_DATE'),
     expiresAt: readDate(row, 'GOOD_TO_DATE'),
-    geometry: requireAreaGeometry(row),
   };
 }
 
@@ -76,7 +81,6 @@ export const BRITISH_COLUMBIA_TENURE_SOURCES: TenureSource[] = [
     requiredFields: [ID_FIELD, 'TENURE_TYPE_CODE', 'GOOD_TO_DATE'],
     needsPermission: false,
     isConfirmed: true,
-    readTenureId: (row) => readText(row, ID_FIELD),
     parseRow: parseTitle,
   },
 ];

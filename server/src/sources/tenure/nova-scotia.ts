@@ -1,6 +1,13 @@
-import { createHash } from 'node:crypto';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { SourceLocation, SourceRow, TenureRow, TenureSource } from '../source-definition';
-import { readDate, readText, requireAreaGeometry, requireText } from './tenure-fields';
+import {
+  hashGeometry,
+  hasTerminationPassed,
+  readDate,
+  readText,
+  requireAreaGeometry,
+  requireTenureId,
+} from './tenure-fields';
 import { TITLE_HISTORY_LAYER_ID, type TitleHistorySource } from './title-history-source';
 
 const SERVICE_URL = 'https://novarocmaps.novascotia.ca/arcgis/rest/services/NovaRoc/MapServer';
@@ -22,8 +29,9 @@ function locateLayer(layerId: number, layerName: string): SourceLocation {
 }
 
 /** Any other status, known or not, holds its ground. */
-function isTerminated(row: SourceRow, status: string | null): boolean {
-  if (status === 'EXPIRED') return readDate(row, 'TERMINATION_DATE') !== null;
+function isTerminated(row: SourceRow, importDate: CalendarDate): boolean {
+  const status = readText(row, STATUS_FIELD);
+  if (status === 'EXPIRED') return hasTerminationPassed(row, importDate);
   return status === 'TERMINATED' || status === 'CANCELLED';
 }
 
@@ -32,16 +40,15 @@ function isLeaseRow(row: SourceRow): boolean {
   return (
     readText(row, 'MTA_TITLE_TYPE_CODE') === 'MLE' ||
     readText(row, 'MTA_TENURE_TYPE_CODE') === 'MLE' ||
-    /^\d\d-\d+$/.test(requireText(row, ID_FIELD))
+    /^\d\d-\d+$/.test(requireTenureId(row, ID_FIELD))
   );
 }
 
-function parseTitle(row: SourceRow, isLease: boolean): TenureRow | null {
+function parseTitle(row: SourceRow, isLease: boolean): TenureRow {
   const status = readText(row, STATUS_FIELD);
-  if (isTerminated(row, status)) return null;
   const grantedKind = isLease ? 'lease' : 'claim';
   return {
-    tenureId: requireText(row, ID_FIELD),
+    tenureId: requireTenureId(row, ID_FIELD),
     kind: status === 'PENDING' ? 'application' : grantedKind,
     tenureRight: 'mineral',
     typeLabel: isLease ? 'Mineral lease' : 'Exploration licence',
@@ -52,18 +59,16 @@ function parseTitle(row: SourceRow, isLease: boolean): TenureRow | null {
     isLegacy: false,
     issuedAt: readDate(row, 'ISSUE_DATE'),
     expiresAt: readDate(row, 'EXPIRY_DATE', 'GOOD_TO_DATE'),
-    geometry: requireAreaGeometry(row),
   };
 }
 
 /** A row without the number field is identified by its polygon. */
 function readPendingExpiryId(row: SourceRow): string {
-  const geometryHash = createHash('sha1').update(JSON.stringify(row.geometry)).digest('hex');
-  return readText(row, ID_FIELD) ?? `PENDING-${geometryHash.slice(0, 8).toUpperCase()}`;
+  return readText(row, ID_FIELD) ?? `PENDING-${hashGeometry(row)}`;
 }
 
 /** The registry has not released the ground of any row of this layer, whatever its fields say. */
-function parsePendingExpiry(row: SourceRow): TenureRow | null {
+function parsePendingExpiry(row: SourceRow): TenureRow {
   const overrides = { [ID_FIELD]: readPendingExpiryId(row), [STATUS_FIELD]: 'PEND_EXPIRY' };
   return parseTitle({ ...row, attributes: { ...row.attributes, ...overrides } }, false);
 }
@@ -73,7 +78,6 @@ const SHARED_DEFINITION = {
   requiredFields: [ID_FIELD, STATUS_FIELD, 'EXPIRY_DATE'],
   needsPermission: false,
   isConfirmed: true,
-  readTenureId: (row: SourceRow) => readText(row, ID_FIELD),
 };
 
 export const NOVA_SCOTIA_TENURE_SOURCES: TenureSource[] = [
@@ -81,13 +85,14 @@ export const NOVA_SCOTIA_TENURE_SOURCES: TenureSource[] = [
     ...SHARED_DEFINITION,
     id: 'ns-claims',
     location: locateLayer(1, 'Exploration Licences'),
-    parseRow: (row) => parseTitle(row, isLeaseRow(row)),
+    parseRow: (row, importDate) =>
+      isTerminated(row, importDate) ? null : parseTitle(row, isLeaseRow(row)),
   },
   {
     ...SHARED_DEFINITION,
     id: 'ns-leases',
     location: locateLayer(7, 'Mineral Leases'),
-    parseRow: (row) => parseTitle(row, true),
+    parseRow: (row, importDate) => (isTerminated(row, importDate) ? null : parseTitle(row, true)),
   },
   {
     ...SHARED_DEFINITION,
@@ -109,7 +114,7 @@ export const NOVA_SCOTIA_HISTORY_SOURCE: TitleHistorySource = {
   needsPermission: false,
   isConfirmed: false,
   parseRow: (row) => ({
-    tenureId: requireText(row, ID_FIELD),
+    tenureId: requireTenureId(row, ID_FIELD),
     revision: Number(readText(row, 'REVISION_NUMBER')) || 0,
     holder: null,
     fromDate: readDate(row, 'ISSUE_DATE'),

@@ -7,8 +7,9 @@ import {
   readDate,
   readText,
   requireAreaGeometry,
-  requireText,
+  requireTenureId,
   toSentenceCase,
+  UnreadableFieldError,
 } from './tenure-fields';
 import {
   TITLE_HISTORY_LAYER_ID,
@@ -17,8 +18,12 @@ import {
 } from './title-history-source';
 
 // Each list of field names has the REST service's name, then the shapefile's.
-const ID_FIELDS = ['TENURE_NUMBER_ID', 'TENURE_NUM'];
-const DUE_DATE_FIELDS = ['CLAIM_DUE_DATE', 'CLAIM_DUE_'];
+const ID_FIELDS = ['TENURE_NUMBER_ID', 'TENURE_NUM'] as const;
+const DUE_DATE_FIELDS = ['CLAIM_DUE_DATE', 'CLAIM_DUE_'] as const;
+
+export function readClaimNumber(row: SourceRow): string | null {
+  return readText(row, ...ID_FIELDS);
+}
 
 function locateMember(memberPattern: RegExp): SourceLocation {
   return { protocol: 'file', url: OPERATIONAL_ARCHIVE_URL, memberPattern };
@@ -27,7 +32,10 @@ function locateMember(memberPattern: RegExp): SourceLocation {
 /** Forfeiture follows the due date, which extensions move past the anniversary. */
 function readDueDate(row: SourceRow): CalendarDate | null {
   if (!DUE_DATE_FIELDS.some((fieldName) => fieldName in row.attributes))
-    throw new Error(`The row has no field ${DUE_DATE_FIELDS.join(' or ')}`);
+    throw new UnreadableFieldError(
+      `The row has no field ${DUE_DATE_FIELDS.join(' or ')}`,
+      DUE_DATE_FIELDS[0],
+    );
   return readDate(row, ...DUE_DATE_FIELDS);
 }
 
@@ -39,9 +47,8 @@ const claimSource: TenureSource = {
   requiredFields: ['ISSUE_DATE', 'HOLDER'],
   needsPermission: true,
   isConfirmed: true,
-  readTenureId: (row) => readText(row, ...ID_FIELDS),
   parseRow: (row) => ({
-    tenureId: requireText(row, ...ID_FIELDS),
+    tenureId: requireTenureId(row, ...ID_FIELDS),
     kind: 'claim',
     tenureRight: 'mineral',
     typeLabel: toSentenceCase(readText(row, 'TITLE_TYPE_DESC', 'TITLE_TY_1') ?? 'Mining claim'),
@@ -51,7 +58,6 @@ const claimSource: TenureSource = {
     isLegacy: false,
     issuedAt: readDate(row, 'ISSUE_DATE'),
     expiresAt: readDueDate(row),
-    geometry: requireAreaGeometry(row),
   }),
 };
 
@@ -70,7 +76,7 @@ function readLandTenureKind(row: SourceRow): keyof typeof LAND_TENURE_TYPES {
 
 /** A bare number gets a prefix, because a claim can have the same number. */
 function readLandTenureId(row: SourceRow): string {
-  const number = requireText(row, ...ID_FIELDS);
+  const number = requireTenureId(row, ...ID_FIELDS);
   if (!/^\d+$/.test(number)) return number;
   return `${LAND_TENURE_TYPES[readLandTenureKind(row)].idPrefix}-${number}`;
 }
@@ -82,7 +88,6 @@ const landTenureSource: TenureSource = {
   requiredFields: [],
   needsPermission: true,
   isConfirmed: true,
-  readTenureId: (row) => readText(row, ...ID_FIELDS) && readLandTenureId(row),
   parseRow(row) {
     const kind = readLandTenureKind(row);
     const { label } = LAND_TENURE_TYPES[kind];
@@ -98,7 +103,6 @@ const landTenureSource: TenureSource = {
       isLegacy: true,
       issuedAt: readDate(row, 'ISSUE_DATE'),
       expiresAt: readDate(row, 'EXPIRY_DATE', 'EXPIRY_DAT'),
-      geometry: requireAreaGeometry(row),
     };
   },
 };
@@ -132,7 +136,7 @@ export const ONTARIO_HISTORY_SOURCE: TitleHistorySource = {
     const holder = parseFormerHolders(readText(row, 'HOLDER'));
     if (holder && /\btest\b|do not use/i.test(holder)) return null;
     return {
-      tenureId: requireText(row, ...ID_FIELDS),
+      tenureId: requireTenureId(row, ...ID_FIELDS),
       revision: Number(readText(row, 'REVISION_N')) || 0,
       holder,
       fromDate: readDate(row, 'ISSUE_DATE'),

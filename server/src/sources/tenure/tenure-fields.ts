@@ -1,17 +1,22 @@
+import { createHash } from 'node:crypto';
 import { isAreaGeometry, type AreaGeometry } from '@mining-claims/core/geometry/types';
 import { padNumber } from '@mining-claims/core/grids/nts';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { SourceRow } from '../source-definition';
 
-/** One field of a row is malformed. The rest of the row may still be read without it. */
+/** One field of a row is missing or malformed. The row can be read again with `fallbackValue` in it. */
 export class UnreadableFieldError extends Error {
   constructor(
+    message: string,
     readonly fieldName: string,
-    value: unknown,
+    readonly fallbackValue: string | null = null,
   ) {
-    super(`${fieldName} must be a date, received ${JSON.stringify(value)}`);
+    super(message);
   }
 }
+
+/** Starts the ID of a title whose row has no number. */
+export const UNNUMBERED_ID_PREFIX = 'UNNUMBERED-';
 
 /** Registries write these for a missing date. The first is a DBF date of zeros. */
 const PLACEHOLDER_DATES = new Set(['1899-11-30', '1899-12-30', '1900-01-01']);
@@ -29,10 +34,23 @@ export function readText(row: SourceRow, ...fieldNames: string[]): string | null
   return fieldName ? String(row.attributes[fieldName]) : null;
 }
 
-export function requireText(row: SourceRow, ...fieldNames: string[]): string {
-  const text = readText(row, ...fieldNames);
-  if (text === null) throw new Error(`The row has no ${fieldNames.join(' or ')}`);
-  return text;
+/** Identifies a row by its polygon. */
+export function hashGeometry({ geometry }: SourceRow): string {
+  return createHash('sha1')
+    .update(JSON.stringify(geometry))
+    .digest('hex')
+    .slice(0, 8)
+    .toUpperCase();
+}
+
+export function requireTenureId(row: SourceRow, ...fieldNames: [string, ...string[]]): string {
+  const tenureId = readText(row, ...fieldNames);
+  if (tenureId !== null) return tenureId;
+  throw new UnreadableFieldError(
+    `The row has no ${fieldNames.join(' or ')}`,
+    fieldNames[0],
+    UNNUMBERED_ID_PREFIX + hashGeometry(row),
+  );
 }
 
 function formatUtcDate(epochMilliseconds: number): CalendarDate | null {
@@ -54,9 +72,20 @@ function parseDate(text: string): CalendarDate | null {
 export function readDate(row: SourceRow, ...fieldNames: string[]): CalendarDate | null {
   const fieldName = findFieldName(row, fieldNames);
   if (!fieldName) return null;
-  const date = parseDate(String(row.attributes[fieldName]));
-  if (!date) throw new UnreadableFieldError(fieldName, row.attributes[fieldName]);
+  const value = row.attributes[fieldName];
+  const date = parseDate(String(value));
+  if (!date)
+    throw new UnreadableFieldError(
+      `${fieldName} must be a date, received ${JSON.stringify(value)}`,
+      fieldName,
+    );
   return PLACEHOLDER_DATES.has(date) ? null : date;
+}
+
+/** A title holds its ground until its `TERMINATION_DATE`, which may be in the future. */
+export function hasTerminationPassed(row: SourceRow, importDate: CalendarDate): boolean {
+  const terminationDate = readDate(row, 'TERMINATION_DATE');
+  return terminationDate !== null && terminationDate <= importDate;
 }
 
 export function requireAreaGeometry({ geometry }: SourceRow): AreaGeometry {
