@@ -3,7 +3,7 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
 import type { Dependencies } from '../dependencies';
 import { withImportSession, type ImportSession } from '../import/import-session';
-import { findLayerVersion } from '../import/layer-versions';
+import { findLayerVersion, listLayerVersions } from '../import/layer-versions';
 import { isSourceDue } from '../import/source-refresh';
 import { getErrorMessage } from '../sources/source-error';
 import { commitStagedLayer, getLayerKey } from './commit-staged-layer';
@@ -12,7 +12,6 @@ import { getLastOpenedCellId } from './derived/derived-layer-repository';
 import { EXPIRED_CLAIMS } from './derived/expired-claims';
 import { AVAILABLE_GROUND, HELD_TENURE } from './derived/ground-layers';
 import { GOLD_DEPOSITS, MINES } from './derived/occurrence-copies';
-import { listLayerVersions } from './feature-repository';
 import {
   countStagedFeatures,
   dissolveStagedGeometries,

@@ -5,7 +5,6 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import { matchBounds, selectGeoJson } from '../database/geometry-sql';
 import type { Tables } from '../database/tables';
-import type { LayerVersionTable } from '../import/tables';
 
 /** A stored geometry above this size, about 1,000 positions, is clipped to the query's bounds. */
 const MAX_UNCLIPPED_BYTES = 16_000;
@@ -78,17 +77,4 @@ export async function listFeatureRecords(
   return records.filter(hasCoordinates);
 }
 
-/** Returns a row for each of `layerIds` that has been imported or derived. */
-export function listLayerVersions(
-  database: Database,
-  province: ProvinceCode,
-  layerIds: string[],
-): Promise<LayerVersionTable[]> {
-  return database
-    .selectFrom('layerVersions')
-    .selectAll()
-    .where('province', '=', province)
-    .where('layerId', '=', sql<string>`any(${layerIds})`)
-    .orderBy('layerId')
-    .execute();
-}
+export { listLayerVersions } from '../import/layer-versions';

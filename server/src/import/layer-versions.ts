@@ -32,3 +32,20 @@ export function findLayerVersion(
     .where('layerId', '=', layerId)
     .executeTakeFirst();
 }
+
+/** Returns a row for each layer that has been imported or derived, or for those of `layerIds`, by ID. */
+export function listLayerVersions(
+  database: Database,
+  province: ProvinceCode,
+  layerIds?: string[],
+): Promise<LayerVersionTable[]> {
+  return database
+    .selectFrom('layerVersions')
+    .selectAll()
+    .where('province', '=', province)
+    .$if(layerIds !== undefined, (query) =>
+      query.where('layerId', '=', sql<string>`any(${layerIds})`),
+    )
+    .orderBy('layerId')
+    .execute();
+}
