@@ -62,6 +62,7 @@ describe('parseCoordinate', () => {
     `48º30'36'' -81º19'48''`,
     `N48°30,6' W81°19,8'`,
     '17 475627 5373040',
+    '48.51, -81.33 WGS-84',
     '17N 0475627 5373040',
     'UTM Zone 17, 475627mE, 5373040mN (NAD83)',
     '17U 475 627 E 5 373 040 N',
@@ -86,6 +87,10 @@ describe('parseCoordinate', () => {
     ['48.5N 81.3N', 'Give one latitude (N or S) and one longitude (E or W).'],
     ['475627 5373040', 'Add the UTM zone before the easting, as in 17U 475627 5373040.'],
     ['71U 475627 5373040', 'The UTM zone must be from 1 to 60, not 71.'],
+    [
+      '17U 475627 5373040 NAD27',
+      'NAD27 can be over 200 m from this map’s NAD83. Convert the coordinates first.',
+    ],
   ])('names the problem of %s', (text, message) => {
     expect(parseCoordinate(text)).toEqual({ kind: 'invalid', message });
   });

@@ -1,4 +1,4 @@
-import type { ParsedCoordinate } from './parsed-coordinate';
+import { rejectCoordinate, type ParsedCoordinate } from './parsed-coordinate';
 import { parseAngles } from './parse-angles';
 import { parseUtm } from './parse-utm';
 
@@ -10,7 +10,7 @@ function normalizeMarks(text: string): string {
     .replace(/[“”″]|''/g, '"')
     .replace(/[‐-―−]/g, '-')
     .toUpperCase()
-    .replace(/\b(?:NAD ?83|WGS ?84|UTM|ZONE)\b|[()[\]]/g, ' ')
+    .replace(/\b(?:NAD[ -]?(?:83|27)|WGS[ -]?84|UTM|ZONE)\b|[()[\]]/g, ' ')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -21,5 +21,10 @@ function normalizeMarks(text: string): string {
  */
 export function parseCoordinate(text: string): ParsedCoordinate | null {
   const normalizedText = normalizeMarks(text);
-  return parseUtm(normalizedText) ?? parseAngles(normalizedText);
+  const coordinate = parseUtm(normalizedText) ?? parseAngles(normalizedText);
+  return coordinate && /\bNAD[ -]?27\b/i.test(text)
+    ? rejectCoordinate(
+        'NAD27 can be over 200 m from this map’s NAD83. Convert the coordinates first.',
+      )
+    : coordinate;
 }
