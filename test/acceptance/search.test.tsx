@@ -39,7 +39,7 @@ async function openSearchTab() {
   await press(/^Search(, tab.*)?$/);
 }
 
-async function search(text) {
+async function searchFor(text) {
   await openSearchTab();
   fireEvent.changeText(await screen.findByPlaceholderText('Claim, place or coordinates'), text);
 }
@@ -80,7 +80,7 @@ test('Near me does not ask a free user for a location', async () => {
 
 test('a result centres the map, turns its layer on and opens its record', async () => {
   const phone = await launchWithData();
-  await search('ridge hole');
+  await searchFor('ridge hole');
 
   await press(/^Sample Ridge hole/);
 
@@ -93,7 +93,7 @@ test('a result centres the map, turns its layer on and opens its record', async 
 
 test('an opened search is offered again after a restart', async () => {
   const phone = await launchWithData();
-  await search('6128');
+  await searchFor('6128');
   await press(/^612847/);
   screen.unmount();
   await launchApp(phone);
@@ -106,7 +106,7 @@ test('an opened search is offered again after a restart', async () => {
 
 test('clearing a filter that matches nothing brings the results back', async () => {
   await launchWithData();
-  await search('sample ridge');
+  await searchFor('sample ridge');
   await press('Commodity');
   await press('Lithium');
   await screen.findByText('No places found');
@@ -119,7 +119,7 @@ test('clearing a filter that matches nothing brings the results back', async () 
 test('coordinates with 61 minutes get a message that names the minutes', async () => {
   await launchWithData();
 
-  await search("48°61'N 81°W");
+  await searchFor("48°61'N 81°W");
 
   expect(await screen.findByText('The minutes must be under 60, not 61.')).toBeOnTheScreen();
 });
@@ -128,14 +128,14 @@ test('a search without a connection or a pack says what it needs', async () => {
   const phone = await launchWithData();
   await phone.setOnline(false);
 
-  await search('sample');
+  await searchFor('sample');
 
   expect(await screen.findByText(/Search needs a signal/)).toBeOnTheScreen();
 });
 
 test('a holder result lists the titles and outlines them on the map', async () => {
   const phone = await launchWithData();
-  await search('sample minerals');
+  await searchFor('sample minerals');
 
   await press(/^Sample Minerals Ltd/);
 
@@ -173,7 +173,7 @@ test('the map’s search bar puts the cursor in the field', async () => {
 
 test('results go to the Export screen', async () => {
   await launchWithData({ user: 'pro' });
-  await search('sample ridge');
+  await searchFor('sample ridge');
 
   await press('Export results');
 

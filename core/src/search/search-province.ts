@@ -10,7 +10,7 @@ import { createSearchScope, type SearchScope } from './search-scope';
 import type { SearchStore } from './search-store';
 
 /** Lists what the filters select when there is no text. */
-async function browse(
+async function listFilteredCandidates(
   store: SearchStore,
   scope: SearchScope,
   { layerId, commodity, near, limit }: SearchRequest,
@@ -48,7 +48,7 @@ export async function searchProvince(
     }
     if (near) matches = await keepWithinRadius(store, matches, near, near.radiusKm * 1000);
   } else if (text.trim() === '') {
-    matches = await browse(store, scope, request);
+    matches = await listFilteredCandidates(store, scope, request);
   }
 
   const candidates = rankCandidates(province, [...locations, ...matches]);

@@ -27,19 +27,19 @@ describe.runIf(process.env.SAMPLES_DIRECTORY)('the real gazetteer of Nova Scotia
     await backend.dispose();
   });
 
-  async function search(q) {
+  async function listResults(q) {
     return (await server.inject({ url: '/provinces/NS/search', query: { q, limit: '100' } })).json()
       .results;
   }
 
   test('ranks all 61 Long Lakes first', async () => {
-    const names = (await search('long lake')).map(({ name }) => name);
+    const names = (await listResults('long lake')).map(({ name }) => name);
 
     expect(names.lastIndexOf('Long Lake')).toBe(60);
   });
 
   test('describes each Long Lake differently', async () => {
-    const lakes = (await search('long lake')).filter(({ name }) => name === 'Long Lake');
+    const lakes = (await listResults('long lake')).filter(({ name }) => name === 'Long Lake');
 
     expect(new Set(lakes.map(({ detail }) => detail)).size).toBe(61);
   });
@@ -51,10 +51,10 @@ describe.runIf(process.env.SAMPLES_DIRECTORY)('the real gazetteer of Nova Scotia
     ['musquodobit harbour', 'Musquodoboit Harbour'],
     ['goldenvile', 'Goldenville'],
   ])('"%s" finds %s first', async (q, name) => {
-    expect((await search(q))[0].name).toBe(name);
+    expect((await listResults(q))[0].name).toBe(name);
   });
 
   test('drops the bundled town that it also names', async () => {
-    expect((await search('truro')).filter(({ kind }) => kind === 'settlement')).toEqual([]);
+    expect((await listResults('truro')).filter(({ kind }) => kind === 'settlement')).toEqual([]);
   });
 });

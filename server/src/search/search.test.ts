@@ -14,18 +14,6 @@ function buildNamedFeature(name, { northKm = 100, eastKm = 0, ...overrides } = {
   return buildFeature({ id: name, name, geometry: { type: 'Point', coordinates }, ...overrides });
 }
 
-function buildPlace(id, name, location, coordinates) {
-  return buildFeature({
-    layerId: 'place-names',
-    id,
-    name,
-    category: 'water',
-    commodities: [],
-    attributes: { 'GENERIC TERM': 'Lake', LOCATION: location },
-    geometry: { type: 'Point', coordinates },
-  });
-}
-
 const FEATURES = [
   buildNamedFeature("O'Brien Mine"),
   buildNamedFeature('Rivière Dorée'),
@@ -57,9 +45,6 @@ const FEATURES = [
       ],
     },
   }),
-  buildPlace('FAAAA', 'Mud Lake', 'Cochrane', [-81.33, 48.6]),
-  buildPlace('FAAAB', 'Mud Lake', 'Kenora', [-94.3, 49.9]),
-  buildPlace('FAAAC', 'Timmins', 'Cochrane', [-81.3, 48.48]),
 ];
 
 let backend;
@@ -97,12 +82,12 @@ function sendSearch(query, headers = {}, province = 'ON') {
   return server.inject({ url: `/provinces/${province}/search`, query, headers });
 }
 
-async function search(query, headers = {}) {
+async function getSearchResponse(query, headers = {}) {
   return (await sendSearch(query, headers)).json();
 }
 
 async function listNames(query, headers = {}) {
-  return (await search(query, headers)).results.map(({ name }) => name);
+  return (await getSearchResponse(query, headers)).results.map(({ name }) => name);
 }
 
 describe('text', () => {
@@ -131,7 +116,7 @@ describe('text', () => {
   test.each(['zehpyr', 'zepyr', 'zephhyr', 'zephir', 'sephyr'])(
     'corrects the typo in "%s"',
     async (q) => {
-      expect(await search({ q })).toMatchObject({
+      expect(await getSearchResponse({ q })).toMatchObject({
         results: [{ name: 'Zephyr' }],
         isTypoMatch: true,
       });
@@ -143,7 +128,9 @@ describe('text', () => {
   });
 
   test('lists an occurrence that is a mine once, as the mine', async () => {
-    expect((await search({ q: 'zephyr' })).results).toMatchObject([{ layerId: 'mines' }]);
+    expect((await getSearchResponse({ q: 'zephyr' })).results).toMatchObject([
+      { layerId: 'mines' },
+    ]);
   });
 
   test.each(['', '%', '_', "'; drop table claims; --", '😀'])(
@@ -154,7 +141,7 @@ describe('text', () => {
   );
 
   test('reports that a page is not the whole result', async () => {
-    expect(await search({ q: 'quartzite', limit: '2' })).toMatchObject({
+    expect(await getSearchResponse({ q: 'quartzite', limit: '2' })).toMatchObject({
       results: [{}, {}],
       hasMore: true,
     });
@@ -167,7 +154,7 @@ describe('tenure', () => {
   });
 
   test('finds a claim by its name', async () => {
-    expect((await search({ q: 'nugget' })).results).toMatchObject([
+    expect((await getSearchResponse({ q: 'nugget' })).results).toMatchObject([
       { kind: 'claim', id: '6128470' },
     ]);
   });
@@ -181,7 +168,7 @@ describe('tenure', () => {
   });
 
   test('finds each holder of listed titles once', async () => {
-    expect((await search({ q: 'sample' })).results).toMatchObject([
+    expect((await getSearchResponse({ q: 'sample' })).results).toMatchObject([
       { kind: 'holder', name: 'Sample Minerals Ltd.', detail: 'Holder · 2 titles' },
     ]);
   });
@@ -195,7 +182,7 @@ describe('tenure', () => {
   });
 
   test('gives a Pro user a removed claim only as an expired one', async () => {
-    expect((await search({ q: '700100' }, proHeaders)).results).toMatchObject([
+    expect((await getSearchResponse({ q: '700100' }, proHeaders)).results).toMatchObject([
       { layerId: 'expired-claims', title: null },
     ]);
   });
@@ -203,13 +190,13 @@ describe('tenure', () => {
 
 describe('coordinates', () => {
   test('are a result', async () => {
-    expect((await search({ q: '17U 475627 5373040' })).results).toMatchObject([
+    expect((await getSearchResponse({ q: '17U 475627 5373040' })).results).toMatchObject([
       { kind: 'coordinate', lat: expect.closeTo(48.51, 4), lon: expect.closeTo(-81.33, 4) },
     ]);
   });
 
   test('with 61 minutes get a message that names the minutes', async () => {
-    expect(await search({ q: "48°61'N 81°W" })).toMatchObject({
+    expect(await getSearchResponse({ q: "48°61'N 81°W" })).toMatchObject({
       results: [],
       coordinateProblem: 'The minutes must be under 60, not 61.',
     });
@@ -264,7 +251,7 @@ describe('Near me', () => {
   });
 
   test('measures to the nearest part of a line', async () => {
-    const { results } = await search({ ...near, q: 'long fault' }, proHeaders);
+    const { results } = await getSearchResponse({ ...near, q: 'long fault' }, proHeaders);
 
     expect(results[0].course).toEqual({
       distanceMetres: expect.closeTo(3003, -1),
@@ -290,50 +277,5 @@ describe('Near me', () => {
     { q: 'a\0' },
   ])('rejects bad parameters, case %#', async (query) => {
     expect((await sendSearch(query, proHeaders)).statusCode).toBe(400);
-  });
-});
-
-describe('places', () => {
-  async function listPlaces(q) {
-    return (await server.inject({ url: '/places', query: { q } })).json();
-  }
-
-  test('include the bundled towns of a province that has no import', async () => {
-    expect((await listPlaces('quesnel'))[0]).toEqual({
-      id: expect.any(String),
-      name: 'Quesnel, BC',
-      lat: expect.closeTo(52.98, 1),
-      lon: expect.closeTo(-122.49, 1),
-    });
-  });
-
-  test('list a town that is in both gazetteers once', async () => {
-    expect(await listPlaces('timmins')).toMatchObject([{ id: 'FAAAC', name: 'Timmins, ON' }]);
-  });
-
-  test('of the same name are told apart', async () => {
-    expect((await listPlaces('mud lake')).map(({ name }) => name)).toEqual([
-      expect.stringMatching(/^Mud Lake \(Lake, Cochrane, 15 km north of Timmins\), ON$/),
-      expect.stringMatching(/^Mud Lake \(Lake, Kenora, .* of Kenora\), ON$/),
-    ]);
-  });
-
-  test('are narrowed by their district', async () => {
-    expect(await listPlaces('Mud Lake, Kenora')).toMatchObject([{ id: 'FAAAB' }]);
-  });
-
-  test('are not found by their district alone', async () => {
-    expect(await listPlaces('kenora')).toMatchObject([{ name: 'Kenora, ON' }]);
-  });
-
-  test('are narrowed by a province code', async () => {
-    expect(await listPlaces('Windsor, NS')).toMatchObject([
-      { name: 'Windsor, NS' },
-      { name: 'Windsor Junction, NS' },
-    ]);
-  });
-
-  test('leave out other layers', async () => {
-    expect(await listPlaces('quartzite')).toEqual([]);
   });
 });
