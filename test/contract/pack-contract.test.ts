@@ -1,6 +1,3 @@
-import { createApiClient } from '@mining-claims/app/src/api/api-client';
-import { createHttpGeodataRepository } from '@mining-claims/app/src/api/geodata-repository';
-import { createPackQueries } from '@mining-claims/app/src/offline/pack-queries';
 import { expandBounds, getPointBounds } from '@mining-claims/core/geometry/bounds';
 import { containsPoint } from '@mining-claims/core/geometry/nearest-point';
 import { getCellKeyAt } from '@mining-claims/core/grids/staking-grid';
@@ -11,28 +8,20 @@ import { listSearchableLayers } from '@mining-claims/core/search/search-layers';
 import { importProvince } from '@mining-claims/server/import/import-province';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { extractServerPack, openPackInDirectory } from '../../dev/node/open-server-pack';
 import {
   publishSampleTenure,
   startSampleRegistries,
 } from '../../dev/sample-data/sample-registries';
 import { createTemporaryBackend } from '../../dev/server/create-temporary-backend';
-import { createUserSession } from '../../dev/server/create-user-session';
 import { startLoopbackServer } from '../../dev/server/start-loopback-server';
+import { expectSameAnswers, expectSameSearches, openRepositories } from './compare-repositories';
 
 const TODAY = '2027-01-10';
-
-/** The server measures from unrounded coordinates and sums in another order. */
-function roundNumbers(value) {
-  return JSON.parse(
-    JSON.stringify(value, (_key, item) => (typeof item === 'number' ? +item.toFixed(6) : item)),
-  );
-}
 
 describe('the Ontario pack, on the sample data', () => {
   const province = 'ON';
   const cleanups = [];
-  let online, offline, pack, claims, features;
+  let repositories, claims, features;
 
   /** Returns the first `rowCount` rows of each group, in an arbitrary but fixed order. */
   async function sampleRows(database, table, idColumn, groupColumns, rowCount) {
@@ -46,23 +35,6 @@ describe('the Ontario pack, on the sample data', () => {
       ) as numbered_rows where row_number <= ${rowCount}`.execute(database);
     expect(rows.length).toBeGreaterThan(10);
     return rows;
-  }
-
-  async function expectSameAnswers(method, parameterLists) {
-    expect(parameterLists).not.toEqual([]);
-    for (const parameters of parameterLists) {
-      const expected = await online[method](province, ...parameters);
-      const actual = await offline[method](province, ...parameters);
-      expect(roundNumbers(actual), JSON.stringify(parameters)).toEqual(roundNumbers(expected));
-    }
-  }
-
-  function expectSameSearches(requests) {
-    const defaults = { text: '', limit: 20, includesProLayers: true };
-    return expectSameAnswers(
-      'searchProvince',
-      requests.map((request) => [{ ...defaults, ...request }]),
-    );
   }
 
   const listNames = () => [...claims, ...features].flatMap(({ name }) => name ?? []);
@@ -82,14 +54,7 @@ describe('the Ontario pack, on the sample data', () => {
     publishSampleTenure(registries, { ...sample, nightIndex: 1 });
     await importProvince(backend, province);
 
-    const { accessToken } = await createUserSession(backend, { isPro: true });
-    const api = createApiClient(
-      { apiUrl: backend.settings.publicUrl, fetch },
-      { getAccessToken: () => accessToken, refreshAccessToken: async () => null },
-    );
-    online = createHttpGeodataRepository(api);
-    pack = await openPackInDirectory(await extractServerPack(backend, province));
-    offline = createPackQueries(pack, backend.clock);
+    repositories = await openRepositories(backend, province);
     const claimGroups = 'kind, tenure_right, is_legacy, removed_at';
     claims = await sampleRows(backend.database, 'claims', 'tenure_id', claimGroups, 4);
     features = await sampleRows(backend.database, 'features', 'id', 'layer_id', 1);
@@ -99,24 +64,27 @@ describe('the Ontario pack, on the sample data', () => {
     for (const cleanup of cleanups.reverse()) await cleanup();
   });
 
-  test('lists the same layers', () => expectSameAnswers('listLayers', [[]]));
+  test('lists the same layers', () => expectSameAnswers(repositories, 'listLayers', [[]]));
 
-  test('has the same fees', () => expectSameAnswers('getFeeTable', [[]]));
+  test('has the same fees', () => expectSameAnswers(repositories, 'getFeeTable', [[]]));
 
   test('returns the same claims', () =>
     expectSameAnswers(
+      repositories,
       'getClaim',
       claims.map(({ id }) => [id]),
     ));
 
   test('returns the same features', () =>
     expectSameAnswers(
+      repositories,
       'getFeature',
       features.map(({ layerId, id }) => [layerId, id]),
     ));
 
   test.each(['getGroundStatus', 'getPointReport'])('gives the same %s', (method) =>
     expectSameAnswers(
+      repositories,
       method,
       listPoints().map((point) => [point]),
     ),
@@ -126,6 +94,7 @@ describe('the Ontario pack, on the sample data', () => {
     const { grid, tenureRights } = PROVINCES[province];
     const cellKeys = [...new Set(listPoints().map((point) => getCellKeyAt(grid, point)))];
     return expectSameAnswers(
+      repositories,
       'getCellConditions',
       tenureRights.map((tenureRight) => [cellKeys, tenureRight]),
     );
@@ -133,24 +102,27 @@ describe('the Ontario pack, on the sample data', () => {
 
   test('gives the same assessments', () =>
     expectSameAnswers(
+      repositories,
       'assessClaim',
       claims.map(({ id }) => [id]),
     ));
 
   test('ranks the same targets', () =>
-    expectSameAnswers('listTargets', [
+    expectSameAnswers(repositories, 'listTargets', [
       [{ offset: 0, isOpenGroundOnly: false }],
       [{ offset: 20, isOpenGroundOnly: false, commodity: 'Gold' }],
     ]));
 
   test('summarises holders alike', () =>
     expectSameAnswers(
+      repositories,
       'getHolderSummary',
       listHolders().map((name) => [name]),
     ));
 
   test('pages the claims of holders alike', () =>
     expectSameAnswers(
+      repositories,
       'getHolderPage',
       listHolders().map((name) => [name, 3, 10]),
     ));
@@ -163,17 +135,24 @@ describe('the Ontario pack, on the sample data', () => {
     ['tenure numbers', () => claims.flatMap(({ id }) => [id, id.slice(0, 3)])],
     ['holders', () => listHolders()],
   ])('finds the same results for %s', (_description, listTexts) =>
-    expectSameSearches(listTexts().map((text) => ({ text }))),
+    expectSameSearches(
+      repositories,
+      listTexts().map((text) => ({ text })),
+    ),
   );
 
   test('finds the same results in each layer', () =>
-    expectSameSearches(listSearchableLayers(province).map(({ id }) => ({ layerId: id }))));
+    expectSameSearches(
+      repositories,
+      listSearchableLayers(province).map(({ id }) => ({ layerId: id })),
+    ));
 
   test('finds the same results for a commodity', () =>
-    expectSameSearches([{ commodity: 'Gold' }, { commodity: 'Copper', text: 's' }]));
+    expectSameSearches(repositories, [{ commodity: 'Gold' }, { commodity: 'Copper', text: 's' }]));
 
   test('finds the same results near a point', () =>
     expectSameSearches(
+      repositories,
       listPoints().map((point, index) => ({
         text: ['', 'la', 'gold'][index % 3],
         near: { ...point, radiusKm: [1, 10, 25, 50][index % 4] },
@@ -187,7 +166,12 @@ describe('the Ontario pack, on the sample data', () => {
       for (const { layerId, point } of claims.filter(({ removedAt }) => !removedAt).slice(0, 6)) {
         const bounds = expandBounds(getPointBounds(point), 25_000_000 / 2 ** zoom);
 
-        const collections = await queryViewport(pack, { layerIds, bounds, zoom, today: TODAY });
+        const collections = await queryViewport(repositories.pack, {
+          layerIds,
+          bounds,
+          zoom,
+          today: TODAY,
+        });
 
         const drawnTitles = collections[layerId].features;
         const allFeatures = Object.values(collections).flatMap((collection) => collection.features);
