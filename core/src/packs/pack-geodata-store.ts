@@ -40,7 +40,7 @@ export function createPackGeodataStore(pack: Pack): GeodataStore {
       ),
 
     listReductions: async (since) =>
-      tenure.reductions.filter(({ removedAt }) => removedAt >= since),
+      tenure.reductions.filter(({ removedAt, isUndecided }) => removedAt >= since || isUndecided),
 
     async findFeature(layerId, featureId) {
       const location = findPackLayer(pack, layerId);

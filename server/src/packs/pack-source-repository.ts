@@ -1,5 +1,6 @@
 import type { ClaimRecord } from '@mining-claims/core/claims/claim';
 import type { FeatureRecord } from '@mining-claims/core/features/feature';
+import { listUndecidedClaims } from '@mining-claims/core/geodata/geodata-store';
 import type { AreaGeometry } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { SearchEntry } from '@mining-claims/core/search/search-entry';
@@ -28,9 +29,8 @@ export async function listUndecidedTenureIds(
   database: Database,
   province: ProvinceCode,
 ): Promise<string[]> {
-  // The store returns these titles whatever `since` is, and no other after the last date.
   const store = createPostgisGeodataStore(database, province);
-  const claims = await store.listRemovedClaims([-180, -90, 180, 90], '9999-12-31');
+  const claims = await listUndecidedClaims(store, [-180, -90, 180, 90]);
   return claims.map(({ tenureId }) => tenureId).sort();
 }
 

@@ -9,6 +9,7 @@ import {
 } from '@mining-claims/core/search/search-layers';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { Dependencies } from '../dependencies';
+import { listLayerVersions } from '../import/layer-versions';
 import type { LayerVersionTable } from '../import/tables';
 import { CLAIMS_LAYER_ID } from '../import/tenure/stage-layer';
 import { getFeeTable } from '../prospecting/fee-repository';
@@ -16,7 +17,6 @@ import { listIndexVersions } from '../search/search-index-repository';
 import { listSources } from '../sources/list-sources';
 import type { SourceAccess } from '../sources/source-access';
 import { getTileOrigin, hashLayerDefinition, hashVersion } from '../tiles/tile-origin';
-import { listLayerVersions } from '../tiles/tile-set-repository';
 import { listUndecidedTenureIds } from './pack-source-repository';
 
 /** What one file is to contain. */

@@ -14,9 +14,9 @@ import {
 } from '@mining-claims/core/search/search-layers';
 import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
-import { listLayerVersions } from '../features/feature-repository';
 import type { CopyRow } from '../import/copy-format';
 import { withImportSession, type ImportSession } from '../import/import-session';
+import { listLayerVersions } from '../import/layer-versions';
 import { listBundledSettlements } from './bundled-settlements';
 import {
   createStagedEntries,
