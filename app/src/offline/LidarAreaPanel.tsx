@@ -61,7 +61,7 @@ function listTotals(
 export function LidarAreaPanel(): ReactNode {
   const store = useStore();
   const navigation = useNavigation();
-  const { system, hasMapboxStyles } = useServices();
+  const { system } = useServices();
   const { code: province } = useProvince();
   const today = useToday(province);
   const units = useAtomValue(unitsAtom);
@@ -76,7 +76,7 @@ export function LidarAreaPanel(): ReactNode {
   const bounds = frameBounds && isWithinLidarLimit(frameBounds) ? frameBounds : null;
   const { data: estimate, error, mutate } = useAreaEstimate(province, bounds);
   const hasMapboxRoom = bounds === null || isWithinMapboxLimit(areas, bounds);
-  const includesBaseMaps = hasMapboxStyles && hasMapboxRoom && isBaseMapSwitchOn;
+  const includesBaseMaps = hasMapboxRoom && isBaseMapSwitchOn;
   const hasLidar = estimate?.coverageFraction !== 0;
 
   function download(): void {
@@ -125,26 +125,24 @@ export function LidarAreaPanel(): ReactNode {
             action={{ label: 'Retry', onPress: () => void mutate() }}
           />
         )}
-        {hasMapboxStyles && (
-          <Section>
-            <ListRow
-              title="Roads, contours and satellite"
-              subtitle={
-                hasMapboxRoom
-                  ? 'From Mapbox. Adds to the size.'
-                  : 'Mapbox’s limit is reached. Delete an area first.'
-              }
-              trailing={
-                <Switch
-                  label="Include roads, contours and satellite"
-                  isOn={includesBaseMaps}
-                  isDisabled={!hasMapboxRoom}
-                  onChange={setIsBaseMapSwitchOn}
-                />
-              }
-            />
-          </Section>
-        )}
+        <Section>
+          <ListRow
+            title="Roads, contours and satellite"
+            subtitle={
+              hasMapboxRoom
+                ? 'From Mapbox. Adds to the size.'
+                : 'Mapbox’s limit is reached. Delete an area first.'
+            }
+            trailing={
+              <Switch
+                label="Include roads, contours and satellite"
+                isOn={includesBaseMaps}
+                isDisabled={!hasMapboxRoom}
+                onChange={setIsBaseMapSwitchOn}
+              />
+            }
+          />
+        </Section>
       </MapToolSheet>
       {mobileDataSheet}
     </>
