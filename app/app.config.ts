@@ -98,10 +98,7 @@ export const baseConfig: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    [
-      'expo-notifications',
-      { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR, defaultChannel: 'alerts' },
-    ],
+    ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

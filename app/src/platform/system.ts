@@ -11,6 +11,8 @@ export interface SystemService {
   copyText(text: string): Promise<void>;
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** While `isOn`, the screen does not lock by itself. */
+  setScreenKeptOn(isOn: boolean): Promise<void>;
   playSelectionHaptic(): void;
   createUuid(): string;
 }

@@ -13,6 +13,7 @@ export const browserSystem: SystemService = {
   async openAppSettings() {
     alert('On a phone, this opens the app’s page in Settings.');
   },
+  async setScreenKeptOn() {},
   playSelectionHaptic() {},
   createUuid: () => crypto.randomUUID(),
 };

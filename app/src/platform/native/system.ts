@@ -1,9 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
 import type { SystemService } from '../system';
+
+/** Development builds hold the default tag themselves. */
+const KEEP_AWAKE_TAG = 'mining-claims';
 
 export const nativeSystem: SystemService = {
   async shareText(message) {
@@ -17,6 +21,8 @@ export const nativeSystem: SystemService = {
   },
   openUrl: (url) => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
+  setScreenKeptOn: (isOn) =>
+    isOn ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
   playSelectionHaptic: () => void selectionAsync(),
   createUuid: () => randomUUID(),
 };
