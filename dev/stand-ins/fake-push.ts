@@ -7,6 +7,8 @@ export interface FakePush extends PushService {
   permission: PermissionStatus;
   /** `revokeToken` leaves it valid, as on an Android phone without a network. */
   token: PushToken;
+  /** The user whose pushes the phone displays. */
+  recipientId: string | null;
   rotateToken(): void;
   /** Plays a push that arrives while the app is open. */
   receivePush(): void;
@@ -32,6 +34,7 @@ export function createFakePush(): FakePush {
   const push: FakePush = {
     permission: 'undetermined',
     token: generateToken(),
+    recipientId: null,
     rotateToken() {
       push.token = generateToken();
       for (const listener of tokenListeners) listener(push.token);
@@ -47,6 +50,9 @@ export function createFakePush(): FakePush {
     async requestPermission() {
       if (push.permission === 'undetermined') push.permission = 'granted';
       return push.permission;
+    },
+    async setRecipient(userId) {
+      push.recipientId = userId;
     },
     getToken: async () => push.token,
     async revokeToken() {

@@ -22,6 +22,7 @@ export interface CalendarService {
   getPermission(): Promise<PermissionStatus>;
   /** Shows the system prompt if it has not been answered for good. */
   requestPermission(): Promise<PermissionStatus>;
+  /** Rejects while the user has hidden the calendar on Android. */
   listEvents(today: CalendarDate): Promise<StoredCalendarEvent[]>;
   createEvent(event: CalendarEvent): Promise<void>;
 }

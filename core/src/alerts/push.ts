@@ -2,8 +2,12 @@ import { z } from 'zod';
 import { provinceCodeSchema } from '../provinces/province-config';
 import { calendarDateSchema } from '../time/calendar-date';
 
-/** The Android notification channel. The app creates it and the server names it in each push. */
-export const ALERT_CHANNEL_ID = 'alerts';
+export const ALERT_CHANNEL_ID_PREFIX = 'alerts-';
+
+/** Each user has an Android notification channel, so that a phone can mute one user's pushes. */
+export function getAlertChannelId(userId: string): string {
+  return `${ALERT_CHANNEL_ID_PREFIX}${userId}`;
+}
 
 /** A raw APNs device token or FCM registration token. */
 export const pushTokenSchema = z.discriminatedUnion('platform', [

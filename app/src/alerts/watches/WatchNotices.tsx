@@ -85,7 +85,7 @@ export function WatchNotices({ watches, isStale }: WatchNoticesProps): ReactNode
         <Notice
           icon={CalendarOff}
           title="Couldn’t update your calendar"
-          message="Its claim dates may be missing or out of date."
+          message="Its claim dates may be out of date. Check that the Mining Claims Map calendar isn’t hidden."
           action={{ label: 'Retry', onPress: calendarFailure.retry }}
         />
       )}

@@ -78,3 +78,9 @@ test('lists each event once, beyond the four years of one EventKit query', async
 
   expect(events.map((event) => event.title)).toEqual(dates);
 });
+
+test('rejects a listing of a hidden calendar, which Android would report as empty', async () => {
+  installCalendar().isVisible = false;
+
+  await expect(createNativeCalendarService().listEvents('2027-01-10')).rejects.toThrow('is hidden');
+});

@@ -60,6 +60,8 @@ export function createNativeCalendarService(): CalendarService {
     async listEvents(today) {
       const calendar = await findAppCalendar();
       if (!calendar) return [];
+      // Android lists no event of a hidden calendar, so each sync would add all of them again.
+      if (calendar.isVisible === false) throw new Error(`Calendar "${CALENDAR_TITLE}" is hidden`);
       const currentYear = Number(today.slice(0, 4));
       const lastYear = currentYear + CALENDAR_RANGE_YEARS.future;
       const eventsById = new Map<string, Calendar.ExpoCalendarEvent>();

@@ -1,13 +1,19 @@
+import { readFileSync } from 'node:fs';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNativePushService } from './push';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelsAsync: jest.fn(async () => [
+    { id: 'alerts-first-user' },
+    { id: 'alerts-second-user' },
+    { id: 'expo_notifications_fallback_notification_channel' },
+  ]),
+  deleteNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
@@ -15,6 +21,8 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
 }));
+
+const FALLBACK_CHANNEL_ID = 'expo_notifications_fallback_notification_channel';
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -34,11 +42,39 @@ test.each([
   expect(await createNativePushService().getPermission()).toBe(expected);
 });
 
-test('creates the channel for the prompt on Android only', async () => {
-  await createNativePushService().requestPermission();
+test('creates the recipient’s channel and a muted fallback channel, on Android only', async () => {
+  await createNativePushService().setRecipient('first-user');
 
-  const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
-  expect(channelIds).toEqual(Platform.select({ ios: [], android: ['alerts'] }));
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toMatchObject(
+    Platform.select({
+      ios: [],
+      android: [
+        [FALLBACK_CHANNEL_ID, { importance: 2 }],
+        ['alerts-first-user', { importance: 6 }],
+      ],
+    }),
+  );
+});
+
+test.each([
+  ['first-user', ['alerts-second-user']],
+  [null, ['alerts-first-user', 'alerts-second-user']],
+])('with recipient %s, deletes the Android channels %j', async (userId, channelIds) => {
+  await createNativePushService().setRecipient(userId);
+
+  expect(Notifications.deleteNotificationChannelAsync.mock.calls.flat()).toEqual(
+    Platform.select({ ios: [], android: channelIds }),
+  );
+});
+
+// The ID is not exported, so an upgrade could change it unnoticed.
+test('mutes the channel ID that the installed expo-notifications falls back to', () => {
+  const builderPath =
+    require.resolve('expo-notifications/android/src/main/java/expo/modules/notifications/notifications/presentation/builders/BaseNotificationBuilder.kt');
+
+  expect(readFileSync(builderPath, 'utf8')).toContain(
+    `FALLBACK_CHANNEL_ID = "${FALLBACK_CHANNEL_ID}"`,
+  );
 });
 
 test('shows a push that arrives in the foreground', async () => {

@@ -1,19 +1,35 @@
-import { ALERT_CHANNEL_ID, type PushToken } from '@mining-claims/core/alerts/push';
+import {
+  ALERT_CHANNEL_ID_PREFIX,
+  getAlertChannelId,
+  type PushToken,
+} from '@mining-claims/core/alerts/push';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushService } from '../push';
+
+/** expo-notifications posts a push to this channel when the channel that it names does not exist. */
+const FALLBACK_CHANNEL_ID = 'expo_notifications_fallback_notification_channel';
 
 function toPushToken({ data }: Notifications.DevicePushToken): PushToken {
   return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
 }
 
-/** Android 13 and later show the permission prompt only once a channel exists. */
-async function createAlertChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-    name: 'Claim and open ground alerts',
-    importance: Notifications.AndroidImportance.HIGH,
+/** Leaves only the channel of `userId`, so that any other push goes to the muted fallback channel. */
+async function updateChannels(userId: string | null): Promise<void> {
+  await Notifications.setNotificationChannelAsync(FALLBACK_CHANNEL_ID, {
+    name: 'Signed-out accounts',
+    importance: Notifications.AndroidImportance.NONE,
   });
+  const userChannelId = userId === null ? null : getAlertChannelId(userId);
+  if (userChannelId !== null)
+    await Notifications.setNotificationChannelAsync(userChannelId, {
+      name: 'Claim and open ground alerts',
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+    });
+  for (const { id } of await Notifications.getNotificationChannelsAsync())
+    if (id.startsWith(ALERT_CHANNEL_ID_PREFIX) && id !== userChannelId)
+      await Notifications.deleteNotificationChannelAsync(id);
 }
 
 export function createNativePushService(): PushService {
@@ -34,15 +50,13 @@ export function createNativePushService(): PushService {
       return status === 'denied' && canAskAgain ? 'undetermined' : status;
     },
 
-    async requestPermission() {
-      await createAlertChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+    requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+
+    async setRecipient(userId) {
+      if (Platform.OS === 'android') await updateChannels(userId);
     },
 
-    async getToken() {
-      await createAlertChannel();
-      return toPushToken(await Notifications.getDevicePushTokenAsync());
-    },
+    getToken: async () => toPushToken(await Notifications.getDevicePushTokenAsync()),
 
     async revokeToken() {
       await Notifications.dismissAllNotificationsAsync();

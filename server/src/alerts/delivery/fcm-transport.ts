@@ -1,4 +1,4 @@
-import { ALERT_CHANNEL_ID } from '@mining-claims/core/alerts/push';
+import { getAlertChannelId } from '@mining-claims/core/alerts/push';
 import type { AuthClient } from 'google-auth-library';
 import { z } from 'zod';
 import { PUSH_LIFETIME_SECONDS, PUSH_TIMEOUT_MS, type PushTransport } from '../push-sender';
@@ -29,7 +29,7 @@ export function createFcmTransport(authClient: AuthClient, sendUrl: string): Pus
             title,
             message: body,
             body: JSON.stringify(data),
-            channelId: ALERT_CHANNEL_ID,
+            channelId: getAlertChannelId(data.userId),
             tag: collapseId,
           },
         },

@@ -126,7 +126,7 @@ describe('FCM', () => {
         title: MESSAGE.title,
         message: '21.4 ha.',
         body: JSON.stringify(MESSAGE.data),
-        channelId: 'alerts',
+        channelId: `alerts-${MESSAGE.data.userId}`,
         tag: 'alert-7',
       },
     });
