@@ -61,7 +61,7 @@ export function getTargetCentre(kilometres = 0) {
   return getSquareCentre(getSquareKeyAt(moveNorth(TEST_POINTS.ON, 1000 * kilometres)));
 }
 
-/** An occurrence, a fault and a small unit of favourable rock at `centre`: one target of 6 + 15 + 15 points. */
+/** An occurrence, a fault and a small unit of favourable rock at `centre`: one target, with a local score of 6 + 15 + 15. */
 export function buildTargetSources(name, centre, commodities = ['Gold']) {
   return [
     buildSite(name, centre, { name, commodities }),

@@ -40,8 +40,9 @@ export function describeLocation(evidence: Evidence, units: UnitSystem): string 
     : `${formatDistance(evidence.distanceMetres, units)} ${formatCompassPoint(evidence.bearingDegrees)}`;
 }
 
-function formatSearchRadius(units: UnitSystem): string {
-  return formatDistance(SEARCH_RADIUS_METRES, units).replace('.0 ', ' ');
+/** Returns `2 km`, where `formatDistance` returns `2.0 km`. */
+export function formatRoundDistance(metres: number, units: UnitSystem): string {
+  return formatDistance(metres, units).replace('.0 ', ' ');
 }
 
 export function describeRockShare({ share, favourability }: RockShare): string {
@@ -62,7 +63,7 @@ export function describeFactor(factor: Factor, units: UnitSystem): string {
   if (coverage === 'not-loaded') return 'Not loaded for this province · counts as 0';
   if (coverage === 'not-surveyed') return 'Not surveyed here · counts as 0';
   if (id === 'bedrock') return describeRocks(rockShares);
-  const radius = formatSearchRadius(units);
+  const radius = formatRoundDistance(SEARCH_RADIUS_METRES, units);
   const [first] = evidence;
   if (!first) return `None on record within ${radius}`;
   const location = describeLocation(first, units);

@@ -10,7 +10,7 @@ import { isClearlyInProvince } from '../provinces/province-border';
 import type { ProvinceCode } from '../provinces/province-config';
 import { getProvinceDate, PROVINCES } from '../provinces/provinces';
 import type { Target, TargetGround, TargetPage, TargetRequest } from './target';
-import { getReasonAttribute } from './target-features';
+import { DISTRICT_COUNT_ATTRIBUTE, getReasonAttribute } from './target-features';
 import { getSquareBounds } from './target-grid';
 
 const PAGE_SIZE = 20;
@@ -63,6 +63,7 @@ async function toTarget(store: GeodataStore, feature: FeatureRecord, now: Date):
   const centre = getBoundsCentre(getBounds(feature.geometry));
   const cellKeys = listOverlappedCellKeys(store.province, centre);
   const { cells } = await getCellConditions(store, cellKeys, 'mineral', now);
+  const districtCount = feature.attributes[DISTRICT_COUNT_ATTRIBUTE];
   return {
     id: feature.id,
     name: feature.name ?? 'Unnamed target',
@@ -73,6 +74,7 @@ async function toTarget(store: GeodataStore, feature: FeatureRecord, now: Date):
       const text = feature.attributes[getReasonAttribute(factorId)];
       return text === undefined ? [] : [{ factorId, text }];
     }),
+    districtOccurrenceCount: districtCount === undefined ? null : Number(districtCount),
     ground: summarizeGround(store.province, centre, cells, now),
   };
 }

@@ -11,6 +11,7 @@ import { containsPoint, findNearestPoint } from '../geometry/nearest-point';
 import type { LatLon } from '../geometry/types';
 import { PROSPECTING_RULES } from '../prospecting/prospecting-rules';
 import type { ProvinceCode } from '../provinces/province-config';
+import { getTargetScore, measureGoldDistricts, type GoldDistrict } from './gold-district';
 import {
   getSquareCentre,
   listSquareKeys,
@@ -35,12 +36,15 @@ export interface ScoredSquare {
   squareKey: SquareKey;
   centre: LatLon;
   /** The assessment's weighted sum at the centre, unrounded. */
+  localScore: number;
+  district: GoldDistrict;
+  /** From `localScore` and `district`. Targets are ranked by it. */
   score: number;
   /** The features that agree, for each source that has any. */
   agreeingFeatures: Partial<Record<FactorId, SourceFeature[]>>;
 }
 
-type Square = Omit<ScoredSquare, 'score'> & Measurements;
+type Square = Omit<ScoredSquare, 'localScore' | 'score'> & Measurements;
 
 function isAnomalous({ value }: SourceFeature): boolean {
   return value !== null && value >= MIN_ANOMALOUS_PERCENTILE;
@@ -60,6 +64,7 @@ function createSquare(squareKey: SquareKey): Square {
   return {
     squareKey,
     centre: getSquareCentre(squareKey),
+    district: { occurrenceCount: 0, weight: 0 },
     agreeingFeatures: {},
     occurrenceWeight: 0,
     workingWeight: 0,
@@ -99,7 +104,7 @@ function addRockUnit(square: Square, unit: SourceFeature, favourability: number)
   square.agreeingFeatures.bedrock = [unit];
 }
 
-/** Scores the centre of each of `squareKeys` as the assessment scores a claim. */
+/** Scores the centre of each of `squareKeys` as the assessment scores a claim, and adds its gold district. */
 export function scoreSquares(
   province: ProvinceCode,
   sources: SourceFeatures,
@@ -121,11 +126,17 @@ export function scoreSquares(
     }
   }
 
+  measureGoldDistricts(squares, sources.occurrences);
+
   return [...squares.values()].map((square) => {
-    const { squareKey, centre, agreeingFeatures } = square;
+    const { squareKey, centre, district, agreeingFeatures } = square;
     const fractions = normalizeFactors(square);
-    const score = FACTOR_IDS.reduce((sum, id) => sum + fractions[id] * FACTORS[id].maxPoints, 0);
-    return { squareKey, centre, score, agreeingFeatures };
+    const localScore = FACTOR_IDS.reduce(
+      (sum, id) => sum + fractions[id] * FACTORS[id].maxPoints,
+      0,
+    );
+    const score = getTargetScore(localScore, district);
+    return { squareKey, centre, localScore, district, score, agreeingFeatures };
   });
 }
 

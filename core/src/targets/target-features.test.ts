@@ -24,7 +24,7 @@ test('three sources that agree make a target, with a reason for each', () => {
   expect(findTargets({ occurrences: [OCCURRENCE] })).toMatchObject([
     {
       name: 'Near Sample Ridge',
-      value: 36,
+      value: 30.2,
       commodities: ['Gold'],
       attributes: {
         OCCURRENCES: '1 occurrence',
@@ -32,6 +32,18 @@ test('three sources that agree make a target, with a reason for each', () => {
         BEDROCK: 'Mafic volcanic rocks',
       },
     },
+  ]);
+});
+
+test.each([
+  [5000, ['Gold'], 32.12],
+  [10_100, ['Gold'], 30.2],
+  [5000, ['Copper'], 30.2],
+])('a second occurrence %i m away, of %j, makes the score %d', (metres, commodities, expected) => {
+  const distantSite = buildSite('2', moveNorth(CENTRE, metres), { commodities });
+
+  expect(findTargets({ occurrences: [OCCURRENCE, distantSite] })).toMatchObject([
+    { value: expected },
   ]);
 });
 

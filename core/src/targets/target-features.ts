@@ -20,6 +20,9 @@ import { measureShortDistanceMetres } from './target-grid';
 
 export type TargetFeature = Omit<FeatureRecord, 'province' | 'layerId'>;
 
+/** The attribute of a target feature that holds the number of gold occurrences in its district. */
+export const DISTRICT_COUNT_ATTRIBUTE = 'DISTRICT_GOLD_OCCURRENCES';
+
 /** The attribute of a target feature that holds the reason of one source. */
 export function getReasonAttribute(factorId: FactorId): string {
   return factorId.toUpperCase();
@@ -87,7 +90,10 @@ function toTargetFeature(province: ProvinceCode, square: ScoredSquare): TargetFe
     commodities: listCommodities(square),
     importance: score / 100,
     value: score,
-    attributes: Object.fromEntries(reasons),
+    attributes: {
+      ...Object.fromEntries(reasons),
+      [DISTRICT_COUNT_ATTRIBUTE]: String(square.district.occurrenceCount),
+    },
     recordUrl: null,
     geometry: { type: 'Point', coordinates: toPosition(square.centre) },
   };

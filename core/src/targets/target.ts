@@ -44,6 +44,8 @@ const targetSchema = z.object({
   commodities: z.array(z.string()),
   /** One for each source that agrees. */
   reasons: z.array(z.object({ factorId: z.enum(FACTOR_IDS), text: z.string() })),
+  /** The gold occurrences within `DISTRICT_RADIUS_METRES`. Null for a target that was stored without the count. */
+  districtOccurrenceCount: z.int().nullable(),
   ground: targetGroundSchema,
 });
 export type Target = z.infer<typeof targetSchema>;

@@ -13,7 +13,7 @@ import { isSourceDue } from '../import/source-refresh';
 import { readSourceFeatures } from './target-repository';
 
 /** Increase it when the scoring changes, so that the stored targets are rebuilt. */
-const SCORING_VERSION = 1;
+const SCORING_VERSION = 2;
 
 /**
  * Rebuilds the target layer when one of its sources has changed. Tenure is not a source: whether a

@@ -75,8 +75,8 @@ describe('the target list', () => {
     const { requestTargets } = await startWithTargets();
 
     expect((await requestTargets()).json().targets).toMatchObject([
-      { name: 'Near Gold Ridge', score: 36 },
-      { name: 'Near Copper Hill', score: 33 },
+      { name: 'Near Gold Ridge', score: 30, districtOccurrenceCount: 1 },
+      { name: 'Near Copper Hill', score: 23 },
     ]);
   });
 
@@ -163,7 +163,10 @@ describe('the build', () => {
 
   test('follows a changed source', async () => {
     const { backend, listNames } = await startWithTargets();
-    await insertFeatures(backend, [buildSite('1', COPPER_CENTRE, { layerId: 'mine-workings' })]);
+    const workings = ['1', '2', '3'].map((id) =>
+      buildSite(id, COPPER_CENTRE, { layerId: 'mine-workings' }),
+    );
+    await insertFeatures(backend, workings);
 
     await buildTargets(backend, 'ON');
 

@@ -105,7 +105,8 @@ function ListEnd({ query }: { query: TargetQuery }): ReactNode {
         <Button variant="secondary" label="Find more targets" onPress={loadNextPage} />
       )}
       <Footnote>
-        Each target is a 1 km square where at least three kinds of evidence agree.
+        Each target is a 1 km square where at least three kinds of evidence agree. Known gold in its
+        district raises its score.
         {firstPage.missingFactorIds.length > 0 &&
           ` Ranked without: ${listMissingSources(firstPage)}.`}
       </Footnote>

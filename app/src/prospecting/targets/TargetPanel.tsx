@@ -1,5 +1,10 @@
+import { formatRoundDistance } from '@mining-claims/core/assessment/describe-assessment';
 import { FACTORS } from '@mining-claims/core/assessment/factors';
 import { formatCoordinate } from '@mining-claims/core/coordinates/format-coordinate';
+import {
+  DISTRICT_RADIUS_METRES,
+  MAX_DISTRICT_POINTS,
+} from '@mining-claims/core/targets/gold-district';
 import type { Target } from '@mining-claims/core/targets/target';
 import { getSquareBounds, getSquarePolygon } from '@mining-claims/core/targets/target-grid';
 import { formatCount } from '@mining-claims/core/text/format-number';
@@ -7,6 +12,7 @@ import { atom, useAtom, useAtomValue } from 'jotai';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Radar from 'lucide-react-native/icons/radar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useCourseText } from '../../field-tools/use-course-text';
 import { useMapCamera } from '../../map/map-camera';
@@ -15,7 +21,7 @@ import { MapSheet } from '../../map/MapSheet';
 import { useSelectionOutline } from '../../map/use-selection-outline';
 import { ShareAction } from '../../records/ShareAction';
 import { SaveActions } from '../../saved-items/SaveActions';
-import { coordinateFormatAtom } from '../../settings/preferences';
+import { coordinateFormatAtom, unitsAtom } from '../../settings/preferences';
 import { useProvince } from '../../state/province';
 import { Badge } from '../../ui/Badge';
 import { Button, IconButton } from '../../ui/Button';
@@ -43,6 +49,20 @@ const TARGET_ZOOM = 12;
 /** The position reached in the panel that was opened with `params`. It outlasts the calculator opened over it. */
 const positionAtom = atom<{ params: TargetParams; index: number } | null>(null);
 
+function DistrictSection({ occurrenceCount }: { occurrenceCount: number }): ReactNode {
+  const radius = formatRoundDistance(DISTRICT_RADIUS_METRES, useAtomValue(unitsAtom));
+  const subject =
+    occurrenceCount === 0 ? 'No gold occurrence' : formatCount(occurrenceCount, 'gold occurrence');
+  return (
+    <Section
+      title="The district"
+      footer={`Gold clusters, so known gold in the district earns up to ${MAX_DISTRICT_POINTS} of the 100 points. The rest is from the evidence at the target.`}
+    >
+      <ListRow icon={Radar} title={`${subject} within ${radius}`} />
+    </Section>
+  );
+}
+
 interface TargetDetailsProps {
   target: Target;
   isFullyChecked: boolean;
@@ -54,7 +74,7 @@ function TargetDetails({ target, isFullyChecked, stepButtons }: TargetDetailsPro
   const { pushPanel } = useMapPanels();
   const { showBounds } = useMapCamera();
   const coordinateFormat = useAtomValue(coordinateFormatAtom);
-  const { name, centre, score, reasons, commodities, ground } = target;
+  const { name, centre, score, reasons, commodities, districtOccurrenceCount, ground } = target;
   const square = useMemo(() => getSquarePolygon(centre), [centre]);
   const courseText = useCourseText(square);
   useSelectionOutline(square);
@@ -97,6 +117,9 @@ function TargetDetails({ target, isFullyChecked, stepButtons }: TargetDetailsPro
           />
         ))}
       </Section>
+      {districtOccurrenceCount !== null && (
+        <DistrictSection occurrenceCount={districtOccurrenceCount} />
+      )}
       <Row gap="sm" align="stretch">
         <SaveActions subject={{ province, label: name, point: centre, record: null }} />
         <ShareAction
