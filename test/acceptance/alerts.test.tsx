@@ -101,6 +101,12 @@ describe('a push', () => {
     expect(await screen.findByText('Expires in 30 days')).toBeOnTheScreen();
   });
 
+  test('is displayed for the user who is signed in', async () => {
+    const { phone } = await startAlertFlow();
+
+    await waitFor(() => expect(phone.services.push.recipientId).toBe(phone.session.user.id));
+  });
+
   test('goes to the new token after the phone has replaced it', async () => {
     const { backend, phone } = await startWatchingClaim();
 
@@ -138,6 +144,12 @@ describe('a sign-out without a signal', () => {
     expect(pushes).toEqual([]);
   });
 
+  test('stops the phone from displaying the user’s pushes at once', async () => {
+    const { phone } = await signOutOffline();
+
+    await waitFor(() => expect(phone.services.push.recipientId).toBeNull());
+  });
+
   test('removes the calendar events at once', async () => {
     const { phone } = await signOutOffline();
 
@@ -154,6 +166,18 @@ describe('the calendar event', () => {
     await restartApp(phone);
 
     await waitForEventDates(phone, ['2028-02-09']);
+  });
+
+  test('is left alone by a signed-out phone that shares the calendar', async () => {
+    const { backend, phone } = await startWatchingClaim();
+    await waitForEventDates(phone, ['2027-02-09']);
+    const signedOutPhone = await createPhone(backend);
+    signedOutPhone.services.calendar = phone.services.calendar;
+
+    await restartApp(signedOutPhone);
+    await press('Alerts');
+
+    expect(phone.services.calendar.events).toHaveLength(1);
   });
 
   test('is removed when the watch was stopped on another phone', async () => {
@@ -205,6 +229,25 @@ describe('an area', () => {
 
     expect(screen.getByText(/The shape crosses itself/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
+  });
+
+  test('that was closed while it was drawn comes back with Undo', async () => {
+    const { phone } = await startAlertFlow();
+    await drawShape(phone, AREA_POINTS);
+    await press('Close');
+    await screen.findByText('4 drawn points cleared');
+
+    await press('Undo');
+
+    expect(await screen.findByRole('button', { name: 'Finish' })).toBeEnabled();
+  });
+
+  test('that was saved is not offered again as a drawing', async () => {
+    const { phone } = await startWatchingArea();
+
+    await drawShape(phone, []);
+
+    expect(screen.getByText(/^Put the crosshair on each corner/)).toBeOnTheScreen();
   });
 
   test('can be renamed', async () => {

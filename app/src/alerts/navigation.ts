@@ -1,7 +1,7 @@
 import type { PanelDefinitions, ScreenDefinitions } from '../navigation/definitions';
 import { AlertHistoryScreen } from './AlertHistoryScreen';
 import { AreaWatchPanel } from './areas/AreaWatchPanel';
-import { NewAreaWatchPanel } from './areas/NewAreaWatchPanel';
+import { NewAreaWatchPanel, type NewAreaWatchParams } from './areas/NewAreaWatchPanel';
 import { StakingHistoryScreen, type HistorySubject } from './history/StakingHistoryScreen';
 import { LapsedGroundPanel, type LapsedGroundParams } from './ledger/LapsedGroundPanel';
 import { LedgerScreen } from './ledger/LedgerScreen';
@@ -24,7 +24,7 @@ export const alertScreens: ScreenDefinitions<AlertScreenParams> = {
 };
 
 export type AlertPanelParams = {
-  NewAreaWatch: undefined;
+  NewAreaWatch: NewAreaWatchParams;
   AreaWatch: { areaWatchId: string };
   LapsedGround: LapsedGroundParams;
   ClaimGroup: ClaimGroupParams;

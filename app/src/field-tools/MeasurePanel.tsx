@@ -6,15 +6,21 @@ import {
   type UnitSystem,
 } from '@mining-claims/core/text/format-measure';
 import { crossesItself } from '@mining-claims/core/geometry/crosses-itself';
+import { formatCount } from '@mining-claims/core/text/format-number';
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { ClosedDraftNotice } from '../map/ClosedDraftNotice';
 import { Crosshair } from '../map/Crosshair';
 import { MapToolBar, MapToolSheet, ToolTotals } from '../map/MapTool';
 import { useDrawnShape } from '../map/use-drawn-shape';
+import { useToolDraft } from '../map/use-tool-draft';
 import { unitsAtom } from '../settings/preferences';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
+
+/** Given when a measurement is restored. */
+export type MeasureParams = { points: LatLon[]; isClosed: boolean } | undefined;
 
 const MODES = [
   { value: false, label: 'Distance' },
@@ -55,17 +61,23 @@ function getAreaTotals(points: LatLon[], units: UnitSystem): Totals {
   return [area, { value: formatLength(ring, units), label: 'perimeter' }];
 }
 
-export function MeasurePanel(): ReactNode {
+export function MeasurePanel({ params }: { params: MeasureParams }): ReactNode {
   const units = useAtomValue(unitsAtom);
-  const [isClosed, setIsClosed] = useState(false);
-  const shape = useDrawnShape({ isClosed });
+  const [isClosed, setIsClosed] = useState(params?.isClosed ?? false);
+  const shape = useDrawnShape({ isClosed, initialPoints: params?.points });
+  const { points } = shape;
+  const draft = {
+    summary: formatCount(points.length, 'measured point'),
+    params: { points, isClosed },
+  };
+  const { closedDraft } = useToolDraft('Measure', points.length > 0 ? draft : null);
   return (
     <>
       <Crosshair />
       <MapToolBar
         title="Move the map to measure"
         onUndo={shape.undoPoint}
-        canUndo={shape.points.length > 0}
+        canUndo={points.length > 0}
       />
       <MapToolSheet footer={<Button icon={Plus} label="Add point" onPress={shape.addPoint} />}>
         <SegmentedControl
@@ -77,6 +89,7 @@ export function MeasurePanel(): ReactNode {
         <ToolTotals
           totals={(isClosed ? getAreaTotals : getDistanceTotals)(shape.livePoints, units)}
         />
+        {points.length === 0 && closedDraft && <ClosedDraftNotice draft={closedDraft} />}
       </MapToolSheet>
     </>
   );

@@ -1,5 +1,5 @@
 import { ClaimPanel } from '../claims/ClaimPanel';
-import { MeasurePanel } from '../field-tools/MeasurePanel';
+import { MeasurePanel, type MeasureParams } from '../field-tools/MeasurePanel';
 import { LayersPanel } from '../layers/LayersPanel';
 import type { PanelDefinitions } from '../navigation/definitions';
 import { FeaturePanel, type FeaturePanelParams } from '../records/FeaturePanel';
@@ -10,7 +10,7 @@ export type MapPanelParams = {
   Feature: FeaturePanelParams;
   Choice: ChoicePanelParams;
   Layers: undefined;
-  Measure: undefined;
+  Measure: MeasureParams;
 };
 
 export const mapPanels: PanelDefinitions<MapPanelParams> = {

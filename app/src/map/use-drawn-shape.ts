@@ -1,8 +1,9 @@
+import { getPointBounds, mergeBounds } from '@mining-claims/core/geometry/bounds';
 import { toPosition, type Geometry, type LatLon } from '@mining-claims/core/geometry/types';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../state/services';
 import { useTheme, type Colors } from '../ui/theme';
-import { useViewport } from './map-camera';
+import { useMapCamera, useViewport } from './map-camera';
 import { useMapOverlay, type MapOverlay } from './map-overlays';
 
 export interface DrawnShape {
@@ -70,12 +71,22 @@ function buildShapeOverlay(
   };
 }
 
+interface DrawnShapeOptions {
+  isClosed: boolean;
+  /** The camera moves to them if they are out of view. Pass a stable array. */
+  initialPoints?: LatLon[];
+}
+
 /** Draws a line or a polygon whose points the user adds under the `Crosshair`. */
-export function useDrawnShape({ isClosed }: { isClosed: boolean }): DrawnShape {
+export function useDrawnShape({ isClosed, initialPoints }: DrawnShapeOptions): DrawnShape {
   const { system } = useServices();
   const { colors } = useTheme();
   const centre = useViewport()?.centre;
-  const [points, setPoints] = useState<LatLon[]>([]);
+  const [points, setPoints] = useState(initialPoints ?? []);
+  const { revealBounds } = useMapCamera();
+  useEffect(() => {
+    if (initialPoints?.length) revealBounds(mergeBounds(initialPoints.map(getPointBounds)));
+  }, [initialPoints, revealBounds]);
   const livePoints = useMemo(() => {
     const lastPoint = points.at(-1);
     return centre && (centre.lat !== lastPoint?.lat || centre.lon !== lastPoint.lon)

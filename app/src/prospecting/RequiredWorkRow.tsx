@@ -1,7 +1,6 @@
 import type { Claim } from '@mining-claims/core/claims/claim';
 import { estimateRequiredWork } from '@mining-claims/core/staking/required-work';
 import { formatMoney } from '@mining-claims/core/text/format-number';
-import { formatDate } from '@mining-claims/core/time/calendar-date';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ValueRow } from '../ui/ListRow';
@@ -16,7 +15,7 @@ export function RequiredWorkRow({ claim }: { claim: Claim }): ReactNode {
   return (
     <ValueRow
       label="Work required"
-      value={work ? `About ${formatMoney(work.amountCents)} by ${formatDate(work.dueDate)}` : '–'}
+      value={work ? `About ${formatMoney(work.amountCents)}` : '–'}
       onPress={() => navigation.navigate('WorkRecord', { province, tenureId })}
     />
   );

@@ -9,14 +9,17 @@ import {
 import type { TenureRight } from '@mining-claims/core/claims/claim';
 import { measureAreaHectares } from '@mining-claims/core/geometry/geodesy';
 import type { LatLon } from '@mining-claims/core/geometry/types';
+import { formatCount } from '@mining-claims/core/text/format-number';
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ClosedDraftNotice } from '../../map/ClosedDraftNotice';
 import { Crosshair } from '../../map/Crosshair';
 import { useMapPanels } from '../../map/map-panels';
 import { MapToolBar, MapToolSheet, ToolTotals } from '../../map/MapTool';
 import { useDrawnShape } from '../../map/use-drawn-shape';
+import { useToolDraft } from '../../map/use-tool-draft';
 import { unitsAtom } from '../../settings/preferences';
 import { useProvince } from '../../state/province';
 import { useServices } from '../../state/services';
@@ -28,6 +31,9 @@ import { Column, Row } from '../../ui/Stack';
 import { formatLargeArea } from '../format-alert-text';
 import { useWatchActions } from '../watches/use-watch-actions';
 import { AreaNameSheet } from './AreaNameSheet';
+
+/** Given when a drawing is restored. */
+export type NewAreaWatchParams = { points: LatLon[] } | undefined;
 
 const MINERAL_ONLY: TenureRight[] = ['mineral'];
 const RIGHT_OPTIONS: { value: TenureRight[]; label: string }[] = [
@@ -57,7 +63,13 @@ function ShapeNotice({ problem }: { problem: AreaProblem | null }): ReactNode {
   return <Notice message={message} />;
 }
 
-function SaveAreaSheet({ points, onClose }: { points: LatLon[]; onClose(): void }): ReactNode {
+interface SaveAreaSheetProps {
+  points: LatLon[];
+  onSaved(): void;
+  onClose(): void;
+}
+
+function SaveAreaSheet({ points, onSaved, onClose }: SaveAreaSheetProps): ReactNode {
   const province = useProvince();
   const { system } = useServices();
   const { closePanel } = useMapPanels();
@@ -69,6 +81,7 @@ function SaveAreaSheet({ points, onClose }: { points: LatLon[]; onClose(): void 
   async function saveArea(name: string): Promise<void> {
     const body: NewAreaWatch = { province: province.code, name, tenureRights, points };
     await sendChange(`/area-watches/${id}`, { method: 'PUT', body });
+    onSaved();
     await announceWatch(`Watching ${name}.`, ['push']);
     closePanel();
   }
@@ -96,10 +109,19 @@ function SaveAreaSheet({ points, onClose }: { points: LatLon[]; onClose(): void 
 }
 
 /** The shape that is saved is the one on screen, whose last corner is under the crosshair. */
-export function NewAreaWatchPanel(): ReactNode {
+export function NewAreaWatchPanel({ params }: { params: NewAreaWatchParams }): ReactNode {
   const { code } = useProvince();
   const units = useAtomValue(unitsAtom);
-  const { points, livePoints, addPoint, undoPoint } = useDrawnShape({ isClosed: true });
+  const { points, livePoints, addPoint, undoPoint } = useDrawnShape({
+    isClosed: true,
+    initialPoints: params?.points,
+  });
+  const draft = { summary: formatCount(points.length, 'drawn point'), params: { points } };
+  const { closedDraft, markDraftSaved } = useToolDraft(
+    'NewAreaWatch',
+    points.length > 0 ? draft : null,
+  );
+
   const [finishedPoints, setFinishedPoints] = useState<LatLon[] | null>(null);
   const problem = findAreaProblem(code, livePoints);
   const areaText =
@@ -138,10 +160,18 @@ export function NewAreaWatchPanel(): ReactNode {
             { value: String(points.length), label: points.length === 1 ? 'point' : 'points' },
           ]}
         />
-        <ShapeNotice problem={problem} />
+        {points.length === 0 && closedDraft ? (
+          <ClosedDraftNotice draft={closedDraft} />
+        ) : (
+          <ShapeNotice problem={problem} />
+        )}
       </MapToolSheet>
       {finishedPoints && (
-        <SaveAreaSheet points={finishedPoints} onClose={() => setFinishedPoints(null)} />
+        <SaveAreaSheet
+          points={finishedPoints}
+          onSaved={markDraftSaved}
+          onClose={() => setFinishedPoints(null)}
+        />
       )}
     </>
   );

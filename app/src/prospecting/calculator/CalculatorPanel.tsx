@@ -15,8 +15,10 @@ import { useIsPro } from '../../account/entitlement';
 import { ProLock } from '../../account/ProLock';
 import { TENURE_RIGHT_NAMES } from '../../claims/describe-claim';
 import { tenureRightFilterAtom } from '../../layers/layer-settings';
+import { ClosedDraftNotice } from '../../map/ClosedDraftNotice';
 import { MapSheet } from '../../map/MapSheet';
 import { MapToolBar, MapToolSheet, ToolTotals } from '../../map/MapTool';
+import { useToolDraft } from '../../map/use-tool-draft';
 import { coordinateFormatAtom, unitsAtom } from '../../settings/preferences';
 import { useProvince } from '../../state/province';
 import { useServices } from '../../state/services';
@@ -33,13 +35,12 @@ import { useCellSelection } from './use-cell-selection';
 import { useGroundCheck } from './use-ground-check';
 import { useSelectionOverlay } from './use-selection-overlay';
 import { useStakingQuote, type StakingQuote } from './use-staking-quote';
-import { useUndoOnClose } from './use-undo-on-close';
 
 export interface CalculatorParams {
   /** Preselected. Those beyond the limit are left out, with a notice. */
   cellKeys?: CellKey[];
   tenureRight?: TenureRight;
-  /** True when `cellKeys` is the user's own selection, restored by Undo. */
+  /** True when `cellKeys` is the user's own selection, restored after the tool was closed. */
   isRestored?: boolean;
 }
 
@@ -123,7 +124,14 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
   useSelectionOverlay(selection.cellKeys, check);
   // An unchanged preselection can be opened again from its target or ledger entry.
   const isUserSelection = selection.canUndo || params.isRestored;
-  useUndoOnClose(isUserSelection ? selection.cellKeys : [], tenureRight);
+  const draft = {
+    summary: formatCount(quote.cellCount, 'selected cell'),
+    params: { cellKeys: selection.cellKeys, tenureRight, isRestored: true },
+  };
+  const { closedDraft } = useToolDraft(
+    'Calculator',
+    isUserSelection && quote.cellCount > 0 ? draft : null,
+  );
 
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < COMPACT_HEIGHT;
@@ -184,6 +192,7 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
             message={`These are the first ${MAX_SELECTED_CELL_COUNT}. ${formatCount(selection.omittedCellCount, 'more cell is', 'more cells are')} left out.`}
           />
         )}
+        {cellCount === 0 && closedDraft && <ClosedDraftNotice draft={closedDraft} />}
         {cellCount > 0 && <GroundNotices check={check} onShowAll={openDetails} />}
         {!feeTableQuery.feeTable && feeTableQuery.error !== undefined && (
           <Notice
