@@ -72,3 +72,13 @@ test('starts signed out when the stored value is not a session', async () => {
 
   expect(store.get(sessionAtom)).toBeNull();
 });
+
+test('starts signed out when the stored value cannot be decrypted', async () => {
+  const { store, secureStorage } = await createSignedInStore();
+  secureStorage.read = () => Promise.reject(new Error('Could not decrypt the value'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  await loadSession(store);
+
+  expect(store.get(sessionAtom)).toBeNull();
+});

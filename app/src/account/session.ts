@@ -56,8 +56,10 @@ export function storeSession(
   return secureStorage.write(SESSION_KEY, JSON.stringify({ ...session, verifiedAt }));
 }
 
+/** Starts signed out when the value cannot be read: Android's keystore can fail to decrypt it for good. */
 export async function loadSession(store: AppStore): Promise<void> {
-  const json = await store.get(servicesAtom).secureStorage.read(SESSION_KEY);
+  const { secureStorage } = store.get(servicesAtom);
+  const json = await secureStorage.read(SESSION_KEY).catch(console.error);
   const storedValue: unknown = JSON.parse(json ?? 'null');
   store.set(sessionAtom, storedSessionSchema.nullable().catch(null).parse(storedValue));
 }

@@ -26,7 +26,10 @@ export interface PurchaseGateway {
   store: Store;
   /** Returns the plans that the store sells to this user, in the order of `PLAN_IDS`. */
   getPlans(): Promise<Plan[]>;
-  /** Shows the store's payment sheet. The store records `accountId`, a UUID, with the purchase. */
+  /**
+   * Shows the store's payment sheet. The store records `accountId`, a UUID, with the purchase.
+   * When the store account already has a subscription, returns that and charges nothing.
+   */
   purchasePlan(planId: PlanId, accountId: string): Promise<PurchaseResult>;
   /** Returns the store account's current subscriptions. It may ask the user to sign in to the store. */
   restorePurchases(): Promise<StorePurchase[]>;

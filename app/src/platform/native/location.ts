@@ -3,8 +3,26 @@ import type { GpsPosition, LocationService } from '../location';
 
 const WATCH_INTERVAL_MS = 1000;
 
-function toGpsPosition({ coords }: Location.LocationObject): GpsPosition {
-  return { lat: coords.latitude, lon: coords.longitude, accuracyMetres: coords.accuracy };
+/** `trueHeading` until the device knows its position, and with it the declination. */
+const UNKNOWN_HEADING = -1;
+
+const POSITION_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Highest,
+  // Android would otherwise prompt for network location at each request, and refuse GPS without it.
+  mayShowUserSettingsDialog: false,
+};
+
+/** Returns null for an invalid fix, which iOS marks with a negative accuracy. */
+function toGpsPosition({ coords }: Location.LocationObject): GpsPosition | null {
+  const { latitude, longitude, accuracy } = coords;
+  if (accuracy !== null && accuracy < 0) return null;
+  // Android reports an unknown accuracy as 0.
+  return { lat: latitude, lon: longitude, accuracyMetres: accuracy || null };
+}
+
+/** On both platforms, a watch would start without an error and never report a position. */
+async function assertServicesEnabled(): Promise<void> {
+  if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are off');
 }
 
 export const nativeLocation: LocationService = {
@@ -12,21 +30,29 @@ export const nativeLocation: LocationService = {
 
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
-  getCurrentPosition: async () =>
-    toGpsPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest })),
+  async getCurrentPosition() {
+    await assertServicesEnabled();
+    const position = toGpsPosition(await Location.getCurrentPositionAsync(POSITION_OPTIONS));
+    if (!position) throw new Error('getCurrentPositionAsync returned an invalid fix');
+    return position;
+  },
 
   async watchPosition(listener) {
+    await assertServicesEnabled();
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.Highest, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
-      (location) => listener(toGpsPosition(location)),
+      { ...POSITION_OPTIONS, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
+      (location) => {
+        const position = toGpsPosition(location);
+        if (position) listener(position);
+      },
     );
     return () => subscription.remove();
   },
 
   async watchHeading(listener) {
-    // `trueHeading` is -1 until the device knows its position, and with it the declination.
     const subscription = await Location.watchHeadingAsync(({ trueHeading }) => {
-      if (trueHeading >= 0) listener(trueHeading);
+      // Near north, Android adds a west declination without wrapping, which gives a negative angle.
+      if (trueHeading !== UNKNOWN_HEADING) listener((trueHeading + 360) % 360);
     });
     return () => subscription.remove();
   },

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { MAX_PHOTO_EDGE_PIXELS, type PhotoPicker } from '../photo-picker';
+import { MAX_PHOTO_EDGE_PIXELS, type PhotoPicker, type PhotoPickResult } from '../photo-picker';
+import { getErrorCode } from './get-error-code';
 
 const JPEG_QUALITY = 0.8;
 
@@ -28,15 +29,23 @@ async function convertAssets({ assets }: ImagePicker.ImagePickerResult): Promise
   return uris;
 }
 
+async function takePhoto(): Promise<PhotoPickResult> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return { status: 'denied' };
+  try {
+    const result = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+    return { status: 'picked', uris: await convertAssets(result) };
+  } catch (error) {
+    // On Android 9 and earlier, `launchCameraAsync` also asks for the storage permission.
+    if (getErrorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
+    throw error;
+  }
+}
+
 export function createNativePhotoPicker(): PhotoPicker {
   return {
     async pickPhotos(source, maxCount) {
-      if (source === 'camera') {
-        const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-        if (!granted) return { status: 'denied' };
-        const result = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
-        return { status: 'picked', uris: await convertAssets(result) };
-      }
+      if (source === 'camera') return takePhoto();
       // The system's photo picker needs no permission.
       const result = await ImagePicker.launchImageLibraryAsync({
         mediaTypes: 'images',

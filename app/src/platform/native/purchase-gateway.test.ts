@@ -72,6 +72,7 @@ const gateway = createNativePurchaseGateway();
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockModule.getAvailableItems.mockResolvedValue([]);
   mockModule.fetchProducts.mockResolvedValue([
     buildProduct('pro_monthly', '9,99 $', 9.99),
     buildProduct('pro_annual', '79,99 $', 79.99),
@@ -108,6 +109,28 @@ test('leaves a purchase unfinished until finish is called', async () => {
   await purchase.finish();
 
   expect(finishNatively).toHaveBeenCalledTimes(1);
+});
+
+test('returns the subscription that the store account has instead of selling a second', async () => {
+  mockModule.getAvailableItems.mockResolvedValue([
+    buildPurchase({ productId: 'pro_monthly', purchaseToken: 'owned' }),
+  ]);
+
+  const result = await gateway.purchasePlan('pro_annual', ACCOUNT_ID);
+
+  expect(result).toMatchObject({ status: 'purchased', purchase: { token: 'owned' } });
+  expect(mockModule.requestPurchase).not.toHaveBeenCalled();
+});
+
+test('completes a purchase during which a product query fails', async () => {
+  mockModule.requestPurchase.mockImplementation(async () => {
+    mockListeners.get('purchase-error')({ code: 'query-product', message: 'Offline' });
+    return buildPurchase({ id: '3' });
+  });
+
+  expect(await gateway.purchasePlan('pro_annual', ACCOUNT_ID)).toMatchObject({
+    status: 'purchased',
+  });
 });
 
 test('reports an unpaid purchase as pending', async () => {

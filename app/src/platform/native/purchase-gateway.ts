@@ -17,6 +17,7 @@ import {
 } from 'expo-iap';
 import { Linking, Platform } from 'react-native';
 import type { Plan, PurchaseGateway, PurchaseResult, StorePurchase } from '../purchase-gateway';
+import { getErrorCode } from './get-error-code';
 
 const GOOGLE_PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 
@@ -52,10 +53,6 @@ function toStorePurchases(purchases: Purchase[]): StorePurchase[] {
   );
 }
 
-function getErrorCode(error: unknown): unknown {
-  return error instanceof Object && 'code' in error ? error.code : undefined;
-}
-
 /**
  * expo-iap documents its events as the outcome of a purchase. Its promise is read too, because iOS
  * emits no second event for a transaction that it has already delivered.
@@ -71,7 +68,10 @@ async function waitForPurchase(
         purchaseUpdatedListener((purchase) => {
           if (purchase.productId === planId) resolve(purchase);
         }),
-        purchaseErrorListener(reject),
+        purchaseErrorListener((error) => {
+          // iOS also emits the failure of a concurrent `fetchProducts`.
+          if (error.code !== ErrorCode.QueryProduct) reject(error);
+        }),
       );
       requestPurchase({ type: 'subs', request }).then((result) => {
         const purchase = Array.isArray(result) ? result[0] : result;
@@ -106,7 +106,7 @@ async function purchaseStorePlan(planId: PlanId, accountId: string): Promise<Pur
   }
 }
 
-/** Returns at once when the connection is open, and reopens one that the store has dropped. */
+/** Called before each operation, since the store can drop the connection at any time. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) throw new Error('initConnection returned false');
 }
@@ -121,6 +121,9 @@ export function createNativePurchaseGateway(): PurchaseGateway {
     },
     async purchasePlan(planId, accountId) {
       await connectToStore();
+      // Google Play would sell one plan to a store account that already pays for the other.
+      const [ownedPurchase] = toStorePurchases(await getAvailablePurchases());
+      if (ownedPurchase) return { status: 'purchased', purchase: ownedPurchase };
       return purchaseStorePlan(planId, accountId);
     },
     async restorePurchases() {

@@ -72,7 +72,7 @@ describe('SQLite', () => {
 
     expect(openDatabaseAsync).toHaveBeenLastCalledWith(
       'tenure.db',
-      { useNewConnection: true },
+      { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false },
       'file:///packs',
     );
   });
@@ -84,6 +84,19 @@ describe('SQLite', () => {
 
     expect(await database.selectRows('select ?', [7])).toEqual([{ cursor: 7 }]);
     expect(getAllAsync).toHaveBeenCalledWith('select ?', [7]);
+  });
+
+  test('closes only after a running query has finished', async () => {
+    const events = [];
+    openDatabaseAsync.mockResolvedValue({
+      getAllAsync: () => Promise.resolve().then(() => events.push('query')),
+      closeAsync: async () => events.push('close'),
+    });
+    const database = await createNativeSqlite().openDatabase('tenure.db');
+
+    await Promise.all([database.selectRows('select 1'), database.close()]);
+
+    expect(events).toEqual(['query', 'close']);
   });
 
   test('rejects when a write fails', async () => {
@@ -152,6 +165,13 @@ describe('photo picker', () => {
 
     expect(await picker.pickPhotos('camera', 10)).toEqual({ status: 'denied' });
     expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+
+  test('reports the storage permission that Android 9 refuses as denied', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+    expect(await picker.pickPhotos('camera', 10)).toEqual({ status: 'denied' });
   });
 
   test('returns no photo when the user cancels', async () => {
