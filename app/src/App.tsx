@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Provider } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SWRConfig } from 'swr';
@@ -40,6 +41,19 @@ function ReadyApp({ store }: { store: AppStore }): ReactNode {
   );
 }
 
+/** For a crash outside the screens, which have their own error boundaries. */
+function CrashedApp({ resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <StateView
+      icon={TriangleAlert}
+      tone="warning"
+      title="The app stopped working"
+      message="Your notes, drafts and downloads are safe on this phone."
+      action={{ label: 'Try again', onPress: () => resetErrorBoundary() }}
+    />
+  );
+}
+
 export function App({ services }: { services: PlatformServices }): ReactNode {
   const { colors } = useTheme();
   const areFontsReady = useAppFonts();
@@ -60,7 +74,11 @@ export function App({ services }: { services: PlatformServices }): ReactNode {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        {areFontsReady && startup.state === 'ready' && <ReadyApp store={startup.store} />}
+        {areFontsReady && startup.state === 'ready' && (
+          <ErrorBoundary FallbackComponent={CrashedApp}>
+            <ReadyApp store={startup.store} />
+          </ErrorBoundary>
+        )}
         {startup.state === 'failed' && (
           <StateView
             icon={TriangleAlert}

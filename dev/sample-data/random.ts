@@ -1,4 +1,5 @@
-import { createHash } from 'node:crypto';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 
 const FRACTION_STEPS = 2 ** 30;
@@ -17,7 +18,8 @@ export interface Random {
 
 /** The same `seed` always gives the same sequence. */
 export function createRandom(seed: string): Random {
-  const generator = xoroshiro128plus(createHash('sha256').update(seed).digest().readInt32LE());
+  const digest = new DataView(sha256(utf8ToBytes(seed)).buffer);
+  const generator = xoroshiro128plus(digest.getInt32(0, true));
   // The first outputs of this generator follow the seed closely.
   generator.unsafeJump?.();
 

@@ -23,7 +23,7 @@ import { canReadPacksAtom } from '../offline/pack-state';
 import { useIsServerSlow } from '../offline/server-speed';
 import { usePackMapData } from '../offline/use-pack-map-data';
 import type { MapContent, Viewport } from '../platform/map-view';
-import { useIsOnline, useServices } from '../state/services';
+import { useIsOnline } from '../state/services';
 import { useToday } from '../state/use-today';
 import { useTheme } from '../ui/theme';
 import { forcedLayerIdsAtom } from './map-overlays';
@@ -42,7 +42,6 @@ export interface MapLayers {
 
 /** Decides what the map draws, and whether it comes from the server or from a pack. */
 export function useMapLayers(province: ProvinceConfig, viewport: Viewport | null): MapLayers {
-  const { hasMapboxStyles } = useServices();
   const theme = useTheme();
   const today = useToday(province.code);
   const isPro = useIsPro();
@@ -76,8 +75,7 @@ export function useMapLayers(province: ProvinceConfig, viewport: Viewport | null
   });
 
   // A `mapbox://` style that is not on the phone cannot load without a signal.
-  const hasOwnBase =
-    !hasMapboxStyles || (isServerUnavailable && packData !== null && !packData.hasMapboxArea);
+  const hasOwnBase = isServerUnavailable && packData !== null && !packData.hasMapboxArea;
   const mapboxSchemes = { streets: theme.scheme, satellite: 'dark', terrain: 'light' } as const;
   const scheme = hasOwnBase ? theme.scheme : mapboxSchemes[baseMap];
 

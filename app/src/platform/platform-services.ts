@@ -22,8 +22,6 @@ export interface PlatformServices {
   clock: Clock;
   /** Null when the build has no Mapbox token. */
   MapView: MapViewComponent | null;
-  /** False when `MapView` cannot load `mapbox://` styles, so that the app's own base map is used. */
-  hasMapboxStyles: boolean;
   connectivity: Connectivity;
   location: LocationService;
   system: SystemService;

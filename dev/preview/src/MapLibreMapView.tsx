@@ -88,8 +88,8 @@ export function MapLibreMapView({ ref, ...props }: MapLibreMapViewProps): ReactN
   }, []);
 
   useEffect(
-    () => void loadedMap?.setStyle(toMapLibreStyle(props.content)),
-    [loadedMap, props.content],
+    () => void loadedMap?.setStyle(toMapLibreStyle(props.baseStyleUrl, props.content)),
+    [loadedMap, props.baseStyleUrl, props.content],
   );
 
   useImperativeHandle(

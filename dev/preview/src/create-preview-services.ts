@@ -11,6 +11,7 @@ import { createBrowserSqlite } from './browser-sqlite';
 import { browserSystem } from './browser-system';
 import { loadMapLibre } from './load-maplibre';
 import { MapLibreMapView } from './MapLibreMapView';
+import { addSampleMapboxProtocol } from './sample-mapbox/protocol';
 
 declare global {
   interface Window {
@@ -32,11 +33,11 @@ export async function createPreviewServices(): Promise<PlatformServices> {
   window.standIns = standIns;
 
   const maplibre = await loadMapLibre();
+  addSampleMapboxProtocol(maplibre, apiUrl);
   const storage = createKeyValueStorage(localStorage);
   return {
     ...standIns,
     MapView: (props) => createElement(MapLibreMapView, { ...props, maplibre }),
-    hasMapboxStyles: false,
     system: browserSystem,
     settingsStorage: storage,
     secureStorage: storage,

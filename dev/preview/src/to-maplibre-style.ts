@@ -1,22 +1,25 @@
 import type { MapContent } from '@mining-claims/app/src/platform/map-view';
 import type { StyleSpecification } from 'maplibre-gl';
+import { buildSampleBaseStyle } from './sample-mapbox/base-style';
 
 /** Without a `glyphs` URL, MapLibre draws labels in the page's fonts. */
 const LABEL_FONT = ['Inter_500Medium'];
 
-/** Leaves out what only Mapbox's servers provide: relief, contours and 3D terrain. */
-export function toMapLibreStyle(content: MapContent): StyleSpecification {
-  const sources = Object.fromEntries(
-    Object.entries(content.sources).filter(
-      ([, source]) => !('url' in source && source.url?.startsWith('mapbox://')),
-    ),
+export function toMapLibreStyle(
+  baseStyleUrl: string | null,
+  content: MapContent,
+): StyleSpecification {
+  const base =
+    baseStyleUrl === null ? { sources: {}, layers: [] } : buildSampleBaseStyle(baseStyleUrl);
+  const layers = [...base.layers, ...content.layers].map((layer) =>
+    layer.type === 'symbol'
+      ? { ...layer, layout: { ...layer.layout, 'text-font': LABEL_FONT } }
+      : layer,
   );
-  const layers = content.layers
-    .filter((layer) => layer.type === 'background' || layer.source in sources)
-    .map((layer) =>
-      layer.type === 'symbol'
-        ? { ...layer, layout: { ...layer.layout, 'text-font': LABEL_FONT } }
-        : layer,
-    );
-  return { version: 8, sources, layers } as StyleSpecification;
+  return {
+    version: 8,
+    sources: { ...base.sources, ...content.sources },
+    layers,
+    ...(content.terrainSourceId && { terrain: { source: content.terrainSourceId } }),
+  } as StyleSpecification;
 }

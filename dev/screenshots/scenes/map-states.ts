@@ -84,6 +84,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'tile-failures',
+    async run({ page, moveMap, capture }) {
+      await page.route('**/tiles/**/claims/**', (route) => route.fulfill({ status: 500 }));
+      await moveMap(TIMMINS, 9.5);
+      await page.getByText('Part of the map').waitFor();
+      await capture('map-tile-failed');
+    },
+  },
+  {
     name: 'geophysics',
     province: 'NS',
     async run({ page, press, capture }) {

@@ -20,6 +20,23 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'map-terrain',
+    user: 'pro',
+    async run({ press, capture }) {
+      await press('Layers');
+      await press('Satellite');
+      await press('Close');
+      await capture('map-satellite');
+      await press('Layers');
+      await press(/^Streets$/);
+      await press(/^Terrain hillshade$/);
+      await press(/^Contours$/);
+      await press('Close');
+      await press('3D view');
+      await capture('map-3d');
+    },
+  },
+  {
     name: 'map-overview',
     async run({ press, moveMap, capture }) {
       await moveMap({ lat: 49, lon: -84.5 }, 3.7);

@@ -9,4 +9,13 @@ export const scenes: Scene[] = [
       await capture('tools');
     },
   },
+  {
+    name: 'screen-crash',
+    async run({ page, press, capture }) {
+      await page.evaluate('delete window.standIns.clock.getNow');
+      await press('Layers');
+      await page.getByText('This screen stopped working').waitFor();
+      await capture('screen-crash');
+    },
+  },
 ];

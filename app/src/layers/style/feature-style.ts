@@ -221,7 +221,10 @@ export function buildHeatmapLayers({ from, opacity }: StyleContext): MapLayer[] 
   ];
 }
 
-export function buildPlaceLabelLayers({ from, scheme }: StyleContext): MapLayer[] {
+export function buildPlaceLabelLayers({
+  from,
+  scheme,
+}: Pick<StyleContext, 'from' | 'scheme'>): MapLayer[] {
   const { label, waterLabel, halo } = BASE_COLORS[scheme];
   const isSettlement = ['==', ['get', 'category'], 'settlement'];
   return [

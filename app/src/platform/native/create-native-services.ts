@@ -28,7 +28,6 @@ export function createNativeServices({ apiUrl, mapboxToken }: BuildSettings): Pl
     fetch: (url, init) => fetch(url, init),
     clock: { getNow: () => new Date() },
     MapView: mapboxToken ? MapboxMapView : null,
-    hasMapboxStyles: true,
     connectivity: nativeConnectivity,
     location: nativeLocation,
     system: nativeSystem,
