@@ -8,7 +8,7 @@ import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsPro } from '../account/entitlement';
 import { useProGate } from '../account/use-pro-gate';
@@ -93,7 +93,7 @@ export function GpsButton({ follow }: { follow: FollowControl }): ReactNode {
   );
 }
 
-export function AddButton(): ReactNode {
+export const AddButton = memo(function AddButton(): ReactNode {
   const styles = useStyles();
   const { openPanel } = useMapPanels();
   const runWithPro = useProGate();
@@ -148,7 +148,7 @@ export function AddButton(): ReactNode {
       )}
     </>
   );
-}
+});
 
 const useStyles = createUseStyles((colors) => ({
   floating: { ...FLOATING_SHADOW, borderRadius: RADIUS.pill, backgroundColor: colors.surface },

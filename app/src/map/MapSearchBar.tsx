@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProvinceList } from '../onboarding/ProvinceList';
 import { currentProvinceAtom, useProvince } from '../state/province';
@@ -14,7 +14,7 @@ import { createUseStyles, FLOATING_SHADOW, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 /** The way to the Search tab, and the province switch. */
-export function MapSearchBar(): ReactNode {
+export const MapSearchBar = memo(function MapSearchBar(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const province = useProvince();
@@ -63,7 +63,7 @@ export function MapSearchBar(): ReactNode {
       )}
     </Row>
   );
-}
+});
 
 const useStyles = createUseStyles((colors) => ({
   bar: { ...FLOATING_SHADOW, borderRadius: 26, backgroundColor: colors.surface },

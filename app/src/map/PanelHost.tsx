@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, type ComponentType, type ReactNode } from 'react';
+import { memo, useCallback, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { BackHandler } from 'react-native';
 import { PANELS } from '../navigation/panels';
@@ -23,7 +23,7 @@ function CrashedPanel({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 /** Renders the top panel. The Android back button closes it. */
-export function PanelHost({ panel }: { panel: OpenPanel }): ReactNode {
+export const PanelHost = memo(function PanelHost({ panel }: { panel: OpenPanel }): ReactNode {
   const { closePanel } = useMapPanels();
   useFocusEffect(
     useCallback(() => {
@@ -41,4 +41,4 @@ export function PanelHost({ panel }: { panel: OpenPanel }): ReactNode {
       <Panel params={panel.params} />
     </ErrorBoundary>
   );
-}
+});

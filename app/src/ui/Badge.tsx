@@ -19,7 +19,13 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <Row style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={14} color={text} />}
-      <Text variant="caption" weight="semibold" color={text} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={text}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

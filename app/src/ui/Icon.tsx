@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONES, useTheme, type ColorName, type Tone } from './theme';
 
@@ -13,7 +13,13 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconProps): ReactNode {
+/** Memoised, because each Lucide icon is about a dozen components. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  isFilled,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Glyph
@@ -24,7 +30,7 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconP
       aria-hidden
     />
   );
-}
+});
 
 interface IconWellProps {
   icon?: IconComponent;

@@ -35,17 +35,23 @@ export function Notice({ title, message, tone = 'warning', icon, action }: Notic
       <Icon icon={icon ?? (isProblem ? TriangleAlert : Info)} size={18} color={text} />
       <Column isFlexible style={styles.texts}>
         {title && (
-          <Text variant="caption" weight="bold" color={text}>
+          <Text variant="caption" weight="bold" color={text} maxFontSizeMultiplier={1.6}>
             {title}
           </Text>
         )}
-        <Text variant="caption" color={text}>
+        <Text variant="caption" color={text} maxFontSizeMultiplier={1.6}>
           {message}
         </Text>
       </Column>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="caption" weight="bold" align="center" color={text}>
+          <Text
+            variant="caption"
+            weight="bold"
+            align="center"
+            color={text}
+            maxFontSizeMultiplier={1.3}
+          >
             {action.label}
           </Text>
         </Touchable>

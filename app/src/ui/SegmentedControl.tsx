@@ -36,6 +36,9 @@ export function SegmentedControl<Value>({
                 weight="semibold"
                 align="center"
                 color={isSelected ? 'text' : 'textSecondary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
                 {option.label}
@@ -51,7 +54,7 @@ export function SegmentedControl<Value>({
 const useStyles = createUseStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: 14, backgroundColor: colors.surfaceMuted },
   target: { flex: 1, minHeight: TOUCH_TARGET, padding: SPACING.xs },
-  segment: { flex: 1, justifyContent: 'center', borderRadius: 10 },
+  segment: { flex: 1, paddingHorizontal: 2, justifyContent: 'center', borderRadius: 10 },
   selected: {
     backgroundColor: colors.surface,
     boxShadow: '0 1px 3px rgba(10, 16, 13, 0.16), 0 0 0 1px rgba(255, 255, 255, 0.24)',
