@@ -29,6 +29,14 @@ test('lists commodities, then the present fields in catalog order with their uni
   ]);
 });
 
+test('leaves out the main commodities when there are no others', () => {
+  const feature = { commodities: ['Gold'], attributes: { PRIMARY_COMMODITIES: 'Gold' } };
+
+  expect(listLabelledValues(findLayer('ON', 'occurrences'), feature)).toEqual([
+    { label: 'Commodities', value: 'Gold' },
+  ]);
+});
+
 test('appends no unit to a value in words', () => {
   const feature = { commodities: [], attributes: { GOLD_PPB: 'Below detection' } };
 

@@ -34,9 +34,13 @@ export function listLabelledValues(
     const value = attributes[field.key];
     return value === undefined ? [] : [{ label: field.label, value: appendUnit(value, field) }];
   });
-  return commodities.length > 0
-    ? [{ label: 'Commodities', value: commodities.join(', ') }, ...values]
-    : values;
+  if (commodities.length === 0) return values;
+  const commodityList = commodities.join(', ');
+  return [
+    { label: 'Commodities', value: commodityList },
+    // The main commodities say nothing new when there are no others.
+    ...values.filter(({ value }) => value !== commodityList),
+  ];
 }
 
 /** The attributes for "All fields": those without a label, sorted by the publisher's field name. */

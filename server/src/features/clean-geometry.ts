@@ -2,7 +2,7 @@ import { expandBounds, getBounds, intersectsBounds } from '@mining-claims/core/g
 import { isAreaGeometry, type Geometry } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import { closeRings } from '../import/close-rings';
+import { closeRings } from '../sources/close-rings';
 
 /** Offshore parks and survey lines reach beyond a province's bounds. */
 const PROVINCE_MARGIN_METRES = 100_000;

@@ -65,14 +65,45 @@ export async function stageFeatures(
   await copyRows('staged_features', toCopyRows(features));
 }
 
-/** Repairs invalid geometries. Returns the number of rows dropped because nothing of them remained. */
+/** Repairs invalid geometries. Returns the number of which nothing remains, and which are now empty. */
 export async function repairStagedGeometries(database: Database): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    with repaired as (
+      update staged_features set geometry = repair_geometry(geometry)
+      where not ST_IsValid(geometry, 0) returning geometry
+    )
+    select count(*) from repaired where ST_IsEmpty(geometry)`.execute(database);
+  return rows[0]?.count ?? 0;
+}
+
+/**
+ * Stages again the stored feature of each staged row whose geometry is empty. An ID can be a hash of
+ * the geometry, so a feature that is no longer listed also matches by its values.
+ */
+export async function restageUnlocatedFeatures(
+  database: Database,
+  { province, layerId }: { province: ProvinceCode; layerId: string },
+): Promise<void> {
   await sql`
-    update staged_features set geometry = repair_geometry(geometry)
-    where not ST_IsValid(geometry, 0)`.execute(database);
-  const { numAffectedRows } = await sql`
-    delete from staged_features where ST_IsEmpty(geometry)`.execute(database);
-  return Number(numAffectedRows);
+    with unlocated as (select * from staged_features where ST_IsEmpty(geometry)),
+    stored as not materialized (
+      select * from features
+      where province = ${province} and layer_id = ${layerId} and exists (select from unlocated)
+    ),
+    matching_ids as (
+      select id from stored
+      where (coalesce(name, ''), attributes) in (select coalesce(name, ''), attributes from unlocated)
+      except select id from staged_features
+      union select id from unlocated
+    )
+    insert into staged_features
+    select -1, id, ${listColumns('stored')} from stored join matching_ids using (id)`.execute(
+    database,
+  );
+}
+
+export async function deleteEmptyStagedFeatures(database: Database): Promise<void> {
+  await sql`delete from staged_features where ST_IsEmpty(geometry)`.execute(database);
 }
 
 /** Dissolves the shared edges of each multipolygon's parts. */
@@ -112,7 +143,7 @@ export async function mergeStagedDuplicates(database: Database): Promise<void> {
     )
     update staged_features set geometry = merged.geometry
     from merged
-    where row_number = kept_row_number`.execute(database);
+    where staged_features.id = merged.id and row_number = kept_row_number`.execute(database);
 }
 
 /**

@@ -1,67 +1,11 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { startFakeRegistries } from '../../../dev/registries/fake-registries';
-import { createTestBackend } from '../../../test/support/backend';
-import { listLayerVersions, selectFeatureRecords } from './feature-repository';
-import { importFeatureLayer } from './import-feature-layer';
-import { listLayerSources } from './layer-sources';
-
-const TIMMINS = [-81.33, 48.51];
-
-function buildRow(attributes, coordinates = TIMMINS, type = 'Point') {
-  return { attributes, geometry: { type, coordinates } };
-}
-
-function buildOccurrences(count) {
-  return Array.from({ length: count }, (_, index) =>
-    buildRow({ MDI_IDENT: `MDI${100 + index}`, NAME: 'Sample Ridge' }),
-  );
-}
-
-function buildSquare([lon, lat]) {
-  return [
-    [
-      [lon, lat],
-      [lon + 0.1, lat],
-      [lon + 0.1, lat + 0.1],
-      [lon, lat + 0.1],
-      [lon, lat],
-    ],
-  ];
-}
-
-async function setUpLayer(layerId, province = 'ON') {
-  const backend = await createTestBackend();
-  const registries = await startFakeRegistries();
-  onTestFinished(() => registries.close());
-  backend.sourceAccess = registries.sourceAccess;
-  const sources = listLayerSources(province, layerId);
-  const importLayer = (options) =>
-    importFeatureLayer(backend, { province, layerId, importDate: '2027-01-10', ...options });
-  return {
-    backend,
-    registries,
-    sources,
-    importLayer,
-    /** Publishes `rows` in the layer's first source and none in the others, and imports the layer. */
-    importRows(rows, options) {
-      sources.forEach((source, index) =>
-        registries.publish(source, index === 0 ? rows : [], { maxPageSize: 10 }),
-      );
-      return importLayer(options);
-    },
-    async importCsv(text) {
-      const filePath = path.join(backend.settings.dataDirectory, 'operator.csv');
-      await writeFile(filePath, text);
-      return importLayer({ filePath });
-    },
-    listFeatures: () =>
-      selectFeatureRecords(backend.database, province).orderBy('name').orderBy('id').execute(),
-    getDataVersion: async () =>
-      (await listLayerVersions(backend.database, province, [layerId]))[0]?.dataVersion,
-  };
-}
+import { describe, expect, test } from 'vitest';
+import {
+  buildOccurrences,
+  buildRow,
+  buildSquare,
+  setUpLayer,
+  TIMMINS,
+} from '../../../test/support/feature-layer';
 
 describe('older data', () => {
   test('is rejected when its date is before that of the last import', async () => {
@@ -306,83 +250,4 @@ test('skips a layer that has no confirmed service and no URL', async () => {
   const { importLayer } = await setUpLayer('geochemistry');
 
   expect((await importLayer()).status).toBe('skipped');
-});
-
-describe("an operator's geochemistry", () => {
-  function formatCsv(samples) {
-    const lines = samples.map(([survey, gold], index) => `S${index},${survey},${gold},48.5,-81.3`);
-    return ['Sample,Survey,Au_ppb,Latitude,Longitude', ...lines].join('\n');
-  }
-
-  test('is ranked within each survey', async () => {
-    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
-
-    await importCsv(
-      formatCsv([
-        ['Till', 5],
-        ['Till', 50],
-        ['Soil', 50],
-        ['Soil', 500],
-      ]),
-    );
-
-    expect((await listFeatures()).map(({ value }) => value)).toEqual([0, 50, 0, 50]);
-  });
-
-  test('counts spellings of a survey that differ in case or spaces as one', async () => {
-    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
-
-    await importCsv(
-      formatCsv([
-        ['Lake sediment', 5],
-        ['LAKE\u00a0SEDIMENT', 50],
-      ]),
-    );
-
-    expect((await listFeatures()).map(({ value }) => value)).toEqual([0, 50]);
-  });
-
-  test('ranks results below detection lowest, whatever their limit', async () => {
-    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
-
-    await importCsv(formatCsv(['<10', '-2', '0', '1'].map((gold) => ['Till', gold])));
-
-    expect((await listFeatures()).map(({ value, category }) => [value, category])).toEqual([
-      [0, 'background'],
-      [0, 'background'],
-      [0, 'background'],
-      [75, 'top-25'],
-    ]);
-  });
-
-  test('gives a sample without a result no percentile', async () => {
-    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
-
-    await importCsv(formatCsv([['Till', '']]));
-
-    expect(await listFeatures()).toMatchObject([{ value: null, category: 'no-result' }]);
-  });
-
-  test('imports as a French edition of Excel saves it', async () => {
-    const { importCsv, listFeatures } = await setUpLayer('geochemistry');
-
-    await importCsv(
-      '\ufeffSample;Survey;Au (ppb);Latitude;Longitude\r\nS1;Rivière;12,5;48,51;-81,33\r\n;;;;\r\n',
-    );
-
-    expect(await listFeatures()).toMatchObject([
-      { attributes: { GOLD_PPB: '12.5', SURVEY: 'Rivière' }, geometry: { coordinates: TIMMINS } },
-    ]);
-  });
-
-  test('without a gold column is rejected with the cause', async () => {
-    const { importCsv } = await setUpLayer('geochemistry');
-
-    const result = await importCsv('Sample,Cu_ppm,Latitude,Longitude\nS1,4,48.5,-81.3\n');
-
-    expect(result).toMatchObject({
-      status: 'rejected',
-      message: expect.stringContaining('No gold field with a unit'),
-    });
-  });
 });

@@ -2,7 +2,6 @@ import { findLayer, listLegendClasses } from '@mining-claims/core/layers/catalog
 import type { LayerDefinition } from '@mining-claims/core/layers/layer-definition';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
-import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import {
   assertArchivesInOrder,
@@ -15,11 +14,12 @@ import {
   describeFailure,
   ImportRejectedError,
 } from '../import/import-guard';
-import { withImportSession, type ImportSession } from '../import/import-session';
+import { avoidNestedLoops, withImportSession, type ImportSession } from '../import/import-session';
 import type { LayerImportResult } from '../import/layer-import-result';
 import { findLayerVersion, recordLayerImport } from '../import/layer-versions';
+import { assertSourceCountsStable, recordSourceCounts } from '../import/source-count-guard';
 import { isSourceDue } from '../import/source-refresh';
-import { commitStagedLayer, getLayerKey } from './commit-staged-layer';
+import { commitStagedLayer, getLayerKey, type LayerRun } from './commit-staged-layer';
 import * as staging from './feature-staging-repository';
 import {
   findLayerSkipReason,
@@ -28,10 +28,10 @@ import {
   locateInFile,
   locateSources,
   openSources,
-  parseSources,
   type LocatedSource,
   type OpenedSource,
 } from './layer-sources';
+import { parseSources, type ParseReport } from './parse-sources';
 
 export interface FeatureImportOptions {
   province: ProvinceCode;
@@ -67,17 +67,32 @@ function getFingerprint(
   );
 }
 
-async function normalizeStagedFeatures(
-  database: Database,
+async function stageSources(
+  session: ImportSession,
   layer: LayerDefinition,
-  brokenRows: BrokenRowCounter,
-): Promise<void> {
-  const droppedRowCount = await staging.repairStagedGeometries(database);
-  brokenRows.add('The geometry has no length or area', droppedRowCount);
+  sources: OpenedSource[],
+  run: Pick<LayerRun, 'province' | 'layerId' | 'importDate'>,
+): Promise<ParseReport> {
+  const { database } = session;
+  const isClosedGround = hasRestrictions(layer);
+  const report = { brokenRows: new BrokenRowCounter(), sourceCounts: [] };
+  const parseOptions = { ...run, includesUnlocatedRows: isClosedGround };
+  await staging.stageFeatures(session, parseSources(sources, parseOptions, report));
+  const collapsedRowCount = await staging.repairStagedGeometries(database);
+  report.brokenRows.add('The geometry has no length or area', collapsedRowCount);
+  // A closure whose polygon the publisher has damaged is still in force.
+  if (isClosedGround)
+    await database
+      .transaction()
+      .execute((transaction) =>
+        avoidNestedLoops(transaction, () => staging.restageUnlocatedFeatures(transaction, run)),
+      );
+  await staging.deleteEmptyStagedFeatures(database);
   if (layer.symbol.kind === 'point') await staging.convertStagedToPoints(database);
-  if (hasRestrictions(layer)) await staging.convertStagedToAreas(database);
+  if (isClosedGround) await staging.convertStagedToAreas(database);
   await staging.mergeStagedDuplicates(database);
   if (layer.role === 'geochemistry') await staging.rankStagedGoldResults(database);
+  return report;
 }
 
 async function importSources(
@@ -106,14 +121,14 @@ async function importSources(
     return { status: 'unchanged', rowCount: previous.rowCount };
   }
 
-  const brokenRows = new BrokenRowCounter();
-  await staging.stageFeatures(session, parseSources(sources, run, brokenRows));
-  await normalizeStagedFeatures(database, layer, brokenRows);
+  const { brokenRows, sourceCounts } = await stageSources(session, layer, sources, run);
   const rowCount = await staging.countStagedFeatures(database);
   const archives = hasRestrictions(layer) ? listArchives(sources) : [];
+  const guardedCounts = hasRestrictions(layer) && !filePath ? sourceCounts : [];
   if (!allowRowCountDecrease) {
     await assertArchivesInOrder(database, archives);
     assertRowCountStable(layerId, { previousRowCount: previous?.rowCount ?? 0, rowCount });
+    await assertSourceCountsStable(database, guardedCounts);
     // A loaded layer without rows would say that no ground is closed and nothing is nearby.
     if (rowCount === 0)
       throw new ImportRejectedError(
@@ -123,6 +138,7 @@ async function importSources(
 
   await commitStagedLayer(database, { ...run, fingerprint }, rowCount);
   await recordArchives(database, archives, importDate);
+  await recordSourceCounts(database, guardedCounts);
   return {
     status: 'succeeded',
     rowCount,

@@ -1,15 +1,11 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import { BrokenRowCounter } from '../import/import-guard';
 import { findSkipReason } from '../import/source-refresh';
 import type { SourceArchiveTable } from '../import/tables';
 import { listFeatureSources } from '../sources/layers/feature-sources';
 import { readSource, type SourceContents } from '../sources/read-source';
 import { relocateSource, resolveLocation } from '../sources/resolve-location';
 import type { SourceAccess } from '../sources/source-access';
-import type { FeatureRow, FeatureSource, SourceLocation } from '../sources/source-definition';
-import { getErrorMessage } from '../sources/source-error';
-import { cleanGeometry } from './clean-geometry';
-import type { LayerRun } from './commit-staged-layer';
+import type { FeatureSource, SourceLocation } from '../sources/source-definition';
 
 export interface LocatedSource {
   source: FeatureSource;
@@ -17,8 +13,6 @@ export interface LocatedSource {
 }
 
 export type OpenedSource = LocatedSource & { contents: SourceContents };
-
-type LayerScope = Pick<LayerRun, 'province' | 'importDate'>;
 
 export function listLayerSources(province: ProvinceCode, layerId: string): FeatureSource[] {
   return listFeatureSources(province).filter((source) => source.layerId === layerId);
@@ -56,7 +50,7 @@ export function findLayerSkipReason(
 }
 
 /** Adds the source's ID to the message, since a layer can have several. The error keeps its class. */
-function nameSource(error: unknown, source: FeatureSource): unknown {
+export function prefixSourceId(error: unknown, source: FeatureSource): unknown {
   if (error instanceof Error && !(error instanceof DOMException))
     error.message = `${source.id}: ${error.message}`;
   return error;
@@ -74,7 +68,7 @@ export async function openSources(
       const contents = await readSource(location, { ...options, requiredFields });
       opened.push({ source, location, contents });
     } catch (error) {
-      throw nameSource(error, source);
+      throw prefixSourceId(error, source);
     }
   }
   return opened;
@@ -86,43 +80,4 @@ export function listArchives(sources: OpenedSource[]): SourceArchiveTable[] {
     const archiveDate = contents.getArchiveDate();
     return archiveDate ? { sourceId: source.id, archiveDate } : [];
   });
-}
-
-async function* parseSource(
-  { source, contents }: OpenedSource,
-  { province, importDate }: LayerScope,
-  layerBrokenRows: BrokenRowCounter,
-): AsyncGenerator<FeatureRow> {
-  const brokenRows = new BrokenRowCounter();
-  let rowCount = 0;
-  for await (const row of contents.rows) {
-    rowCount++;
-    let feature: FeatureRow | null;
-    try {
-      feature = source.parseRow(row, importDate);
-      feature &&= { ...feature, geometry: cleanGeometry(feature.geometry, province) };
-    } catch (error) {
-      const rowError = new Error(`${getErrorMessage(error)} (row ${rowCount})`);
-      brokenRows.add(rowError);
-      layerBrokenRows.add(rowError);
-      continue;
-    }
-    if (feature) yield feature;
-  }
-  brokenRows.assertMinority(rowCount);
-}
-
-/** Yields the features of all sources. Throws when a source fails or most of its rows are broken. */
-export async function* parseSources(
-  sources: OpenedSource[],
-  scope: LayerScope,
-  brokenRows: BrokenRowCounter,
-): AsyncGenerator<FeatureRow> {
-  for (const opened of sources) {
-    try {
-      yield* parseSource(opened, scope, brokenRows);
-    } catch (error) {
-      throw nameSource(error, opened.source);
-    }
-  }
 }

@@ -5,6 +5,8 @@ import type { LayerImportResult } from './layer-import-result';
 export class ImportRejectedError extends Error {}
 
 const MAX_DECREASE_PERCENT = 5;
+/** A small source can lose all its rows and still change its layer by under 5%. */
+export const MAX_SOURCE_DECREASE_PERCENT = 50;
 
 /** Rejects a fall in the row count of more than `maxDecreasePercent`. `name` is for the message. */
 export function assertRowCountStable(

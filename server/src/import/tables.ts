@@ -26,7 +26,14 @@ export interface SourceArchiveTable {
   archiveDate: CalendarDate;
 }
 
+/** The number of rows in the last import of a source of closed ground. */
+export interface SourceRowCountTable {
+  sourceId: string;
+  rowCount: number;
+}
+
 export interface ImportTables {
+  sourceRowCounts: SourceRowCountTable;
   sourceArchives: SourceArchiveTable;
   sourceReads: SourceReadTable;
   layerVersions: LayerVersionTable;

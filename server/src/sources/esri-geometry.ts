@@ -1,13 +1,7 @@
 import type { AreaGeometry, Geometry, Position } from '@mining-claims/core/geometry/types';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { closeRing, MIN_RING_LENGTH } from './close-rings';
 import { isRecord, toGeometry } from './source-row';
-
-const MIN_RING_LENGTH = 4;
-
-function closeRing(ring: Position[]): Position[] {
-  const [first, last] = [ring[0], ring.at(-1)];
-  return !first || (first[0] === last?.[0] && first[1] === last[1]) ? ring : [...ring, first];
-}
 
 /** Positive for a counter-clockwise ring. Offsets from the first vertex keep small rings exact. */
 function measureSignedArea(ring: Position[]): number {
@@ -61,6 +55,13 @@ export function assembleRings(esriRings: Position[][]): AreaGeometry | null {
     : { type: 'MultiPolygon', coordinates: polygons };
 }
 
+export function assembleLines(lines: Position[][]): Geometry {
+  const [firstLine] = lines;
+  return firstLine && lines.length === 1
+    ? { type: 'LineString', coordinates: firstLine }
+    : { type: 'MultiLineString', coordinates: lines };
+}
+
 /** Converts the `geometry` of an ArcGIS feature in WGS 84. */
 export function convertEsriGeometry(value: unknown): Geometry | null {
   if (!isRecord(value)) return null;
@@ -69,9 +70,6 @@ export function convertEsriGeometry(value: unknown): Geometry | null {
 
   const lines = toGeometry({ type: 'MultiLineString', coordinates: value.rings ?? value.paths });
   if (lines?.type !== 'MultiLineString') return null;
-  if (value.rings) return assembleRings(lines.coordinates as Position[][]);
-  const [firstLine, ...otherLines] = lines.coordinates;
-  return firstLine && otherLines.length === 0
-    ? { type: 'LineString', coordinates: firstLine }
-    : lines;
+  const parts = lines.coordinates as Position[][];
+  return value.rings ? assembleRings(parts) : assembleLines(parts);
 }

@@ -25,7 +25,8 @@ export function toFieldName(name: string): string {
 function toAttributeValue(value: unknown): SourceRow['attributes'][string] {
   if (value === null || value === undefined) return null;
   // PostgreSQL text cannot hold NUL, with which some DBF writers pad their fields.
-  if (typeof value === 'string') return value.replaceAll('\0', '').trim() || null;
+  if (typeof value === 'string')
+    return (value.includes('\0') ? value.replaceAll('\0', '') : value).trim() || null;
   if (typeof value === 'number') return Number.isFinite(value) ? value : null;
   if (typeof value === 'boolean') return value;
   return value instanceof ArrayBuffer || value instanceof Uint8Array ? null : JSON.stringify(value);

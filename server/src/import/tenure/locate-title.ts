@@ -11,7 +11,7 @@ import { listCoveredCellKeys } from '@mining-claims/core/grids/covered-cells';
 import type { CellKey } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import { closeRings } from '../close-rings';
+import { closeRings } from '../../sources/close-rings';
 import { formatGeometry } from '../format-geometry';
 
 /** Titles reach offshore. */

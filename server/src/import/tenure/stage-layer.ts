@@ -7,6 +7,7 @@ import {
   BrokenRowCounter,
   describeFailure,
   ImportRejectedError,
+  MAX_SOURCE_DECREASE_PERCENT,
 } from '../import-guard';
 import { isLayerRequested, openSource, type ImportRequest } from '../import-request';
 import type { ImportSession } from '../import-session';
@@ -25,9 +26,6 @@ import {
 } from './staging-repository';
 
 export const CLAIMS_LAYER_ID = 'claims';
-
-/** A small source can lose all its rows and still change its layer by under 5%. */
-const MAX_SOURCE_DECREASE_PERCENT = 50;
 
 export interface TenureLayer {
   layerId: string;

@@ -72,8 +72,8 @@ function parseRecord(bytes: Buffer, fields: DbfField[], decoder: Decoder): DbfRe
 
 /**
  * Yields a dBASE table in batches, with null for a deleted record and dates as `YYYY-MM-DD`. The
- * reader of the `shapefile` package returns deleted records, reads a blank date as 1899, and ignores
- * the record count that shows a file to be truncated.
+ * `shapefile` package returns deleted records, reads a blank date as 1899, and ignores the record
+ * count that shows a file to be truncated.
  */
 export async function* readDbf(
   bytes: ByteStream,

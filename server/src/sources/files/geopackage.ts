@@ -28,9 +28,9 @@ const MEASURE_SIZE_SQL =
   'select page_count * page_size as size from pragma_page_count, pragma_page_size';
 
 /** Returns GeoJSON, or null for a blob that is missing or malformed. */
-function parseGeometryBlob(blob: unknown): unknown {
+function parseGeometryBlob(hexBlob: unknown): unknown {
   try {
-    const bytes = Buffer.from(blob as ArrayBuffer);
+    const bytes = Buffer.from(String(hexBlob), 'hex');
     const envelopeLength = ENVELOPE_LENGTHS[(bytes.readUInt8(3) >> 1) & 0b111] ?? 0;
     return wkx.Geometry.parse(bytes.subarray(HEADER_LENGTH + envelopeLength)).toGeoJSON();
   } catch {
@@ -38,21 +38,35 @@ function parseGeometryBlob(blob: unknown): unknown {
   }
 }
 
+function quoteName(name: string): string {
+  return `"${name.replaceAll('"', '""')}"`;
+}
+
 function* readTable(database: Database.Database, table: FeatureTable): Generator<SourceRow[]> {
   const { name, geometryColumn, crsDefinition } = table;
   const convertRow = createRowConverter(
     crsDefinition === 'undefined' ? undefined : getWktProjection(crsDefinition),
   );
-  const quotedName = `"${name.replaceAll('"', '""')}"`;
+  const columns = database.prepare('select name from pragma_table_info(?)').all(name);
+  const fieldNames = (columns as { name: string }[])
+    .map((column) => column.name)
+    .filter((fieldName) => fieldName.toLowerCase() !== geometryColumn.toLowerCase());
+  // The driver returns text and arrays faster than blobs and objects.
+  const selection = [...fieldNames.map(quoteName), `hex(${quoteName(geometryColumn)})`].join();
+  const records = database
+    .prepare(`select ${selection} from ${quoteName(name)}`)
+    .raw()
+    .iterate();
   const [{ rowCount }] = database
-    .prepare(`select count(*) as rowCount from ${quotedName}`)
+    .prepare(`select count(*) as rowCount from ${quoteName(name)}`)
     .all() as [{ rowCount: number }];
   let readCount = 0;
   let rows: SourceRow[] = [];
-  for (const record of database.prepare(`select * from ${quotedName}`).iterate()) {
-    const { [geometryColumn]: blob, ...properties } = record as Record<string, unknown>;
+  for (const values of records as Iterable<unknown[]>) {
+    const properties: Record<string, unknown> = {};
+    fieldNames.forEach((fieldName, index) => (properties[fieldName] = values[index]));
     readCount++;
-    if (rows.push(convertRow(properties, parseGeometryBlob(blob))) < BATCH_SIZE) continue;
+    if (rows.push(convertRow(properties, parseGeometryBlob(values.at(-1)))) < BATCH_SIZE) continue;
     yield rows;
     rows = [];
   }

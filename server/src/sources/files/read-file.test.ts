@@ -112,6 +112,27 @@ describe('shapefiles', () => {
     );
   });
 
+  const ring = createSquare(-81, 48, 1).coordinates[0];
+  const hole = createSquare(-80.75, 48.25, 0.5).coordinates[0].toReversed();
+
+  it.each([
+    { type: 'MultiPoint', coordinates: ring },
+    { type: 'LineString', coordinates: ring },
+    { type: 'MultiLineString', coordinates: [ring, hole] },
+    { type: 'Polygon', coordinates: [ring, hole] },
+  ])('reads a $type', async (geometry) => {
+    const rows = [{ attributes: { NAME: 'A' }, geometry }];
+    expect(await readContent(zipSync(writeShapefile('a', rows, ['NAME'])))).toEqual(rows);
+  });
+
+  it('pairs shapes and records across chunks of different sizes', async () => {
+    const rows = Array.from({ length: 5000 }, (_, index) => ({
+      attributes: { NAME: `Claim ${index}` },
+      geometry: createSquare(-81 - index / 1000, 48, 1),
+    }));
+    expect(await readContent(zipSync(writeShapefile('a', rows, ['NAME'])))).toEqual(rows);
+  });
+
   it('skips a deleted record', async () => {
     const files = writeShapefile('claims', ROWS.toReversed(), FIELDS);
     files['claims.dbf'].write('*', files['claims.dbf'].readUInt16LE(8));

@@ -1,15 +1,11 @@
-import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { listPolygons } from '@mining-claims/core/geometry/types';
-import type { GeometryObject } from 'geojson';
-import { openShp } from 'shapefile';
-import { assembleRings } from '../esri-geometry';
+import type { Geometry } from '@mining-claims/core/geometry/types';
 import type { SourceRow } from '../source-definition';
 import { SourceError } from '../source-error';
 import { createRowConverter } from '../source-row';
 import { readDbf } from './dbf';
-import type { ByteStream } from './decode-text';
 import { getWktProjection } from './projection';
+import { readShp } from './shp';
 import type { ZipMember } from './zip-archive';
 
 const DEFAULT_ENCODING = 'windows-1252';
@@ -21,13 +17,6 @@ function toEncodingLabel(codePage: string): string {
     .replace(/^(ANSI )?(125\d)$/i, 'windows-$2')
     .replace(/^8859-?/, 'iso-8859-')
     .replace(/^65001$/, 'utf-8');
-}
-
-/** The `shapefile` package keeps Esri's winding, and gives a hole to the first ring around it. */
-function regroupRings(shape: GeometryObject | null): GeometryObject | null {
-  return shape?.type === 'Polygon' || shape?.type === 'MultiPolygon'
-    ? assembleRings(listPolygons(shape).flat())
-    : shape;
 }
 
 /** `encoding` applies to an archive without a .cpg file. */
@@ -46,32 +35,23 @@ export async function* readShapefile(
   );
   const declaredEncoding = cpgMember && toEncodingLabel(await text(cpgMember.readBytes()));
 
-  // The package turns a stream error into a rejection that is unhandled between two reads, so the
-  // error ends the stream instead and is thrown here.
-  let shpError: unknown;
-  async function* streamShp(): ByteStream {
-    try {
-      yield* shpMember.readBytes();
-    } catch (error) {
-      shpError = error;
-    }
-  }
-  const shpStream = Readable.from(streamShp(), { objectMode: false });
+  const shapeBatches = readShp(shpMember.readBytes());
+  let pendingShapes: (Geometry | null)[] = [];
   try {
-    const shapes = await openShp(shpStream);
     for await (const records of readDbf(dbfMember.readBytes(), declaredEncoding || encoding)) {
-      const rows: SourceRow[] = [];
-      for (const record of records) {
-        const shape = await shapes.read();
-        if (shape.done) throw new SourceError(`${shpMember.name} has fewer records than its .dbf`);
-        if (record) rows.push(convertRow(record, regroupRings(shape.value)));
+      while (pendingShapes.length < records.length) {
+        const batch = await shapeBatches.next();
+        if (batch.done) throw new SourceError(`${shpMember.name} has fewer records than its .dbf`);
+        pendingShapes = pendingShapes.concat(batch.value);
       }
-      yield rows;
+      const shapes = pendingShapes.splice(0, records.length);
+      yield records
+        .map((record, index) => record && convertRow(record, shapes[index]))
+        .filter((row) => row !== null);
     }
-    if (!(await shapes.read()).done)
+    if (pendingShapes.length > 0 || !(await shapeBatches.next()).done)
       throw new SourceError(`${shpMember.name} has more records than its .dbf`);
-    if (shpError) throw shpError;
   } finally {
-    shpStream.destroy();
+    await shapeBatches.return(undefined);
   }
 }

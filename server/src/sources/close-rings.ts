@@ -1,8 +1,8 @@
 import { listPolygons, type AreaGeometry, type Position } from '@mining-claims/core/geometry/types';
 
-const MIN_RING_LENGTH = 4;
+export const MIN_RING_LENGTH = 4;
 
-function closeRing(ring: Position[]): Position[] {
+export function closeRing(ring: Position[]): Position[] {
   const [first, last] = [ring[0], ring.at(-1)];
   return first && last && (first[0] !== last[0] || first[1] !== last[1]) ? [...ring, first] : ring;
 }
