@@ -78,6 +78,7 @@ export function useMapLayers(province: ProvinceConfig, viewport: Viewport | null
   const hasOwnBase = isServerUnavailable && packData !== null && !packData.hasMapboxArea;
   const mapboxSchemes = { streets: theme.scheme, satellite: 'dark', terrain: 'light' } as const;
   const scheme = hasOwnBase ? theme.scheme : mapboxSchemes[baseMap];
+  const isOverImagery = !hasOwnBase && baseMap === 'satellite';
 
   const drawnLayers = useMemo(
     () =>
@@ -99,10 +100,11 @@ export function useMapLayers(province: ProvinceConfig, viewport: Viewport | null
       drawnLayers,
       hasOwnBase,
       scheme,
+      isOverImagery,
       today,
       tenureRights: isFiltered ? [rightFilter] : province.tenureRights,
     });
-  }, [drawnLayers, hasOwnBase, scheme, today, rightFilter, province]);
+  }, [drawnLayers, hasOwnBase, scheme, isOverImagery, today, rightFilter, province]);
 
   return {
     baseStyleUrl: hasOwnBase ? null : MAPBOX_STYLE_URLS[baseMap][theme.scheme],

@@ -12,8 +12,9 @@ export const scenes: Scene[] = [
   {
     name: 'screen-crash',
     async run({ page, press, capture }) {
-      await page.evaluate('delete window.standIns.clock.getNow');
-      await press('Layers');
+      await press('Tools');
+      await page.evaluate('delete window.standIns.location.getPermission');
+      await press('Map');
       await page.getByText('This screen stopped working').waitFor();
       await capture('screen-crash');
     },

@@ -27,7 +27,10 @@ export interface DrawnLayer {
   opacity: number;
 }
 
-export interface MapContentRequest extends Pick<StyleContext, 'scheme' | 'today' | 'tenureRights'> {
+export interface MapContentRequest extends Pick<
+  StyleContext,
+  'scheme' | 'isOverImagery' | 'today' | 'tenureRights'
+> {
   drawnLayers: DrawnLayer[];
   hasOwnBase: boolean;
 }

@@ -9,6 +9,8 @@ export interface StyleContext {
   /** The user's setting, from 0 to 1. It multiplies the designed opacity. */
   opacity: number;
   scheme: ColorScheme;
+  /** True over satellite imagery, where a coloured outline needs a casing to stand out. */
+  isOverImagery?: boolean;
   today: CalendarDate;
   tenureRights: readonly TenureRight[];
 }

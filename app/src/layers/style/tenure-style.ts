@@ -8,6 +8,7 @@ import { CLOSED_TENURE_COLOR, getImageName } from '../symbol-shapes';
 import { BASE_COLORS } from './colors';
 import type { StyleContext } from './style-context';
 
+const CASING_MIN_ZOOM = 10;
 const LABEL_MIN_ZOOM = 13;
 const IS_STAKED: ExpressionSpecification = [
   'match',
@@ -45,6 +46,7 @@ export function buildTenureLayers({
   from,
   opacity,
   scheme,
+  isOverImagery,
   today,
   tenureRights,
 }: StyleContext): MapLayer[] {
@@ -86,7 +88,20 @@ export function buildTenureLayers({
   ];
   const outline = { 'line-color': color, 'line-width': width, 'line-opacity': opacity };
   const dashedOutline = { ...outline, 'line-dasharray': [3, 1.5] };
+  const casing: MapLayer = {
+    ...from,
+    id: `${id}-casing`,
+    type: 'line',
+    minzoom: CASING_MIN_ZOOM,
+    filter: hasRight,
+    paint: {
+      'line-color': BASE_COLORS.light.halo,
+      'line-width': ['interpolate', ['linear'], ['zoom'], CASING_MIN_ZOOM, 1.6, 13, 4],
+      'line-opacity': 0.7 * opacity,
+    },
+  };
   return [
+    ...(isOverImagery ? [casing] : []),
     {
       ...from,
       id: `${id}-hatch`,
