@@ -49,6 +49,7 @@ export function MapLibreMapView({ ref, ...props }: MapLibreMapViewProps): ReactN
       center: initialCamera.centre,
       zoom: initialCamera.zoom,
       attributionControl: false,
+      fadeDuration: 0,
       transformRequest(url) {
         const { tileAuthorization } = getProps();
         return tileAuthorization && url.startsWith(tileAuthorization.urlPrefix)

@@ -18,6 +18,8 @@ export function toMapLibreStyle(
   );
   return {
     version: 8,
+    // Without a GPU, as in the screenshot run, each frame of a transition is slow.
+    transition: { duration: 0 },
     sources: { ...base.sources, ...content.sources },
     layers,
     ...(content.terrainSourceId && { terrain: { source: content.terrainSourceId } }),
