@@ -1,9 +1,9 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { measureFlatBox } from './flat-path';
 import { buildOverview } from './overview';
 import { createPixelGrid } from './pixel-grid';
-import { measureBox } from './projected-area';
 import { traceRegions } from './trace-regions';
 
 const WORLD_TILE = { z: 0, x: 0, y: 0 };
@@ -18,10 +18,10 @@ const containsPoint = (polygons, point) =>
   booleanPointInPolygon(point, { type: 'MultiPolygon', coordinates: polygons });
 
 function buildArea(points, isAlwaysDrawn = true) {
-  const polygons = [[[...points, points[0]]]];
+  const polygons = [[[...points, points[0]].flat()]];
   return {
     polygons,
-    box: measureBox(polygons),
+    box: measureFlatBox(polygons),
     overviewProperties: {},
     priority: 0,
     isAlwaysDrawn,

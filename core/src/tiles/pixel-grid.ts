@@ -1,5 +1,5 @@
+import type { FlatPolygon } from './flat-path';
 import type { ProjectedArea } from './projected-area';
-import type { PlanarPolygon, Point } from './tile-coordinates';
 
 /** A raster window. The point `[x, y]` is in column `x × scale − left` and row `y × scale − top`. */
 export interface PixelWindow {
@@ -47,27 +47,23 @@ type EdgeVisitor = (topX: number, topY: number, bottomX: number, bottomY: number
 /** Calls `visitEdge` in pixel coordinates, with the upper end of each edge first. */
 function visitEdges(
   { scale, left, top }: PixelGrid,
-  polygon: PlanarPolygon,
+  polygon: FlatPolygon,
   visitEdge: EdgeVisitor,
 ): void {
   for (const ring of polygon) {
-    for (let index = 1; index < ring.length; index++) {
-      const start = ring[index - 1] as Point;
-      const end = ring[index] as Point;
-      const upper = start[1] <= end[1] ? start : end;
-      const lower = upper === start ? end : start;
-      visitEdge(
-        upper[0] * scale - left,
-        upper[1] * scale - top,
-        lower[0] * scale - left,
-        lower[1] * scale - top,
-      );
+    for (let index = 2; index < ring.length; index += 2) {
+      const startX = (ring[index - 2] as number) * scale - left;
+      const startY = (ring[index - 1] as number) * scale - top;
+      const endX = (ring[index] as number) * scale - left;
+      const endY = (ring[index + 1] as number) * scale - top;
+      if (startY <= endY) visitEdge(startX, startY, endX, endY);
+      else visitEdge(endX, endY, startX, startY);
     }
   }
 }
 
 /** Paints the pixels that a ring of `polygon` passes through. */
-function paintOutline(grid: PixelGrid, polygon: PlanarPolygon, paint: Paint): void {
+function paintOutline(grid: PixelGrid, polygon: FlatPolygon, paint: Paint): void {
   visitEdges(grid, polygon, (topX, topY, bottomX, bottomY) => {
     const slope = (bottomX - topX) / (bottomY - topY);
     const lastRow = Math.min(Math.floor(bottomY), grid.height - 1);
@@ -81,7 +77,7 @@ function paintOutline(grid: PixelGrid, polygon: PlanarPolygon, paint: Paint): vo
 }
 
 /** Paints the pixels whose centres are inside `polygon`, by the even-odd rule. */
-function paintInterior(grid: PixelGrid, polygon: PlanarPolygon, paint: Paint): void {
+function paintInterior(grid: PixelGrid, polygon: FlatPolygon, paint: Paint): void {
   const crossingsByRow = new Map<number, number[]>();
   visitEdges(grid, polygon, (topX, topY, bottomX, bottomY) => {
     const slope = (bottomX - topX) / (bottomY - topY);

@@ -1,5 +1,6 @@
 import { intersectsBounds } from '../geometry/bounds';
 import { listPolygons, type AreaGeometry } from '../geometry/types';
+import { flattenPath, measureFlatBox, type FlatPolygon } from './flat-path';
 import {
   getTileBox,
   listChildTiles,
@@ -11,7 +12,7 @@ import {
 
 /** An area in world coordinates. */
 export interface ProjectedArea {
-  polygons: PlanarPolygon[];
+  polygons: FlatPolygon[];
   box: Box;
 }
 
@@ -22,23 +23,16 @@ export interface ProjectedArea {
 export const TILE_MARGIN = 1 / 128;
 
 export function measureBox(polygons: PlanarPolygon[]): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [outerRing = []] of polygons) {
-    for (const [x, y] of outerRing) {
-      box[0] = Math.min(box[0], x);
-      box[1] = Math.min(box[1], y);
-      box[2] = Math.max(box[2], x);
-      box[3] = Math.max(box[3], y);
-    }
-  }
-  return box;
+  return measureFlatBox(
+    polygons.map(([outerRing = []]) => [flattenPath(outerRing, (point) => point)]),
+  );
 }
 
 export function projectArea(geometry: AreaGeometry): ProjectedArea {
   const polygons = listPolygons(geometry).map((rings) =>
-    rings.map((ring) => ring.map(projectPosition)),
+    rings.map((ring) => flattenPath(ring, projectPosition)),
   );
-  return { polygons, box: measureBox(polygons) };
+  return { polygons, box: measureFlatBox(polygons) };
 }
 
 export interface TileAreas<Area> {

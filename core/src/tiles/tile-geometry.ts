@@ -1,7 +1,15 @@
 import { bboxClip } from '@turf/bbox-clip';
 import type { Position } from '../geometry/types';
+import {
+  flattenPath,
+  listPathPoints,
+  measureFlatBox,
+  reversePath,
+  type FlatPath,
+  type FlatPolygon,
+} from './flat-path';
 import { createPixelGrid, paintTouchedPixels } from './pixel-grid';
-import { measureBox, TILE_MARGIN, type ProjectedArea } from './projected-area';
+import { TILE_MARGIN, type ProjectedArea } from './projected-area';
 import {
   getTileBox,
   projectPosition,
@@ -32,27 +40,27 @@ function toUnits({ z, x, y, extent }: TileFrame, point: Point): Point {
 }
 
 /** Converts to integer units, and drops each point that equals the one before it. */
-function roundPath(frame: TileFrame, path: Point[]): Point[] {
-  const roundedPath: Point[] = [];
-  let previous: Point | undefined;
-  for (const point of path) {
-    const units = toUnits(frame, point);
-    const x = Math.round(units[0]);
-    const y = Math.round(units[1]);
-    if (previous?.[0] === x && previous[1] === y) continue;
-    previous = [x, y];
-    roundedPath.push(previous);
+function roundPath({ z, x: tileX, y: tileY, extent }: TileFrame, path: FlatPath): FlatPath {
+  const tileCount = 1 << z;
+  const roundedPath: FlatPath = [];
+  let previousX = NaN;
+  let previousY = NaN;
+  for (let index = 0; index < path.length; index += 2) {
+    const x = Math.round(((path[index] as number) * tileCount - tileX) * extent);
+    const y = Math.round(((path[index + 1] as number) * tileCount - tileY) * extent);
+    if (x !== previousX || y !== previousY) roundedPath.push(x, y);
+    previousX = x;
+    previousY = y;
   }
   return roundedPath;
 }
 
 /** Positive for a ring that runs clockwise on screen. */
-function measureSignedArea(ring: Point[]): number {
+function measureSignedArea(ring: FlatPath): number {
   let doubleArea = 0;
-  for (let index = 1; index < ring.length; index++) {
-    const start = ring[index - 1] as Point;
-    const end = ring[index] as Point;
-    doubleArea += (start[0] - end[0]) * (start[1] + end[1]);
+  for (let index = 2; index < ring.length; index += 2) {
+    const xDifference = (ring[index - 2] as number) - (ring[index] as number);
+    doubleArea += xDifference * ((ring[index - 1] as number) + (ring[index + 1] as number));
   }
   return doubleArea / 2;
 }
@@ -63,16 +71,21 @@ function containsBox(outer: Box, inner: Box): boolean {
   );
 }
 
-function clipArea({ polygons, box }: ProjectedArea, clipBox: Box): PlanarPolygon[] {
+function clipArea({ polygons, box }: ProjectedArea, clipBox: Box): FlatPolygon[] {
   if (containsBox(clipBox, box)) return polygons;
-  const clipped = bboxClip({ type: 'MultiPolygon', coordinates: polygons }, clipBox);
-  return (clipped.geometry.coordinates as PlanarPolygon[]).filter((rings) => rings.length > 0);
+  const coordinates = polygons.map((rings) => rings.map(listPathPoints));
+  const clipped = bboxClip({ type: 'MultiPolygon', coordinates }, clipBox);
+  return (clipped.geometry.coordinates as PlanarPolygon[])
+    .filter((rings) => rings.length > 0)
+    .map((rings) => rings.map((ring) => flattenPath(ring, (point) => point)));
 }
 
 /** Returns the rings of the smallest squares that together cover `polygon`. */
-function coverWithSquares(frame: TileFrame, polygon: PlanarPolygon): Point[][] {
-  const polygons = [polygon.map((ring) => ring.map((point) => toUnits(frame, point)))];
-  const box = measureBox(polygons);
+function coverWithSquares(frame: TileFrame, polygon: FlatPolygon): FlatPath[] {
+  const polygons = [
+    polygon.map((ring) => flattenPath(listPathPoints(ring), (point) => toUnits(frame, point))),
+  ];
+  const box = measureFlatBox(polygons);
   const [left, top, right, bottom] = box.map((units) =>
     Math.floor(units / MIN_POLYGON_SIDE_UNITS),
   ) as Box;
@@ -87,21 +100,21 @@ function coverWithSquares(frame: TileFrame, polygon: PlanarPolygon): Point[][] {
   return [...traceRegions(grid).values()]
     .flat(2)
     .map((ring) =>
-      ring.map(([x, y]) => [
+      flattenPath(ring, ([x, y]) => [
         (left + x) * MIN_POLYGON_SIDE_UNITS,
         (top + y) * MIN_POLYGON_SIDE_UNITS,
       ]),
     );
 }
 
-function roundPolygon(frame: TileFrame, polygon: PlanarPolygon): Point[][] {
-  const rings: Point[][] = [];
+function roundPolygon(frame: TileFrame, polygon: FlatPolygon): FlatPath[] {
+  const rings: FlatPath[] = [];
   for (const sourceRing of polygon) {
     const isOuterRing = rings.length === 0;
     const ring = roundPath(frame, sourceRing);
     const signedArea = measureSignedArea(ring);
     if (Math.abs(signedArea) >= MIN_POLYGON_SIDE_UNITS ** 2 / 2)
-      rings.push(signedArea > 0 === isOuterRing ? ring : ring.reverse());
+      rings.push(signedArea > 0 === isOuterRing ? ring : reversePath(ring));
     else if (isOuterRing) return coverWithSquares(frame, polygon);
   }
   return rings;
@@ -111,18 +124,18 @@ function roundPolygon(frame: TileFrame, polygon: PlanarPolygon): Point[][] {
  * Clips `area` to the tile and its margin, and returns its rings in tile units, wound as vector
  * tiles require. No polygon is lost to rounding.
  */
-export function toTileRings(frame: TileFrame, area: ProjectedArea): Point[][] {
-  const rings: Point[][] = [];
+export function toTileRings(frame: TileFrame, area: ProjectedArea): FlatPath[] {
+  const rings: FlatPath[] = [];
   for (const polygon of clipArea(area, frame.clipBox))
     for (const ring of roundPolygon(frame, polygon)) rings.push(ring);
   return rings;
 }
 
 /** Converts WGS 84 lines to tile units, and drops those that round to a single point. */
-export function toTileLines(frame: TileFrame, lines: Position[][]): Point[][] {
+export function toTileLines(frame: TileFrame, lines: Position[][]): FlatPath[] {
   return lines
-    .map((line) => roundPath(frame, line.map(projectPosition)))
-    .filter((line) => line.length > 1);
+    .map((line) => roundPath(frame, flattenPath(line, projectPosition)))
+    .filter((line) => line.length > 2);
 }
 
 /** Converts a WGS 84 position inside the tile to units from 0 to `extent − 1`. */

@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { LayerDefinition } from '@mining-claims/core/layers/layer-definition';
+import { flattenPath } from '@mining-claims/core/tiles/flat-path';
 import type { OverviewRegion } from '@mining-claims/core/tiles/overview';
 import type { Tile } from '@mining-claims/core/tiles/tile-coordinates';
 import { createTileFrame, type TileFrame } from '@mining-claims/core/tiles/tile-geometry';
@@ -30,7 +31,7 @@ export function toOverviewFeatures(
     type: GEOMETRY_TYPE.polygon,
     geometry: polygons
       .flat()
-      .map((ring) => ring.map(([x, y]) => [x * unitsPerPixel, y * unitsPerPixel])),
+      .map((ring) => flattenPath(ring, ([x, y]) => [x * unitsPerPixel, y * unitsPerPixel])),
     tags: properties,
   }));
 }

@@ -49,7 +49,7 @@ async function listPointFeatures(
   const rows = await listTilePoints(query, binsPerSide, MAX_FEATURE_COUNT);
   return rows.map(({ lon, lat, ...tags }) => ({
     type: GEOMETRY_TYPE.point,
-    geometry: [[toTilePoint(frame, [lon, lat])]],
+    geometry: [toTilePoint(frame, [lon, lat])],
     tags,
   }));
 }

@@ -1,10 +1,15 @@
-import { access, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs';
+import { access, mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import type { Tile } from '@mining-claims/core/tiles/tile-coordinates';
 import writeFileAtomic from 'write-file-atomic';
 import type { TileSet } from './tile-set-repository';
 
 export type TileSetKey = Pick<TileSet, 'province' | 'layerId' | 'id'>;
+
+/** For small files, this takes less CPU than `node:fs/promises`, which creates a `FileHandle` each. */
+const writeFileAsync = promisify(writeFile);
 
 function getTilesDirectory(dataDirectory: string): string {
   return path.join(dataDirectory, 'tiles');
@@ -55,7 +60,7 @@ export function readTileFile(directory: string, tile: Tile): Promise<Buffer | nu
 
 /** Writes into a set that is not published yet, and so has no reader. */
 export function writeTileFile(directory: string, tile: Tile, data: Buffer): Promise<void> {
-  return writeFile(getTilePath(directory, tile), data);
+  return writeFileAsync(getTilePath(directory, tile), data);
 }
 
 /** Writes into a set that other processes read and write. */

@@ -1,4 +1,4 @@
-import type { Point } from '@mining-claims/core/tiles/tile-coordinates';
+import type { FlatPath } from '@mining-claims/core/tiles/flat-path';
 import Pbf from 'pbf';
 
 // The enumerations and field numbers of the Mapbox Vector Tile specification, version 2.1.
@@ -14,7 +14,7 @@ type TagValue = string | number;
 export interface TileFeature {
   type: (typeof GEOMETRY_TYPE)[keyof typeof GEOMETRY_TYPE];
   /** In tile units: one path of one point, or lines, or closed rings. */
-  geometry: Point[][];
+  geometry: FlatPath[];
   /** Strings and numbers. A null or undefined tag is left out. */
   tags: object;
 }
@@ -31,17 +31,20 @@ function writeCommand(pbf: Pbf, command: number, count: number): void {
 
 function writeGeometry({ type, geometry }: TileFeature, pbf: Pbf): void {
   const isPolygon = type === GEOMETRY_TYPE.polygon;
-  let cursor: Point = [0, 0];
+  let cursorX = 0;
+  let cursorY = 0;
   for (const path of geometry) {
     // `closePath` stands for the last point of a ring.
-    const pointCount = isPolygon ? path.length - 1 : path.length;
+    const pointCount = path.length / 2 - (isPolygon ? 1 : 0);
     for (let index = 0; index < pointCount; index++) {
       if (index === 0) writeCommand(pbf, COMMAND.moveTo, 1);
       if (index === 1) writeCommand(pbf, COMMAND.lineTo, pointCount - 1);
-      const point = path[index] as Point;
-      pbf.writeSVarint(point[0] - cursor[0]);
-      pbf.writeSVarint(point[1] - cursor[1]);
-      cursor = point;
+      const x = path[2 * index] as number;
+      const y = path[2 * index + 1] as number;
+      pbf.writeSVarint(x - cursorX);
+      pbf.writeSVarint(y - cursorY);
+      cursorX = x;
+      cursorY = y;
     }
     if (isPolygon) writeCommand(pbf, COMMAND.closePath, 1);
   }
