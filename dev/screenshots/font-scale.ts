@@ -11,21 +11,34 @@ const SCALE_TEXT_SCRIPT = `(fontScale) => {
     return fiber?.memoizedProps ?? {};
   }
 
+  function setPixels({ style }, property, value) {
+    style.setProperty(property, value + 'px', 'important');
+  }
+
+  function isTruncated(element) {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.01;
+  }
+
   const texts = [...document.querySelectorAll('[dir="auto"], input, textarea')].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight), ...findTextProps(element) };
   });
   const { sheet } = document.head.appendChild(Object.assign(document.createElement('style'), { id: 'font-scale' }));
 
-  texts.forEach(({ element, fontSize, lineHeight, maxFontSizeMultiplier = fontScale, adjustsFontSizeToFit }, index) => {
-    const scale = Math.min(fontScale, maxFontSizeMultiplier);
-    element.dataset.scaledText = index;
-    const { style } = sheet.cssRules[sheet.insertRule('[data-scaled-text="' + index + '"] {}')];
-    style.setProperty('font-size', fontSize * scale + 'px', 'important');
-    if (lineHeight) style.setProperty('line-height', lineHeight * scale + 'px', 'important');
-    if (adjustsFontSizeToFit && element.scrollWidth > element.clientWidth)
-      style.setProperty('font-size', Math.floor((fontSize * scale * element.clientWidth) / element.scrollWidth) + 'px', 'important');
+  texts.forEach((text, index) => {
+    const scale = Math.min(fontScale, text.maxFontSizeMultiplier ?? fontScale);
+    text.element.dataset.scaledText = index;
+    text.style = sheet.cssRules[sheet.insertRule('[data-scaled-text="' + index + '"] {}')].style;
+    setPixels(text, 'font-size', text.fontSize * scale);
+    if (text.lineHeight) setPixels(text, 'line-height', text.lineHeight * scale);
   });
+
+  for (const text of texts.filter(({ adjustsFontSizeToFit }) => adjustsFontSizeToFit)) {
+    let fontSize = parseFloat(text.style.fontSize);
+    while (fontSize > 1 && isTruncated(text.element)) setPixels(text, 'font-size', (fontSize -= 0.5));
+  }
 }`;
 
 export async function applyFontScale(page: Page, fontScale: number): Promise<void> {

@@ -16,6 +16,7 @@ import { useServices } from '../state/services';
 import { Column, Row } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { SPACING } from '../ui/theme';
+import { useToastClearance } from '../ui/Toast';
 import { sheetHeightAtom } from './map-camera';
 import { panelStackAtom } from './map-panels';
 import { MapAttribution } from './MapAttribution';
@@ -36,6 +37,16 @@ const TILT_DEGREES = 60;
 const CREDIT_ROW_HEIGHT = 32;
 const MAPBOX_LOGO_WIDTH = 124;
 const TOOL_BAR_HEIGHT = 60;
+
+/** The scale and the buttons above the tab bar. They rise while a toast is shown. */
+function BottomControls({ children }: { children: ReactNode }): ReactNode {
+  const bottom = CREDIT_ROW_HEIGHT + useToastClearance();
+  return (
+    <Row gap="sm" align="flex-end" justify="space-between" style={[styles.bottom, { bottom }]}>
+      {children}
+    </Row>
+  );
+}
 
 function ProvinceMap(): ReactNode {
   const { MapView } = useServices();
@@ -112,7 +123,7 @@ function ProvinceMap(): ReactNode {
         </Row>
       </Column>
       {!panel && (
-        <Row gap="sm" align="flex-end" justify="space-between" style={styles.bottom}>
+        <BottomControls>
           <View style={styles.info}>
             <MapInfo layers={layers} />
           </View>
@@ -120,7 +131,7 @@ function ProvinceMap(): ReactNode {
             <GpsButton follow={follow} />
             <AddButton />
           </Column>
-        </Row>
+        </BottomControls>
       )}
       <View style={[styles.credit, { bottom: sheetHeight + 6 }]}>
         <MapAttribution layers={layers} />
@@ -142,7 +153,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    bottom: CREDIT_ROW_HEIGHT,
     pointerEvents: 'box-none',
   },
   info: { flexShrink: 1 },

@@ -78,7 +78,12 @@ export function ToolTotals({ totals }: { totals: { value: string; label: string 
   return (
     <Row align="stretch" aria-live="polite">
       {totals.map(({ value, label }, index) => (
-        <Column key={index} isFlexible align="center" style={index > 0 && styles.dividedTotal}>
+        <Column
+          key={index}
+          isFlexible
+          align="center"
+          style={[styles.total, index > 0 && styles.dividedTotal]}
+        >
           <Text
             variant={hasLongValue ? 'subtitle' : 'title'}
             isTabular
@@ -90,7 +95,7 @@ export function ToolTotals({ totals }: { totals: { value: string; label: string 
           >
             {value}
           </Text>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Column>
@@ -125,6 +130,7 @@ const useStyles = createUseStyles((colors) => ({
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  total: { paddingHorizontal: SPACING.xs },
   dividedTotal: { borderLeftWidth: 1, borderLeftColor: colors.border },
-  totalValue: { lineHeight: 32 },
+  totalValue: { maxWidth: '100%', lineHeight: 32 },
 }));

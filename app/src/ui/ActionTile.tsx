@@ -44,6 +44,7 @@ export function ActionTile({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -55,9 +56,11 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     minHeight: 60,
+    paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
     borderRadius: 14,
   },
+  label: { maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { atom, useAtom, useSetAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,14 @@ const TAB_BAR_CLEARANCE = 76;
 
 export const toastAtom = atom<Toast | null>(null);
 
+const toastHeightAtom = atom(0);
+
+/** Returns how far a control that floats above the tab bar must rise to stay clear of the toast. */
+export function useToastClearance(): number {
+  const height = useAtomValue(toastHeightAtom);
+  return useAtomValue(toastAtom) ? height : 0;
+}
+
 export function useShowToast(): (toast: Toast) => void {
   return useSetAtom(toastAtom);
 }
@@ -28,6 +36,7 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
+  const setHeight = useSetAtom(toastHeightAtom);
 
   useEffect(() => {
     if (!toast) return;
@@ -42,7 +51,11 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <Row gap="md" style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+    <Row
+      gap="md"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+    >
       <Text color="background" style={styles.message}>
         {message}
       </Text>
