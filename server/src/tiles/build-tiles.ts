@@ -4,6 +4,7 @@ import type { ProvinceCode } from '@mining-claims/core/provinces/province-config
 import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
 import { createTenureProjector, type TenureArea } from '@mining-claims/core/tiles/tenure-overview';
 import type { Dependencies } from '../dependencies';
+import { listLayerVersions } from '../import/layer-versions';
 import type { LayerVersionTable } from '../import/tables';
 import { writeDenseFeatureTiles } from './feature-tiles';
 import { streamHeldTitles } from './tenure-tile-repository';
@@ -14,7 +15,6 @@ import {
   completeTileSet,
   findCurrentTileSet,
   insertTileSet,
-  listLayerVersions,
   readLayerSnapshot,
   type TileSet,
 } from './tile-set-repository';

@@ -3,10 +3,11 @@ import type { LayerDefinition } from '@mining-claims/core/layers/layer-definitio
 import type { LayerStatus } from '@mining-claims/core/layers/layer-status';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { Dependencies } from '../dependencies';
+import { listLayerVersions } from '../import/layer-versions';
 import type { LayerVersionTable } from '../import/tables';
 import { findPermittedRasterSource } from './fetch-raster-tile';
 import { getTileOrigin, hashLayerDefinition, hashVersion } from './tile-origin';
-import { listCurrentTileSets, listLayerVersions, type TileSet } from './tile-set-repository';
+import { listCurrentTileSets, type TileSet } from './tile-set-repository';
 
 interface DataState {
   hasData: boolean;

@@ -1,48 +1,26 @@
 import type { Clock } from '@mining-claims/core/time/clock';
+import { LRUCache } from 'lru-cache';
 import type { RasterTile } from './fetch-raster-tile';
 
 export const RASTER_MAX_AGE_SECONDS = 86_400;
 
+type FetchTile = () => Promise<RasterTile>;
+
 /** Returns the tile cached under `key`, or else fetches it. A failure is not cached. */
-export type RasterTileCache = (
-  key: string,
-  fetchTile: () => Promise<RasterTile>,
-) => Promise<RasterTile>;
+export type RasterTileCache = (key: string, fetchTile: FetchTile) => Promise<RasterTile>;
 
 /** The cache keeps at most `maxBytes` of images in memory, and evicts the least recently used. */
 export function createRasterTileCache(clock: Clock, maxBytes: number): RasterTileCache {
-  // A Map iterates in insertion order, so its first entry is the least recently used.
-  const entries = new Map<string, { tile: RasterTile; expiresAtMs: number }>();
-  const pendingFetches = new Map<string, Promise<RasterTile>>();
-  let byteCount = 0;
-
-  function removeEntry(key: string): void {
-    byteCount -= entries.get(key)?.tile.data.length ?? 0;
-    entries.delete(key);
-  }
-
-  function storeEntry(key: string, tile: RasterTile, expiresAtMs: number): RasterTile {
-    removeEntry(key);
-    entries.set(key, { tile, expiresAtMs });
-    byteCount += tile.data.length;
-    for (const oldestKey of entries.keys()) {
-      if (byteCount <= maxBytes) break;
-      removeEntry(oldestKey);
-    }
-    return tile;
-  }
-
-  return async (key, fetchTile) => {
-    const nowMs = clock.getNow().getTime();
-    const entry = entries.get(key);
-    if (entry && entry.expiresAtMs > nowMs) return storeEntry(key, entry.tile, entry.expiresAtMs);
-
-    const pendingFetch =
-      pendingFetches.get(key) ??
-      fetchTile()
-        .then((tile) => storeEntry(key, tile, nowMs + 1000 * RASTER_MAX_AGE_SECONDS))
-        .finally(() => pendingFetches.delete(key));
-    pendingFetches.set(key, pendingFetch);
-    return pendingFetch;
-  };
+  const cache = new LRUCache<string, RasterTile, FetchTile>({
+    maxSize: maxBytes,
+    sizeCalculation: ({ data }) => data.length,
+    // An entry is still fresh at an age of exactly `ttl`.
+    ttl: 1000 * RASTER_MAX_AGE_SECONDS - 1,
+    ttlResolution: 0,
+    perf: { now: () => clock.getNow().getTime() },
+    fetchMethod: (_key, _staleTile, { context: fetchTile }) => fetchTile(),
+    // A request that waits for a tile still gets it when its entry is evicted meanwhile.
+    ignoreFetchAbort: true,
+  });
+  return (key, fetchTile) => cache.forceFetch(key, { context: fetchTile });
 }

@@ -17,7 +17,7 @@ import { createVectorTileReader, type TileRequest } from './vector-tile-reader';
 
 const MAX_ZOOM = 22;
 const IMMUTABLE_MAX_AGE_SECONDS = 365 * 86_400;
-const STAND_IN_MAX_AGE_SECONDS = 60;
+const FALLBACK_MAX_AGE_SECONDS = 60;
 const RASTER_CACHE_BYTES = 64 * 1024 * 1024;
 
 const tileIndexSchema = z.coerce.number().int().min(0);
@@ -74,7 +74,7 @@ export function createTileHandler(
 
   async function sendVectorTile(request: TileRequest, reply: FastifyReply): Promise<FastifyReply> {
     const { data, isRequestedVersion } = await readVectorTile(request);
-    const maxAgeSeconds = isRequestedVersion ? IMMUTABLE_MAX_AGE_SECONDS : STAND_IN_MAX_AGE_SECONDS;
+    const maxAgeSeconds = isRequestedVersion ? IMMUTABLE_MAX_AGE_SECONDS : FALLBACK_MAX_AGE_SECONDS;
     const acceptsGzip = reply.request.headers['accept-encoding']?.includes('gzip');
     const body = data && !acceptsGzip ? await gunzipAsync(data) : data;
     setCacheControl(reply, request.layer, maxAgeSeconds);

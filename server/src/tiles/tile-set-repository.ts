@@ -89,17 +89,6 @@ export function listTileSets(database: Database): Promise<TileSet[]> {
   return database.selectFrom('tileSets').selectAll().execute();
 }
 
-export function listLayerVersions(
-  database: Database,
-  province: ProvinceCode,
-): Promise<LayerVersionTable[]> {
-  return database
-    .selectFrom('layerVersions')
-    .selectAll()
-    .where('province', '=', province)
-    .execute();
-}
-
 /** Runs `read` on one snapshot of the database, and returns the layer's version in that snapshot. */
 export function readLayerSnapshot<Result>(
   database: Database,

@@ -16,10 +16,11 @@ import {
   getLayerStatus,
 } from '../../../test/support/vector-tiles';
 import { createServer } from '../create-server';
+import { listLayerVersions } from '../import/layer-versions';
 import { buildTiles } from './build-tiles';
 import { removeOldTiles } from './remove-old-tiles';
 import { createTileSetDirectory, getTileSetDirectory, listTileSetDirectories } from './tile-files';
-import { insertTileSet, listLayerVersions } from './tile-set-repository';
+import { insertTileSet } from './tile-set-repository';
 
 const POSITION = [-81.328, 48.502];
 const TILE = getTileAt(POSITION, 12);
@@ -46,9 +47,7 @@ async function createFixture() {
 
 /** Leaves what a build leaves when it is killed: a row that is not completed, and a directory. */
 async function startBuild({ database, clock, settings }) {
-  const version = (await listLayerVersions(database, 'ON')).find(
-    ({ layerId }) => layerId === 'claims',
-  );
+  const [version] = await listLayerVersions(database, 'ON', ['claims']);
   const tileSet = await insertTileSet(database, version, '', clock.getNow());
   await createTileSetDirectory(getTileSetDirectory(settings.dataDirectory, tileSet));
 }

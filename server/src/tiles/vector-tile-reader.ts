@@ -26,7 +26,7 @@ export interface TileRequest {
 export interface VectorTile {
   /** Gzipped. Null for an empty tile. */
   data: Buffer | null;
-  /** False when the requested version no longer has the tile, and newer data stands in for it. */
+  /** False when the requested version no longer has the tile, and the data is of a newer one. */
   isRequestedVersion: boolean;
 }
 
