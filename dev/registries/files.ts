@@ -25,9 +25,6 @@ const KNOWN_MEMBERS: [name: string, format: FileFormat][] = [
   ['MLAS_Operational_GIS_Data/Mining_Land_Tenure', 'shapefile'],
   ['MLAS_Operational_GIS_Data/Non_Mining_Land_Tenure', 'shapefile'],
   ['MLAS_Operational_GIS_Data/Operational_Alienations', 'shapefile'],
-  ['MLAS_Operational_GIS_Data/Plans_Permits', 'shapefile'],
-  ['canvec_250K_Hydro/watercourse_1', 'shapefile'],
-  ['canvec_250K_Hydro/waterbody_2', 'shapefile'],
   ['vw_data_collars_location_sp_ll84', 'geopackage'],
 ];
 

@@ -1,7 +1,7 @@
 import type { LatLon, Position } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 
-const KM_PER_DEGREE = 111.2;
+export const KM_PER_DEGREE = 111.2;
 
 /** A real mining district, as an ellipse on land. Its size and trend are approximate. */
 export interface District {

@@ -1,10 +1,10 @@
 import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import { checkSource } from '@mining-claims/server/sources/check-source';
 import { listSources } from '@mining-claims/server/sources/list-sources';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { startSampleRegistries } from './sample-registries';
 
-it.each(PROVINCE_CODES)(
+test.each(PROVINCE_CODES)(
   'publishes every imported source of %s as it is expected',
   async (province) => {
     const registries = await startSampleRegistries({

@@ -62,7 +62,7 @@ test('does not repeat a job that ran in the last day', async () => {
   expect(await listQueuedStates(backend)).toEqual([]);
 });
 
-test('stopping interrupts a running job without a mail to the operator', async () => {
+async function interruptJob() {
   const backend = await createTestBackend();
   backend.settings.operatorEmail = 'operator@example.com';
   const run = vi.fn(async (_, signal) => {
@@ -72,10 +72,28 @@ test('stopping interrupts a running job without a mail to the operator', async (
   const worker = createWorker(backend, [defineJob(run)]);
   await worker.start();
   await vi.waitUntil(() => run.mock.calls.length > 0, WAIT_OPTIONS);
-
   await worker.stop();
+  return backend;
+}
+
+test('stopping interrupts a running job without a mail to the operator', async () => {
+  const backend = await interruptJob();
 
   const runs = await listJobRuns(backend.database, { limit: 10 });
   expect(runs).toMatchObject([{ status: 'interrupted' }]);
   expect(backend.sentMail).toEqual([]);
+});
+
+test('an interrupted job runs again at the next start', async () => {
+  const backend = await interruptJob();
+  const run = vi.fn(async () => {});
+  const worker = createWorker(backend, [defineJob(run)]);
+
+  await worker.start();
+  await vi.waitUntil(() => run.mock.calls.length > 0, WAIT_OPTIONS);
+  await worker.stop();
+
+  expect(await listJobRuns(backend.database, { limit: 1 })).toMatchObject([
+    { status: 'succeeded' },
+  ]);
 });

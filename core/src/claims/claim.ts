@@ -4,14 +4,14 @@ import { provinceCodeSchema } from '../provinces/province-config';
 import { calendarDateSchema } from '../time/calendar-date';
 
 /** Every kind holds its ground. `licence` is a licence of occupation or a coal licence. */
-export const tenureKindSchema = z.enum(['claim', 'application', 'lease', 'patent', 'licence']);
+const tenureKindSchema = z.enum(['claim', 'application', 'lease', 'patent', 'licence']);
 export type TenureKind = z.infer<typeof tenureKindSchema>;
 
 /** A title holds ground only against titles of the same right. */
 export const tenureRightSchema = z.enum(['mineral', 'placer', 'coal']);
 export type TenureRight = z.infer<typeof tenureRightSchema>;
 
-export const claimStatusSchema = z.enum([
+const claimStatusSchema = z.enum([
   'active',
   'expiring_year',
   'expiring_90',

@@ -15,7 +15,7 @@ import {
 } from './restrictions';
 
 /** Boundaries are looked for within this distance. */
-export const BOUNDARY_SEARCH_METRES = 500;
+const BOUNDARY_SEARCH_METRES = 500;
 
 const placementSchema = z.object({ isInside: z.boolean(), boundaryMetres: z.number() });
 type Placement = z.infer<typeof placementSchema>;

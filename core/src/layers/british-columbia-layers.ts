@@ -1,5 +1,11 @@
 import { CREDITS } from './credits';
-import { ALWAYS_DRAWN, CLOSED, CONDITIONAL, createSingleClass, defineLayer } from './define-layer';
+import {
+  CLOSED,
+  CONDITIONAL,
+  createSingleClass,
+  defineLayer,
+  defineRestrictionLayer,
+} from './define-layer';
 import type { FieldDefinition, LayerDefinition, LegendClass } from './layer-definition';
 import * as templates from './layer-templates';
 import { LAND_COLORS, ROCK_CLASSES } from './legend-classes';
@@ -219,57 +225,45 @@ export const BRITISH_COLUMBIA_LAYERS: LayerDefinition[] = [
     ...CREDITS.britishColumbiaAccessOnly,
   }),
 
-  defineLayer({
+  defineRestrictionLayer({
     id: 'mineral-reserves',
     name: 'Mineral reserves',
     description: 'Where registration is barred or has conditions',
     featureLabel: 'Mineral reserve',
-    group: 'land-status',
-    symbol: { kind: 'area', fill: 'hatch', classes: RESERVE_CLASSES },
+    classes: RESERVE_CLASSES,
     fields: SITE_FIELDS,
-    ...ALWAYS_DRAWN,
     ...CREDITS.britishColumbiaRegistry,
   }),
-  defineLayer({
+  defineRestrictionLayer({
     id: 'crown-grants',
     name: 'Crown-granted claims',
     description: 'A claim over one lacks the minerals that the grant holds',
     featureLabel: 'Crown-granted claim',
-    group: 'land-status',
-    symbol: {
-      kind: 'area',
-      fill: 'hatch',
-      classes: createSingleClass('Crown grant', '#8C7BA8', CONDITIONAL),
-    },
+    classes: createSingleClass('Crown grant', '#8C7BA8', CONDITIONAL),
     fields: [
       { key: 'DISTRICT_LOT', label: 'District lot' },
       { key: 'LOT_STATUS', label: 'Status' },
       { key: 'MINING_DIVISION', label: 'Mining division' },
     ],
-    ...ALWAYS_DRAWN,
     ...CREDITS.britishColumbiaAccessOnly,
   }),
-  defineLayer({
+  defineRestrictionLayer({
     ...templates.PROTECTED_AREAS,
-    symbol: {
-      kind: 'area',
-      fill: 'hatch',
-      classes: [
-        {
-          category: 'park',
-          label: 'Park, protected area or ecological reserve',
-          color: LAND_COLORS.park,
-          restriction: CLOSED,
-        },
-        { category: 'conservancy', label: 'Conservancy', color: '#3B7A57', restriction: CLOSED },
-        {
-          category: 'other',
-          label: 'Recreation area or other',
-          color: LAND_COLORS.otherProtected,
-          restriction: CONDITIONAL,
-        },
-      ],
-    },
+    classes: [
+      {
+        category: 'park',
+        label: 'Park, protected area or ecological reserve',
+        color: LAND_COLORS.park,
+        restriction: CLOSED,
+      },
+      { category: 'conservancy', label: 'Conservancy', color: '#3B7A57', restriction: CLOSED },
+      {
+        category: 'other',
+        label: 'Recreation area or other',
+        color: LAND_COLORS.otherProtected,
+        restriction: CONDITIONAL,
+      },
+    ],
     fields: [
       { key: 'PROTECTED_LANDS_DESIGNATION', label: 'Designation' },
       { key: 'OFFICIAL_AREA_HA', label: 'Area', unit: 'ha' },
@@ -278,21 +272,15 @@ export const BRITISH_COLUMBIA_LAYERS: LayerDefinition[] = [
     ...CREDITS.britishColumbiaOpen,
   }),
   // Separate from `protected-areas`, which would otherwise need permission as a whole.
-  defineLayer({
+  defineRestrictionLayer({
     id: 'national-parks',
     name: 'National parks',
     description: 'Closed to staking',
     featureLabel: 'National park',
-    group: 'land-status',
-    symbol: {
-      kind: 'area',
-      fill: 'hatch',
-      classes: createSingleClass('National park', LAND_COLORS.park, CLOSED),
-    },
-    ...ALWAYS_DRAWN,
+    classes: createSingleClass('National park', LAND_COLORS.park, CLOSED),
     ...CREDITS.britishColumbiaAccessOnly,
   }),
-  defineLayer({ ...templates.FIRST_NATION_RESERVES, ...CREDITS.naturalResourcesCanada }),
+  defineRestrictionLayer({ ...templates.FIRST_NATION_RESERVES, ...CREDITS.naturalResourcesCanada }),
 
   ...NATIONAL_LAYERS,
 ];

@@ -1,5 +1,5 @@
 import type { TenureRight } from '../claims/claim';
-import type { LayerDefinition, LegendClass } from './layer-definition';
+import { LAYER_PRESETS, type LayerDefinition, type LegendClass } from './layer-definition';
 
 const LAYER_DEFAULTS = {
   isPro: false,
@@ -24,9 +24,18 @@ export function defineLayer(layer: LayerInput): LayerDefinition {
 /** Blank ground reads as open, so closed ground is drawn by default, in every preset and at every zoom. */
 export const ALWAYS_DRAWN = {
   isVisibleByDefault: true,
-  presets: ['staking', 'geology', 'field'],
+  presets: LAYER_PRESETS,
   minZoom: 0,
 } satisfies Partial<LayerDefinition>;
+
+/** Defines a layer of closed or conditional ground. */
+export function defineRestrictionLayer({
+  classes,
+  ...layer
+}: Omit<LayerInput, 'group' | 'symbol'> & { classes: LegendClass[] }): LayerDefinition {
+  const symbol = { kind: 'area', fill: 'hatch', classes } as const;
+  return defineLayer({ ...layer, ...ALWAYS_DRAWN, group: 'land-status', symbol });
+}
 
 const STAKEABLE_RIGHTS: readonly TenureRight[] = ['mineral', 'placer'];
 

@@ -26,16 +26,7 @@ export const LAYER_ROLES = [
 ] as const;
 export type LayerRole = (typeof LAYER_ROLES)[number];
 
-export const POINT_SHAPES = [
-  'diamond',
-  'picks',
-  'arrow',
-  'circle',
-  'square',
-  'triangle',
-  'ring',
-] as const;
-export type PointShape = (typeof POINT_SHAPES)[number];
+export type PointShape = 'diamond' | 'picks' | 'arrow' | 'circle' | 'square' | 'triangle' | 'ring';
 
 export interface LegendClass {
   /** Matches `FeatureRecord.category`. */

@@ -6,6 +6,7 @@ import {
   defineLayer,
   type LayerTemplate,
 } from './define-layer';
+import { LAYER_PRESETS } from './layer-definition';
 import {
   COMMODITY_CLASSES,
   GOLD_PERCENTILE_CLASSES,
@@ -79,7 +80,7 @@ export const OCCURRENCES: LayerTemplate = {
   group: 'geology',
   role: 'occurrences',
   isVisibleByDefault: true,
-  presets: ['staking', 'geology', 'field'],
+  presets: LAYER_PRESETS,
   symbol: { kind: 'point', shape: 'diamond', classes: COMMODITY_CLASSES },
 };
 
@@ -149,7 +150,7 @@ export const WATER: LayerTemplate = {
   featureLabel: 'Water',
   group: 'geology',
   isVisibleByDefault: true,
-  presets: ['staking', 'geology', 'field'],
+  presets: LAYER_PRESETS,
   symbol: {
     kind: 'area',
     fill: 'solid',
@@ -207,28 +208,20 @@ export const HEATMAP: LayerTemplate = {
   symbol: { kind: 'heatmap' },
 };
 
-export const FIRST_NATION_RESERVES: LayerTemplate = {
+export const FIRST_NATION_RESERVES = {
   id: 'first-nation-reserves',
   name: 'First Nation reserves',
   description: 'Reserve lands, closed to staking',
   featureLabel: 'First Nation reserve',
-  group: 'land-status',
-  symbol: {
-    kind: 'area',
-    fill: 'hatch',
-    classes: createSingleClass('First Nation reserve', LAND_COLORS.reserve, CLOSED),
-  },
-  ...ALWAYS_DRAWN,
+  classes: createSingleClass('First Nation reserve', LAND_COLORS.reserve, CLOSED),
 };
 
-/** Each province supplies the symbol, since its designations differ. */
-export const PROTECTED_AREAS: Omit<LayerTemplate, 'symbol'> = {
+/** Each province supplies the classes, since its designations differ. */
+export const PROTECTED_AREAS = {
   id: 'protected-areas',
   name: 'Parks and protected areas',
   description: 'Closed to staking, or open only on conditions',
   featureLabel: 'Protected area',
-  group: 'land-status',
-  ...ALWAYS_DRAWN,
 };
 
 export const LIDAR_HILLSHADE: LayerTemplate = {

@@ -1,5 +1,11 @@
 import { CREDITS } from './credits';
-import { ALWAYS_DRAWN, CLOSED, CONDITIONAL, createSingleClass, defineLayer } from './define-layer';
+import {
+  CLOSED,
+  CONDITIONAL,
+  createSingleClass,
+  defineLayer,
+  defineRestrictionLayer,
+} from './define-layer';
 import type { FieldDefinition, LayerDefinition } from './layer-definition';
 import * as templates from './layer-templates';
 import { FOLD_CLASSES, GEOPHYSICS_RAMP, LAND_COLORS, ROCK_CLASSES } from './legend-classes';
@@ -120,54 +126,44 @@ export const NOVA_SCOTIA_LAYERS: LayerDefinition[] = [
   defineLayer({ ...templates.MINES, fields: OCCURRENCE_FIELDS, ...CREDITS.novaScotiaSurvey }),
   ...NOVA_SCOTIA_HISTORIC_LAYERS,
 
-  defineLayer({
+  defineRestrictionLayer({
     id: 'restricted-lands',
     name: 'Restricted lands',
     description: 'Where the registry bars staking or sets conditions',
     featureLabel: 'Restricted land',
-    group: 'land-status',
-    symbol: {
-      kind: 'area',
-      fill: 'hatch',
-      classes: [
-        { category: 'closed', label: 'No staking', color: LAND_COLORS.closed, restriction: CLOSED },
-        {
-          category: 'non-mineral',
-          label: 'Gypsum or limestone registration',
-          color: '#8C7BA8',
-          restriction: CLOSED,
-        },
-        {
-          category: 'conditional',
-          label: 'Conditional staking',
-          color: LAND_COLORS.conditional,
-          restriction: CONDITIONAL,
-        },
-      ],
-    },
-    ...ALWAYS_DRAWN,
+    classes: [
+      { category: 'closed', label: 'No staking', color: LAND_COLORS.closed, restriction: CLOSED },
+      {
+        category: 'non-mineral',
+        label: 'Gypsum or limestone registration',
+        color: '#8C7BA8',
+        restriction: CLOSED,
+      },
+      {
+        category: 'conditional',
+        label: 'Conditional staking',
+        color: LAND_COLORS.conditional,
+        restriction: CONDITIONAL,
+      },
+    ],
     ...CREDITS.novaScotiaRegistry,
   }),
-  defineLayer({
+  defineRestrictionLayer({
     ...templates.PROTECTED_AREAS,
-    symbol: {
-      kind: 'area',
-      fill: 'hatch',
-      classes: [
-        {
-          category: 'park',
-          label: 'Park, wilderness area or nature reserve',
-          color: LAND_COLORS.park,
-          restriction: CLOSED,
-        },
-        {
-          category: 'other',
-          label: 'Other protected land',
-          color: LAND_COLORS.otherProtected,
-          restriction: CONDITIONAL,
-        },
-      ],
-    },
+    classes: [
+      {
+        category: 'park',
+        label: 'Park, wilderness area or nature reserve',
+        color: LAND_COLORS.park,
+        restriction: CLOSED,
+      },
+      {
+        category: 'other',
+        label: 'Other protected land',
+        color: LAND_COLORS.otherProtected,
+        restriction: CONDITIONAL,
+      },
+    ],
     fields: [
       { key: 'PROTECT1', label: 'Designation' },
       { key: 'STATUS', label: 'Status' },
@@ -177,7 +173,7 @@ export const NOVA_SCOTIA_LAYERS: LayerDefinition[] = [
     ],
     ...CREDITS.novaScotiaOpen,
   }),
-  defineLayer({ ...templates.FIRST_NATION_RESERVES, ...CREDITS.novaScotiaRegistry }),
+  defineRestrictionLayer({ ...templates.FIRST_NATION_RESERVES, ...CREDITS.novaScotiaRegistry }),
   defineLayer({
     id: 'treasure-licence-area',
     name: 'Treasure licence area',

@@ -1,5 +1,12 @@
 import { CREDITS } from './credits';
-import { ALWAYS_DRAWN, CLOSED, CONDITIONAL, createSingleClass, defineLayer } from './define-layer';
+import {
+  ALWAYS_DRAWN,
+  CLOSED,
+  CONDITIONAL,
+  createSingleClass,
+  defineLayer,
+  defineRestrictionLayer,
+} from './define-layer';
 import type { FieldDefinition, LayerDefinition } from './layer-definition';
 import * as templates from './layer-templates';
 import { LAND_COLORS, ROCK_CLASSES, WORKING_CLASSES } from './legend-classes';
@@ -194,31 +201,26 @@ export const ONTARIO_LAYERS: LayerDefinition[] = [
     ...CREDITS.ontarioSurvey,
   }),
 
-  defineLayer({
+  defineRestrictionLayer({
     id: 'withdrawn-lands',
     name: 'Withdrawn lands',
     description: 'Withdrawals, notices and other dispositions: check in MLAS',
     featureLabel: 'Withdrawn land',
-    group: 'land-status',
-    symbol: {
-      kind: 'area',
-      fill: 'hatch',
-      // The feed does not tell a withdrawal of mining rights from one of surface rights alone.
-      classes: [
-        {
-          category: 'disposition',
-          label: 'Non-mining disposition',
-          color: LAND_COLORS.conditional,
-          restriction: CONDITIONAL,
-        },
-        {
-          category: 'alienation',
-          label: 'Withdrawal or notice',
-          color: LAND_COLORS.closed,
-          restriction: CONDITIONAL,
-        },
-      ],
-    },
+    // The feed does not tell a withdrawal of mining rights from one of surface rights alone.
+    classes: [
+      {
+        category: 'disposition',
+        label: 'Non-mining disposition',
+        color: LAND_COLORS.conditional,
+        restriction: CONDITIONAL,
+      },
+      {
+        category: 'alienation',
+        label: 'Withdrawal or notice',
+        color: LAND_COLORS.closed,
+        restriction: CONDITIONAL,
+      },
+    ],
     fields: [
       { key: 'ALIEN_DESC', label: 'Description' },
       { key: 'JUSTIFICAT', label: 'Reason' },
@@ -227,35 +229,30 @@ export const ONTARIO_LAYERS: LayerDefinition[] = [
       { key: 'DISPOSITIO', label: 'Rights' },
       { key: 'EFFECTIVE_', label: 'In effect from' },
     ],
-    ...ALWAYS_DRAWN,
     ...CREDITS.ontarioRegistry,
   }),
-  defineLayer({
+  defineRestrictionLayer({
     ...templates.PROTECTED_AREAS,
-    symbol: {
-      kind: 'area',
-      fill: 'hatch',
-      classes: [
-        {
-          category: 'park',
-          label: 'Provincial park',
-          color: LAND_COLORS.park,
-          restriction: CLOSED,
-        },
-        {
-          category: 'conservation-reserve',
-          label: 'Conservation reserve',
-          color: LAND_COLORS.otherProtected,
-          restriction: CLOSED,
-        },
-        {
-          category: 'federal',
-          label: 'Federal protected area',
-          color: '#3B7A57',
-          restriction: CLOSED,
-        },
-      ],
-    },
+    classes: [
+      {
+        category: 'park',
+        label: 'Provincial park',
+        color: LAND_COLORS.park,
+        restriction: CLOSED,
+      },
+      {
+        category: 'conservation-reserve',
+        label: 'Conservation reserve',
+        color: LAND_COLORS.otherProtected,
+        restriction: CLOSED,
+      },
+      {
+        category: 'federal',
+        label: 'Federal protected area',
+        color: '#3B7A57',
+        restriction: CLOSED,
+      },
+    ],
     fields: [
       { key: 'PROVINCIAL_PARK_CLASS_ENG', label: 'Park class' },
       { key: 'STATUS_ENG', label: 'Status' },
@@ -264,7 +261,7 @@ export const ONTARIO_LAYERS: LayerDefinition[] = [
     ],
     ...CREDITS.ontarioOpen,
   }),
-  defineLayer({ ...templates.FIRST_NATION_RESERVES, ...CREDITS.ontarioOpen }),
+  defineRestrictionLayer({ ...templates.FIRST_NATION_RESERVES, ...CREDITS.ontarioOpen }),
   defineLayer({
     id: 'crown-land-use',
     name: 'Crown land use',

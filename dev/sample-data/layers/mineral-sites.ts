@@ -1,3 +1,4 @@
+import { padNumber } from '@mining-claims/core/grids/nts';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { Random } from '../random';
 import { createPlaceName, type Site } from './district-model';
@@ -40,10 +41,6 @@ const ELEMENT_SYMBOLS: Partial<Record<string, string>> = {
   Lithium: 'Li',
   Iron: 'Fe',
 };
-
-function padNumber(number: number, length: number): string {
-  return String(number).padStart(length, '0');
-}
 
 function getStatus(province: ProvinceCode, { strength }: Site): string | null {
   return STATUSES[province][STATUS_STRENGTHS.findIndex((least) => strength >= least)] ?? null;
@@ -142,14 +139,14 @@ export const generateOccurrences = drawDistricts('occurrences', (canvas) => {
 function scatterAroundSites(
   seed: string,
   { minStrength, maxCount, spreadKm }: { minStrength: number; maxCount: number; spreadKm: number },
-  describe: SiteDescriber,
+  describeSite: SiteDescriber,
 ): RowGenerator {
   return drawDistricts(seed, ({ model, random, addPoint, getNextNumber }) => {
     for (const site of model.sites.filter(({ strength }) => strength >= minStrength))
       repeatTimes(maxCount * site.strength, () =>
         addPoint(
           scatterPoint(random, site.point, spreadKm),
-          describe(site, getNextNumber(), random),
+          describeSite(site, getNextNumber(), random),
         ),
       );
   });

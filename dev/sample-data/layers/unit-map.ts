@@ -2,7 +2,7 @@ import { expandBounds, getPointBounds, mergeBounds } from '@mining-claims/core/g
 import type { Bounds, Position } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { SourceRow } from '@mining-claims/server/sources/source-definition';
-import { offsetPosition } from '../districts';
+import { KM_PER_DEGREE, offsetPosition } from '../districts';
 import {
   getEllipseRadius,
   listDistrictModels,
@@ -20,8 +20,6 @@ export interface UnitMapOptions {
   cellKm: number;
   getUnitIndex(model: DistrictModel, point: LocalPoint): number;
 }
-
-const KM_PER_DEGREE = 111.2;
 
 function getReach({ district }: DistrictModel, marginKm: number): Bounds {
   return expandBounds(getPointBounds(district.centre), 1000 * (district.lengthKm / 2 + marginKm));

@@ -1,6 +1,6 @@
 import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import { kinks } from '@turf/kinks';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { advanceNight } from './advance-night';
 import { listCellKeys } from './cell-shape';
 import { generateTenure } from './generate-tenure';
@@ -11,7 +11,7 @@ function listHeldCellKeys(titles) {
   return titles.filter((title) => !title.isPlacer).flatMap((title) => listCellKeys(title.shape));
 }
 
-it('has claim 612847, of 16 cells, due 60 days after the start date', () => {
+test('has claim 612847, of 16 cells, due 60 days after the start date', () => {
   const claim = generateTenure('ON', START_DATE).titles.find(({ number }) => number === 612_847);
   expect([listCellKeys(claim.shape).length, claim.dueDate]).toEqual([16, '2027-03-11']);
 });
@@ -20,26 +20,26 @@ describe.each(PROVINCE_CODES)('%s', (province) => {
   const tenure = generateTenure(province, START_DATE);
   const nextTenure = advanceNight(province, tenure, '2027-01-11');
 
-  it('is the same every time', () => {
+  test('is the same every time', () => {
     expect(JSON.stringify(generateTenure(province, START_DATE))).toBe(JSON.stringify(tenure));
   });
 
-  it('holds no cell twice', () => {
+  test('holds no cell twice', () => {
     const cellKeys = listHeldCellKeys(nextTenure.titles);
     expect(new Set(cellKeys).size).toBe(cellKeys.length);
   });
 
-  it('has no polygon that crosses itself', () => {
+  test('has no polygon that crosses itself', () => {
     expect(nextTenure.titles.flatMap(({ geometry }) => kinks(geometry).features)).toEqual([]);
   });
 
-  it('renews a claim overnight', () => {
+  test('renews a claim overnight', () => {
     const dueDates = new Map(tenure.titles.map((title) => [title.number, title.dueDate]));
     const isRenewed = (title) => title.dueDate > dueDates.get(title.number);
     expect(nextTenure.titles.some(isRenewed)).toBe(true);
   });
 
-  it('opens the cells of cancelled claims overnight, and not those of a regroup', () => {
+  test('opens the cells of cancelled claims overnight, and not those of a regroup', () => {
     const endedTitles = nextTenure.endedTitles.slice(tenure.endedTitles.length);
     const cancelled = endedTitles.filter(({ endReason }) => endReason === 'Cancelled');
     const heldCellKeys = new Set(listHeldCellKeys(nextTenure.titles));

@@ -1,11 +1,9 @@
-import { expandBounds, getBounds, intersectsBounds } from '@mining-claims/core/geometry/bounds';
+import { getBounds, intersectsBounds } from '@mining-claims/core/geometry/bounds';
 import { isAreaGeometry, type Geometry } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
+import { getDataBounds } from '../import/data-bounds';
 import { closeRings } from '../sources/close-rings';
-
-/** Offshore parks and survey lines reach beyond a province's bounds. */
-const PROVINCE_MARGIN_METRES = 100_000;
 
 function removeShortLines(geometry: Geometry): Geometry {
   if (geometry.type !== 'LineString' && geometry.type !== 'MultiLineString') return geometry;
@@ -19,9 +17,10 @@ function removeShortLines(geometry: Geometry): Geometry {
 
 /** Returns a geometry that PostGIS can parse. Throws when there is none, or it is not in `province`. */
 export function cleanGeometry(geometry: Geometry, province: ProvinceCode): Geometry {
-  const { name, bounds: provinceBounds } = PROVINCES[province];
   const bounds = getBounds(geometry);
-  if (!intersectsBounds(bounds, expandBounds(provinceBounds, PROVINCE_MARGIN_METRES)))
-    throw new Error(`Latitude ${bounds[1]}, longitude ${bounds[0]} is outside ${name}`);
+  if (!intersectsBounds(bounds, getDataBounds(province)))
+    throw new Error(
+      `Latitude ${bounds[1]}, longitude ${bounds[0]} is outside ${PROVINCES[province].name}`,
+    );
   return isAreaGeometry(geometry) ? closeRings(geometry) : removeShortLines(geometry);
 }

@@ -4,11 +4,11 @@ import { expect, test } from 'vitest';
 import { createTestBackend } from '../../../test/support/backend';
 import { formatGeometry } from './format-geometry';
 
-const listOf = (item, minLength = 1) => fc.array(item, { minLength, maxLength: 4 });
+const generateList = (item, minLength = 1) => fc.array(item, { minLength, maxLength: 4 });
 const degrees = fc.integer({ min: -90e6, max: 90e6 }).map((microdegrees) => microdegrees / 1e6);
 const position = fc.tuple(degrees, degrees);
-const line = listOf(position, 2);
-const polygon = listOf(listOf(position, 3).map((ring) => [...ring, ring[0]]));
+const line = generateList(position, 2);
+const polygon = generateList(generateList(position, 3).map((ring) => [...ring, ring[0]]));
 
 test('PostGIS reads each type of geometry back unchanged', async () => {
   const { database } = await createTestBackend();
@@ -16,9 +16,9 @@ test('PostGIS reads each type of geometry back unchanged', async () => {
     Point: position,
     LineString: line,
     Polygon: polygon,
-    MultiPoint: listOf(position),
-    MultiLineString: listOf(line),
-    MultiPolygon: listOf(polygon),
+    MultiPoint: generateList(position),
+    MultiLineString: generateList(line),
+    MultiPolygon: generateList(polygon),
   }).flatMap(([type, arbitrary]) =>
     fc.sample(arbitrary, { seed: 1, numRuns: 20 }).map((coordinates) => ({ type, coordinates })),
   );

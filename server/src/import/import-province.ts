@@ -49,9 +49,7 @@ async function* importOtherLayers(
   for (const source of listTitleHistorySources(province))
     if (isRequested(source.layerId)) yield importTitleHistory(dependencies, request, source);
   for (const layerId of listImportedLayerIds(province).filter(isRequested))
-    yield importFeatureLayer(dependencies, { ...request, layerId, filePath: file }).catch(
-      (error: unknown) => ({ province, layerId, ...describeFailure(error) }),
-    );
+    yield importFeatureLayer(dependencies, { ...request, layerId, filePath: file });
 }
 
 /** Yields a result only for a step that fails, with the step's name as its layer ID. */

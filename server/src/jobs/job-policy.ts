@@ -27,9 +27,12 @@ export async function isJobOverdue(
   return lastRun.startedAt <= subtractHours(clock.getNow(), 24);
 }
 
-/** A rejected import needs the operator, and layers other than tenure can wait for the next night. */
+/**
+ * A rejected import needs the operator, layers other than tenure can wait for the next night, and
+ * any worker takes up an interrupted job.
+ */
 export function isWorthRetrying({ status, results }: JobOutcome): boolean {
-  if (results.length === 0) return status !== 'succeeded';
+  if (results.length === 0) return status === 'failed';
   return results.some(
     ({ province, layerId, status: layerStatus }) =>
       layerStatus === 'failed' &&

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { startFakeRegistries, type FakeRegistries } from '../../../dev/registries/fake-registries';
 import { createFakeClock } from '../../../dev/stand-ins/fake-clock';
 import { createSquare } from '../../../test/support/source-rows';
@@ -39,12 +39,12 @@ async function runCheck(sourceId: string) {
   return { ...JSON.parse(log.mock.calls[0][0]), exitCode: process.exitCode ?? 0 };
 }
 
-it('passes a source with the expected fields', async () => {
+test('passes a source with the expected fields', async () => {
   publish('ns-claims', { ...LICENCE, EXPIRY_DATE: null }, NOVA_SCOTIA_CELL);
   expect(await runCheck('ns-claims')).toMatchObject({ status: 'ok', exitCode: 0 });
 });
 
-it('names a missing field', async () => {
+test('names a missing field', async () => {
   publish('ns-claims', LICENCE, NOVA_SCOTIA_CELL);
   expect(await runCheck('ns-claims')).toMatchObject({
     status: 'mismatch',
@@ -53,31 +53,31 @@ it('names a missing field', async () => {
   });
 });
 
-it('reports rows that the import could not parse', async () => {
+test('reports rows that the import could not parse', async () => {
   publish('on-claims', { RENAMED_ID: '1', ISSUE_DATE: null, HOLDER: null }, ONTARIO_CELL);
   expect(await runCheck('on-claims')).toMatchObject({ status: 'mismatch', exitCode: 1 });
 });
 
-it('fails for a service that is gone', async () => {
+test('fails for a service that is gone', async () => {
   expect(await runCheck('ns-claims')).toMatchObject({ status: 'failed', exitCode: 1 });
 });
 
-it('does not request a source that is not permitted', async () => {
+test('does not request a source that is not permitted', async () => {
   registries.sourceAccess.isPermitted = () => false;
   expect(await runCheck('on-claims')).toMatchObject({ status: 'skipped', exitCode: 0 });
   expect(registries.requestUrls).toEqual([]);
 });
 
-it('passes a raster source that returns an image', async () => {
+test('passes a raster source that returns an image', async () => {
   expect(await runCheck('ns-gravity')).toMatchObject({ message: 'Received image/png' });
 });
 
-it('fails a raster source that returns an error under HTTP 200', async () => {
+test('fails a raster source that returns an error under HTTP 200', async () => {
   registries.injectFault(findSource('ns-gravity'), { kind: 'error-body' });
   expect(await runCheck('ns-gravity')).toMatchObject({ status: 'failed', exitCode: 1 });
 });
 
-it.each([
+test.each([
   ['42A06K123', 'ok'],
   ['42A06K124', 'mismatch'],
 ])("compares Ontario's GRID_ID %s with the cell of its claim: %s", async (gridId, status) => {
@@ -86,7 +86,7 @@ it.each([
   expect(await runCheck('on-grid')).toMatchObject({ status });
 });
 
-it.each([
+test.each([
   ['ns-grid-tracts', '059', 'ok'],
   ['ns-grid-tracts', '60', 'mismatch'],
   ['ns-grid-claims', 'K', 'ok'],

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createSquare } from '../../../test/support/source-rows';
 import { convertEsriGeometry } from './esri-geometry';
 
@@ -11,7 +11,7 @@ function createClockwiseRing(halfSize: number) {
   return createCounterClockwiseRing(halfSize).toReversed();
 }
 
-it('gives each hole to the smallest outer ring around it, in any ring order', () => {
+test('gives each hole to the smallest outer ring around it, in any ring order', () => {
   const rings = [
     createClockwiseRing(4),
     createCounterClockwiseRing(3),
@@ -32,23 +32,23 @@ it('gives each hole to the smallest outer ring around it, in any ring order', ()
   );
 });
 
-it('reads a counter-clockwise ring with none around it as an outer ring', () => {
+test('reads a counter-clockwise ring with none around it as an outer ring', () => {
   const rings = [createCounterClockwiseRing(1)];
   expect(convertEsriGeometry({ rings })).toEqual({ type: 'Polygon', coordinates: rings });
 });
 
-it('closes an open ring', () => {
+test('closes an open ring', () => {
   const rings = [createClockwiseRing(1).slice(0, -1)];
   expect(convertEsriGeometry({ rings })?.coordinates).toEqual([createCounterClockwiseRing(1)]);
 });
 
-it('drops Z and M', () => {
+test('drops Z and M', () => {
   const path = createClockwiseRing(1);
   const paths = [path.map((position) => [...position, 310, null])];
   expect(convertEsriGeometry({ paths })).toEqual({ type: 'LineString', coordinates: path });
 });
 
-it.each([
+test.each([
   undefined,
   { x: null },
   { x: 'NaN', y: 'NaN' },

@@ -2,8 +2,7 @@ import { getNovaScotiaCellLabel } from '@mining-claims/core/grids/nova-scotia-gr
 import type { Cell } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import { locateNovaScotiaGeoscience } from './layers/service-locations';
-import { OPERATIONAL_ARCHIVE_URL } from './ontario-archive';
+import { locateNovaScotiaGeoscience, locateOntarioArchiveMember } from './service-locations';
 import type { SourceLocation, SourceRow } from './source-definition';
 import { readClaimNumber } from './tenure/ontario';
 
@@ -40,11 +39,7 @@ const GRID_SOURCES: Record<ProvinceCode, GridSource[]> = {
   ON: [
     {
       id: 'on-grid',
-      location: {
-        protocol: 'file',
-        url: OPERATIONAL_ARCHIVE_URL,
-        memberPattern: /Operational_Cell_Claims_GRID_ID_\d+\.csv$/i,
-      },
+      location: locateOntarioArchiveMember(/Operational_Cell_Claims_GRID_ID_\d+\.csv$/i),
       needsPermission: true,
       readClaimNumber,
       formatLabel: PROVINCES.ON.grid.formatCellId,

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { startFakeRegistries, type FakeRegistries } from '../../../dev/registries/fake-registries';
 import type { FaultKind } from '../../../dev/registries/faults';
 import type { ArcGisQuirk } from '../../../dev/registries/publication';
@@ -46,12 +46,12 @@ function publish(location: SourceLocation, options = {}, rows = ROWS) {
   registries.publish({ ...SOURCE, location }, rows, { maxPageSize: 3, ...options });
 }
 
-function open(location: SourceLocation, options = {}) {
+function openSource(location: SourceLocation, options = {}) {
   return readSource(location, { sourceAccess: registries.sourceAccess, ...options });
 }
 
 async function readNumbers(location: SourceLocation, options = {}) {
-  const rows = await collectRows(await open(location, options));
+  const rows = await collectRows(await openSource(location, options));
   return rows.map((row) => row.attributes.NUMBER);
 }
 
@@ -72,29 +72,29 @@ describe.each([...SERVICES, ZIP])('$protocol', (location) => {
   ];
   const fromPage = location === ZIP ? 1 : 2;
 
-  it('reads 7 rows from a service that returns at most 3 a page', async () => {
+  test('reads 7 rows from a service that returns at most 3 a page', async () => {
     publish(location);
-    expect(await collectRows(await open(location))).toMatchObject(ROWS);
+    expect(await collectRows(await openSource(location))).toMatchObject(ROWS);
   });
 
-  it('reads an empty layer', async () => {
+  test('reads an empty layer', async () => {
     publish(location, {}, []);
     expect(await readNumbers(location)).toEqual([]);
   });
 
-  it.each(faultKinds)('yields each row once after two %s faults', async (kind) => {
+  test.each(faultKinds)('yields each row once after two %s faults', async (kind) => {
     publish(location);
     registries.injectFault(SOURCE, { kind, fromPage, times: 2 });
     expect(await readNumbers(location)).toEqual(NUMBERS);
   });
 
-  it.each([...faultKinds, 'truncated-body'] as const)('fails on a lasting %s', async (kind) => {
+  test.each([...faultKinds, 'truncated-body'] as const)('fails on a lasting %s', async (kind) => {
     publish(location);
     registries.injectFault(SOURCE, { kind, fromPage });
     await expect(readNumbers(location)).rejects.toThrow(SourceError);
   });
 
-  it('names a missing required field', async () => {
+  test('names a missing required field', async () => {
     publish(location);
     await expect(readNumbers(location, { requiredFields: ['NUMBER', 'DUE'] })).rejects.toThrow(
       'The source lacks the fields DUE.',
@@ -103,20 +103,20 @@ describe.each([...SERVICES, ZIP])('$protocol', (location) => {
 });
 
 describe('row counts', () => {
-  it.each(SERVICES)('returns the count of a $protocol service', async (location) => {
+  test.each(SERVICES)('returns the count of a $protocol service', async (location) => {
     publish(location);
-    expect((await open(location)).rowCount).toBe(7);
+    expect((await openSource(location)).rowCount).toBe(7);
   });
 
-  it.each(SERVICES)('rejects a $protocol download below the count', async (location) => {
+  test.each(SERVICES)('rejects a $protocol download below the count', async (location) => {
     publish(location);
     registries.injectFault(SOURCE, { kind: 'wrong-count' });
     await expect(readNumbers(location)).rejects.toThrow(new RowCountMismatchError(7, 8));
   });
 
-  it('rejects a download when the count has changed by its end', async () => {
+  test('rejects a download when the count has changed by its end', async () => {
     publish(ARCGIS);
-    const contents = await open(ARCGIS);
+    const contents = await openSource(ARCGIS);
     registries.injectFault(SOURCE, { kind: 'wrong-count' });
     await expect(collectRows(contents)).rejects.toThrow(RowCountMismatchError);
   });
@@ -125,20 +125,20 @@ describe('row counts', () => {
 describe.each([ARCGIS, SOCRATA, ZIP])('$protocol fingerprint', (location) => {
   async function getFingerprint(rows: typeof ROWS) {
     publish(location, {}, rows);
-    return (await open(location)).fingerprint;
+    return (await openSource(location)).fingerprint;
   }
 
-  it('stays the same for the same rows', async () => {
+  test('stays the same for the same rows', async () => {
     expect(await getFingerprint(ROWS)).toBe(await getFingerprint(ROWS));
   });
 
-  it('changes with the rows', async () => {
+  test('changes with the rows', async () => {
     expect(await getFingerprint(ROWS)).not.toBe(await getFingerprint(ROWS.toReversed()));
   });
 });
 
 describe('retries', () => {
-  it('doubles the delay after each failure', async () => {
+  test('doubles the delay after each failure', async () => {
     const delays = recordDelays();
     publish(WFS);
     registries.injectFault(SOURCE, { kind: 'http-error' });
@@ -146,7 +146,7 @@ describe('retries', () => {
     expect(delays).toEqual([2000, 4000, 8000, 16_000, 32_000]);
   });
 
-  it('waits as long as Retry-After asks', async () => {
+  test('waits as long as Retry-After asks', async () => {
     const delays = recordDelays();
     publish(WFS);
     registries.injectFault(SOURCE, { kind: 'rate-limit', times: 1 });
@@ -154,25 +154,25 @@ describe('retries', () => {
     expect(delays).toEqual([30_000]);
   });
 
-  it('does not retry a WFS request error', async () => {
-    await expect(open(WFS)).rejects.toThrow('HTTP 400: Feature type pub:TENURE unknown');
+  test('does not retry a WFS request error', async () => {
+    await expect(openSource(WFS)).rejects.toThrow('HTTP 400: Feature type pub:TENURE unknown');
     expect(registries.requestUrls).toHaveLength(1);
   });
 
-  it('does not retry an ArcGIS token refusal', async () => {
+  test('does not retry an ArcGIS token refusal', async () => {
     publish(ARCGIS);
     registries.injectFault(SOURCE, { kind: 'token-required', times: 1 });
     await expect(readNumbers(ARCGIS)).rejects.toThrow('Token Required');
   });
 
-  it('times out when a reply stalls', async () => {
+  test('times out when a reply stalls', async () => {
     publish(ZIP);
     registries.injectFault(SOURCE, { kind: 'stall' });
     registries.sourceAccess.requestPolicy = { timeoutMilliseconds: 50, retryCount: 0 };
     await expect(readNumbers(ZIP)).rejects.toThrow('no data for 50 ms');
   });
 
-  it.each([ARCGIS, WFS])('reduces an oversized $protocol page', async (location) => {
+  test.each([ARCGIS, WFS])('reduces an oversized $protocol page', async (location) => {
     const rows = Array.from({ length: 300 }, (_, index) => ({
       ...ROWS[0],
       attributes: { NUMBER: index },
@@ -181,14 +181,14 @@ describe('retries', () => {
     expect(await readNumbers(location)).toHaveLength(300);
   });
 
-  it('stops when the signal is aborted', async () => {
+  test('stops when the signal is aborted', async () => {
     publish(ARCGIS);
-    await expect(open(ARCGIS, { signal: AbortSignal.abort() })).rejects.toThrow('aborted');
+    await expect(openSource(ARCGIS, { signal: AbortSignal.abort() })).rejects.toThrow('aborted');
   });
 });
 
 describe('ArcGIS', () => {
-  it.each<ArcGisQuirk[]>([
+  test.each<ArcGisQuirk[]>([
     ['no-pagination'],
     ['no-transfer-limit-flag'],
     ['short-pages'],
@@ -201,37 +201,37 @@ describe('ArcGIS', () => {
     expect(await readNumbers(ARCGIS)).toEqual(NUMBERS);
   });
 
-  it('fails when the server repeats the first page', async () => {
+  test('fails when the server repeats the first page', async () => {
     publish(ARCGIS, { quirks: ['repeats-first-page'] });
     await expect(readNumbers(ARCGIS)).rejects.toThrow('repeats a page');
   });
 
-  it('refuses a group layer', async () => {
+  test('refuses a group layer', async () => {
     publish(ARCGIS, { quirks: ['group-layer'] });
-    await expect(open(ARCGIS)).rejects.toThrow('is the group layer');
+    await expect(openSource(ARCGIS)).rejects.toThrow('is the group layer');
   });
 
-  it('finds a renumbered layer by its name', async () => {
+  test('finds a renumbered layer by its name', async () => {
     const location = { ...ARCGIS, layerName: 'Mineral Leases' };
     publish(location, { layerId: 10 });
     expect(await readNumbers(location)).toEqual(NUMBERS);
   });
 
-  it('posts a query that is too long for a URL', async () => {
+  test('posts a query that is too long for a URL', async () => {
     const location = { ...ARCGIS, where: `NUMBER IN (${"'01',".repeat(400)}'02')` };
     publish(location);
     expect(await readNumbers(location)).toEqual(NUMBERS);
   });
 
-  it('lists the fields before reading any row', async () => {
+  test('lists the fields before reading any row', async () => {
     publish(ARCGIS);
-    expect((await open(ARCGIS)).fields).toEqual(['OBJECTID', 'NUMBER', 'NAME']);
+    expect((await openSource(ARCGIS)).fields).toEqual(['OBJECTID', 'NUMBER', 'NAME']);
   });
 });
 
-it('fails when a WFS layer shifts between pages with its count unchanged', async () => {
+test('fails when a WFS layer shifts between pages with its count unchanged', async () => {
   publish(WFS);
-  const { rows } = await open(WFS);
+  const { rows } = await openSource(WFS);
   await rows[Symbol.asyncIterator]().next();
   publish(WFS, {}, [...ROWS.slice(1), { ...ROWS[0], attributes: { NUMBER: '08', NAME: 'New' } }]);
   await expect(collectRows({ rows })).rejects.toThrow('changed during the download');

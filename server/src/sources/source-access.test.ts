@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { relocateSource, resolveLocation } from './resolve-location';
 import { readSourceAccess } from './source-access';
 
@@ -21,7 +21,7 @@ function readAccess(environment, warn = vi.fn()) {
   return readSourceAccess(environment, { warn });
 }
 
-it('permits only the listed sources', () => {
+test('permits only the listed sources', () => {
   const { isPermitted } = readAccess({ PERMITTED_SOURCE_IDS: 'on-claims, on-grid' });
   expect(['on-claims', 'on-grid', 'on-patents-leases'].map(isPermitted)).toEqual([
     true,
@@ -30,7 +30,7 @@ it('permits only the listed sources', () => {
   ]);
 });
 
-it('logs the sources that still need permission', () => {
+test('logs the sources that still need permission', () => {
   const warn = vi.fn();
   readAccess({ PERMITTED_SOURCE_IDS: 'on-claims' }, warn);
   const { unpermittedSourceIds } = warn.mock.calls[0][0];
@@ -38,14 +38,14 @@ it('logs the sources that still need permission', () => {
   expect(unpermittedSourceIds).not.toContain('on-claims');
 });
 
-it.each([
+test.each([
   [{ PERMITTED_SOURCE_IDS: 'on-claim' }, 'names no source: on-claim.'],
   [{ SOURCE_URL_ON_CLAIM: '/data/a.zip' }, 'names no source: SOURCE_URL_ON_CLAIM.'],
 ])('refuses the misspelt setting %j', (environment, expectedMessage) => {
   expect(() => readAccess(environment)).toThrow(expectedMessage);
 });
 
-it("gives an operator source the operator's file", () => {
+test("gives an operator source the operator's file", () => {
   const sourceAccess = readAccess({ SOURCE_URL_BC_GRID: '/data/grid.gpkg' });
   expect(resolveLocation({ id: 'bc-grid', location: OPERATOR }, sourceAccess)).toEqual({
     protocol: 'file',
@@ -53,7 +53,7 @@ it("gives an operator source the operator's file", () => {
   });
 });
 
-it.each([
+test.each([
   [ARCGIS, SERVICE_URL, { ...ARCGIS, serviceUrl: SERVICE_URL }],
   [ARCGIS, `${SERVICE_URL}/7`, { protocol: 'arcgis', serviceUrl: SERVICE_URL, layerId: 7 }],
   [WFS, 'https://new.example/geo/wfs', { ...WFS, serviceUrl: 'https://new.example/geo/wfs' }],
@@ -62,7 +62,7 @@ it.each([
   expect(relocateSource(location, url)).toEqual(expectedLocation);
 });
 
-it('chooses an archive member by the whole name after #', () => {
+test('chooses an archive member by the whole name after #', () => {
   const { memberPattern } = relocateSource(OPERATOR, '/data/a.zip#Faults (old)');
   const names = ['shp/faults (old).shp', 'minor faults (old).shp'];
   expect(names.filter((name) => memberPattern.test(name))).toEqual(['shp/faults (old).shp']);

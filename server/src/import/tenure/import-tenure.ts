@@ -122,6 +122,7 @@ export async function importTenure(
       stageAndCommit(dependencies, session, request, { layerIds, results }),
     );
   } catch (error) {
+    request.signal?.throwIfAborted();
     dependencies.logger.error({ err: error, province }, 'The tenure import stopped');
     sessionError = error;
   }

@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '@mining-claims/core/geometry/bounds';
+import { getBounds } from '@mining-claims/core/geometry/bounds';
 import { listPaths } from '@mining-claims/core/geometry/nearest-point';
 import {
   isAreaGeometry,
@@ -12,10 +12,8 @@ import type { CellKey } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { closeRings } from '../../sources/close-rings';
+import { getDataBounds } from '../data-bounds';
 import { formatGeometry } from '../format-geometry';
-
-/** Titles reach offshore. */
-const PROVINCE_MARGIN_METRES = 100_000;
 
 export interface TitleLocation {
   cellKeys: CellKey[];
@@ -24,10 +22,7 @@ export interface TitleLocation {
 }
 
 function createProvinceFilter(province: ProvinceCode): (position: Position) => boolean {
-  const [west, south, east, north] = expandBounds(
-    PROVINCES[province].bounds,
-    PROVINCE_MARGIN_METRES,
-  );
+  const [west, south, east, north] = getDataBounds(province);
   return ([lon, lat]) => lon >= west && lon <= east && lat >= south && lat <= north;
 }
 

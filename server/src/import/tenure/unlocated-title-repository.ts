@@ -42,7 +42,8 @@ export async function recordUnlocatedTitles(
 export async function applyOperatorLocations(database: Database): Promise<void> {
   await sql`
     update staged_titles as staged
-    set cell_keys = unlocated.cell_keys, geometry = unlocated.geometry, is_located = true
+    set cell_keys = unlocated.cell_keys, geometry = unlocated.geometry, is_located = true,
+      registry_status = concat_ws(' · ', registry_status, 'Approximate boundary')
     from unlocated_titles as unlocated
     where not is_located and unlocated.geometry is not null
       and unlocated.source_id = staged.source_id and unlocated.tenure_id = staged.tenure_id

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { readCsv } from './csv';
 
 const EXPECTED_ROW = {
@@ -16,7 +16,7 @@ async function readRows(content: string | Buffer, options = {}) {
   return rows;
 }
 
-it.each([
+test.each([
   ['a byte order mark and CRLF', '\ufeffName,Au,Latitude,Longitude\r\nDorée,1.5,48.51,-81.33\r\n'],
   ['semicolons and decimal commas', 'Name;Au;Lat;Long\nDorée;1,5;48,51;-81,33'],
   ['tabs', 'Name\tAu\tLAT_DD\tLON_DD\nDorée\t1.5\t48.51\t-81.33'],
@@ -29,7 +29,7 @@ it.each([
   expect(await readRows(content)).toMatchObject([EXPECTED_ROW]);
 });
 
-it.each([
+test.each([
   ['Name,Easting,Northing\nA,475627,5373040', 'no columns named Latitude and Longitude'],
   ['Name,Lat,Lon\nA,48.51,81.33', 'The first has Lat "48.51" and Lon "81.33"'],
   ['Name,Lat,Lon\nA,-81.33,48.51', 'The first has Lat "-81.33"'],
@@ -42,22 +42,22 @@ it.each([
   await expect(readRows(content)).rejects.toThrow(expectedMessage);
 });
 
-it.each(['1.340,25', '1\u00a0340,25'])('reads %s beside decimal commas', async (value) => {
+test.each(['1.340,25', '1\u00a0340,25'])('reads %s beside decimal commas', async (value) => {
   const [row] = await readRows(`Au;Lat;Lon\n${value};48,51;-81,33`);
   expect(row.attributes.AU).toBe('1340.25');
 });
 
-it('reads the encoding that the source names', async () => {
+test('reads the encoding that the source names', async () => {
   const content = Buffer.from('Name,Au,Lat,Lon\nDorée,1.5,48.51,-81.33', 'latin1');
   expect(await readRows(content, { encoding: 'windows-1252' })).toMatchObject([EXPECTED_ROW]);
 });
 
-it('yields a null geometry for one row without a position', async () => {
+test('yields a null geometry for one row without a position', async () => {
   const rows = await readRows('Name,Lat,Lon\nA,,\nB,48.51,-81.33');
   expect(rows.map((row) => row.geometry?.type)).toEqual([undefined, 'Point']);
 });
 
-it('returns any text that another CSV library wrote', async () => {
+test('returns any text that another CSV library wrote', async () => {
   const name = fc.string({ unit: fc.constantFrom(...'aé",;\t\n ') });
   const delimiter = fc.constantFrom(',', ';', '\t');
   await fc.assert(

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import {
   startFakeRegistries,
   type FakeRegistries,
@@ -33,19 +33,19 @@ async function readName() {
   return row.attributes.NAME;
 }
 
-it('reads an unchanged archive without downloading it again', async () => {
+test('reads an unchanged archive without downloading it again', async () => {
   await readName();
   registries.injectFault(SOURCE, { kind: 'http-error' });
   expect(await readName()).toBe('first');
 });
 
-it('downloads a changed archive', async () => {
+test('downloads a changed archive', async () => {
   await readName();
   publish('second');
   expect(await readName()).toBe('second');
 });
 
-it('does not keep a damaged download', async () => {
+test('does not keep a damaged download', async () => {
   registries.injectFault(SOURCE, { kind: 'truncated-body', times: 1 });
   await expect(readName()).rejects.toThrow('truncated');
   expect(await readName()).toBe('first');

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { writeGeoPackage } from '../../../../dev/registries/write-geopackage';
 import { writeShapefile } from '../../../../dev/registries/write-shapefile';
 import { collectRows, createSquare } from '../../../../test/support/source-rows';
@@ -63,11 +63,11 @@ describe.each([
   ['a GeoPackage', createGeoPackage()],
   ['a zipped GeoPackage', zipSync({ 'data.gpkg': createGeoPackage() })],
 ])('%s', (_description, content) => {
-  it('yields the rows', async () => {
+  test('yields the rows', async () => {
     expect(await readContent(content)).toEqual(ROWS);
   });
 
-  it('fails when cut at any point', async () => {
+  test('fails when cut at any point', async () => {
     await fc.assert(
       fc.asyncProperty(fc.nat(content.length - 1), async (length) => {
         await expect(readContent(content.subarray(0, length))).rejects.toThrow(SourceError);
@@ -81,7 +81,7 @@ describe('coordinate systems', () => {
   const crs = { type: 'name', properties: { name: 'urn:ogc:def:crs:EPSG::26917' } };
   const shapefile = writeShapefile('a', UTM_ROWS, ['NAME']);
 
-  it.each([
+  test.each([
     ['a .prj file', zipSync({ ...shapefile, 'a.prj': Buffer.from(UTM_17_WKT) })],
     ['a GeoPackage', writeGeoPackage([{ name: 'a', rows: UTM_ROWS, fields: [] }], UTM_17_WKT)],
     ['a GeoJSON crs member', writeGeoJson(UTM_ROWS, { crs })],
@@ -89,18 +89,18 @@ describe('coordinate systems', () => {
     expect((await readContent(content))[0].geometry?.coordinates).toEqual(EXPECTED_POSITION);
   });
 
-  it('refuses NAD27', async () => {
+  test('refuses NAD27', async () => {
     const prj = Buffer.from(UTM_17_WKT.replaceAll('1983', '1927'));
     await expect(readContent(zipSync({ ...shapefile, 'a.prj': prj }))).rejects.toThrow('(NAD27)');
   });
 
-  it('refuses projected coordinates without a system', async () => {
+  test('refuses projected coordinates without a system', async () => {
     await expect(readContent(writeGeoJson(UTM_ROWS))).rejects.toThrow('EPSG:4326');
   });
 });
 
 describe('shapefiles', () => {
-  it.each(['claims.shp', 'claims.dbf'])('fails when %s is cut at any point', async (name) => {
+  test.each(['claims.shp', 'claims.dbf'])('fails when %s is cut at any point', async (name) => {
     const files = createShapefile();
     await fc.assert(
       // The last byte of a .dbf file is an optional end mark.
@@ -115,7 +115,7 @@ describe('shapefiles', () => {
   const ring = createSquare(-81, 48, 1).coordinates[0];
   const hole = createSquare(-80.75, 48.25, 0.5).coordinates[0].toReversed();
 
-  it.each([
+  test.each([
     { type: 'MultiPoint', coordinates: ring },
     { type: 'LineString', coordinates: ring },
     { type: 'MultiLineString', coordinates: [ring, hole] },
@@ -125,7 +125,7 @@ describe('shapefiles', () => {
     expect(await readContent(zipSync(writeShapefile('a', rows, ['NAME'])))).toEqual(rows);
   });
 
-  it('pairs shapes and records across chunks of different sizes', async () => {
+  test('pairs shapes and records across chunks of different sizes', async () => {
     const rows = Array.from({ length: 5000 }, (_, index) => ({
       attributes: { NAME: `Claim ${index}` },
       geometry: createSquare(-81 - index / 1000, 48, 1),
@@ -133,13 +133,13 @@ describe('shapefiles', () => {
     expect(await readContent(zipSync(writeShapefile('a', rows, ['NAME'])))).toEqual(rows);
   });
 
-  it('skips a deleted record', async () => {
+  test('skips a deleted record', async () => {
     const files = writeShapefile('claims', ROWS.toReversed(), FIELDS);
     files['claims.dbf'].write('*', files['claims.dbf'].readUInt16LE(8));
     expect(await readContent(zipSync(files))).toEqual([ROWS[0]]);
   });
 
-  it('decodes text as the .cpg file says', async () => {
+  test('decodes text as the .cpg file says', async () => {
     const archive = zipSync({ ...createShapefile(), 'claims.cpg': Buffer.from('ANSI 1252') });
     expect((await readContent(archive))[0].attributes.NAME).toBe('DorÃ©e');
   });
@@ -148,30 +148,30 @@ describe('shapefiles', () => {
 describe('archives', () => {
   const archive = zipSync({ 'a_1.csv': CSV, 'a_2.csv': CSV, 'b.csv': CSV });
 
-  it('joins the members that match memberPattern', async () => {
+  test('joins the members that match memberPattern', async () => {
     expect(await readContent(archive, { memberPattern: /a_\d/ })).toHaveLength(2);
   });
 
-  it('lists the members when none is chosen', async () => {
+  test('lists the members when none is chosen', async () => {
     await expect(readContent(archive)).rejects.toThrow('one of: a_1.csv, a_2.csv, b.csv');
   });
 
-  it('fails when no member matches', async () => {
+  test('fails when no member matches', async () => {
     await expect(readContent(archive, { memberPattern: /z/ })).rejects.toThrow('matches /z/');
   });
 
-  it('ignores the resource forks of macOS', async () => {
+  test('ignores the resource forks of macOS', async () => {
     expect(await readContent(zipSync({ 'a.csv': CSV, '__MACOSX/._a.csv': CSV }))).toHaveLength(1);
   });
 
-  it('fails when one byte of a member has changed', async () => {
+  test('fails when one byte of a member has changed', async () => {
     const content = Buffer.from(zipSync({ 'a.csv': CSV }, { level: 0 }));
     content.write('9', content.indexOf('8.51'));
     await expect(readContent(content)).rejects.toThrow('CRC-32');
   });
 });
 
-it.each([
+test.each([
   ['Excel workbook', zipSync({ 'xl/workbook.xml': CSV })],
   ['HTML or XML', '<?xml version="1.0"?><kml/>'],
   ['ZIP archive with its .dbf', createShapefile()['claims.shp']],
@@ -182,7 +182,7 @@ it.each([
 });
 
 describe.runIf(process.env.SAMPLES_DIRECTORY)('real files', () => {
-  it.each([
+  test.each([
     ['bc/claims.geojson', 4498],
     ['ns/occurrences.geojson', 3254],
   ])('reads %s', async (name, expectedCount) => {
@@ -190,7 +190,7 @@ describe.runIf(process.env.SAMPLES_DIRECTORY)('real files', () => {
     expect(rows.filter((row) => row.geometry)).toHaveLength(expectedCount);
   });
 
-  it('reads a gazetteer file', async () => {
+  test('reads a gazetteer file', async () => {
     const rows = await readPath(`${process.env.SAMPLES_DIRECTORY}/canada/cgn_ns_csv_eng.csv.gz`);
     expect(rows.filter((row) => row.attributes['GEOGRAPHICAL NAME'] === 'Long Lake')).toHaveLength(
       61,

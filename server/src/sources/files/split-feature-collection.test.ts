@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { SourceError } from '../source-error';
 import { splitFeatureCollection } from './split-feature-collection';
 
@@ -18,7 +18,7 @@ async function readFeatures(text: string, chunkLength: number) {
   return features;
 }
 
-it('yields what JSON.parse returns, wherever the chunks end', async () => {
+test('yields what JSON.parse returns, wherever the chunks end', async () => {
   await fc.assert(
     fc.asyncProperty(collectionText, fc.integer({ min: 1, max: 200 }), async (text, length) => {
       expect(await readFeatures(text, length)).toEqual(JSON.parse(text).features);
@@ -27,7 +27,7 @@ it('yields what JSON.parse returns, wherever the chunks end', async () => {
   );
 });
 
-it('fails for a file cut at any point', async () => {
+test('fails for a file cut at any point', async () => {
   await fc.assert(
     fc.asyncProperty(collectionText, fc.nat(), async (text, cutIndex) => {
       const truncatedText = text.slice(0, cutIndex % text.length);
@@ -37,7 +37,7 @@ it('fails for a file cut at any point', async () => {
   );
 });
 
-it.each(['{"features":[{} {}]}', '{"features":[]}{"features":[{}]}', '[{"type":"Feature"}]'])(
+test.each(['{"features":[{} {}]}', '{"features":[]}{"features":[{}]}', '[{"type":"Feature"}]'])(
   'fails for %s',
   async (text) => {
     await expect(readFeatures(text, 100)).rejects.toThrow(SourceError);

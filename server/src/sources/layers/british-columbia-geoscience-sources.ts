@@ -9,7 +9,7 @@ import {
   locateBritishColumbiaLayer,
   locateMineralLayer,
   OPERATOR_LOCATION,
-} from './service-locations';
+} from '../service-locations';
 
 const DRILL_HOLE_ARCHIVE_URL =
   'https://cmscontent.nrs.gov.bc.ca/geoscience/PublicationCatalogue/GeoFile/BCGS_GF2025-11.zip';

@@ -7,7 +7,7 @@ import {
   type FeatureDescriber,
 } from './define-feature-source';
 import { formatRounded, toSentenceCase, toTitleCase } from './display-values';
-import { locateBritishColumbiaLayer, locateMineralLayer } from './service-locations';
+import { locateBritishColumbiaLayer, locateMineralLayer } from '../service-locations';
 
 /** Reserve codes that mark where placer claims (`T`) and leases (`L`) are allowed. */
 const PLACER_DESIGNATION_CODES = ['T', 'L'];

@@ -56,7 +56,7 @@ export function matchCategory(text: string | undefined, rules: [string, RegExp][
   return rules.find(([, pattern]) => pattern.test(text ?? ''))?.[0] ?? 'other';
 }
 
-function hashText(text: string): string {
+function hashToFeatureId(text: string): string {
   return createHash('sha1').update(text).digest('hex').slice(0, HASH_LENGTH);
 }
 
@@ -70,10 +70,12 @@ function getFeatureId(
     const sortedValues = Object.keys(values)
       .sort()
       .map((field) => [field, values[field]]);
-    return hashText(JSON.stringify([sourceId, sortedValues, row.geometry]));
+    return hashToFeatureId(JSON.stringify([sourceId, sortedValues, row.geometry]));
   }
   const featureId = idPrefix + publisherId;
-  return encodeURIComponent(featureId).length > MAX_ID_LENGTH ? hashText(featureId) : featureId;
+  return encodeURIComponent(featureId).length > MAX_ID_LENGTH
+    ? hashToFeatureId(featureId)
+    : featureId;
 }
 
 function applyOverrides(

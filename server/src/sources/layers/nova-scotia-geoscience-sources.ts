@@ -20,7 +20,7 @@ import {
   locateArcGisLayer,
   locateNovaScotiaGeoscience,
   OPERATOR_LOCATION,
-} from './service-locations';
+} from '../service-locations';
 
 const HOSTED_URL = 'https://dawson.novascotia.ca/arcgis/rest/services/Hosted';
 const ARCGIS_ONLINE_URL = 'https://services.arcgis.com/TS1HHBYLM10d1SZH/arcgis/rest/services';

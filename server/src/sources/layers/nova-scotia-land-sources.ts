@@ -2,9 +2,7 @@ import type { FeatureSource } from '../source-definition';
 import { describeWater } from './common-describers';
 import { defineFeatureSource, matchCategory } from './define-feature-source';
 import { formatRounded } from './display-values';
-import { listLayerIdRange, locateArcGisLayer, locateNovaScotiaPortal } from './service-locations';
-
-const NOVAROC_URL = 'https://novarocmaps.novascotia.ca/arcgis/rest/services/NovaRoc/MapServer';
+import { listLayerIdRange, locateNovaRocLayer, locateNovaScotiaPortal } from '../service-locations';
 
 /** NovaROC's layer IDs by legend category. The reserves stay among them in case the IDs have shifted. */
 const RESTRICTED_LAYER_IDS = {
@@ -22,7 +20,7 @@ export const NOVA_SCOTIA_LAND_SOURCES: FeatureSource[] = [
       defineFeatureSource({
         id: `ns-restricted-lands-${layerId}`,
         layerId: 'restricted-lands',
-        location: locateArcGisLayer(NOVAROC_URL, layerId),
+        location: locateNovaRocLayer(layerId),
         describeFeature: () => ({ category }),
       }),
     ),
@@ -30,12 +28,12 @@ export const NOVA_SCOTIA_LAND_SOURCES: FeatureSource[] = [
   defineFeatureSource({
     id: 'ns-first-nation-reserves',
     layerId: 'first-nation-reserves',
-    location: locateArcGisLayer(NOVAROC_URL, 40, 'Indian Reserve Lands (T24)'),
+    location: locateNovaRocLayer(40, 'Indian Reserve Lands (T24)'),
   }),
   defineFeatureSource({
     id: 'ns-treasure-licence-area',
     layerId: 'treasure-licence-area',
-    location: locateArcGisLayer(NOVAROC_URL, 19, 'Oak Island Treasure Licenses'),
+    location: locateNovaRocLayer(19, 'Oak Island Treasure Licenses'),
   }),
   defineFeatureSource({
     id: 'ns-protected-areas',

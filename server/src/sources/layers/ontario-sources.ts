@@ -1,6 +1,5 @@
 import { parseCommodities } from '@mining-claims/core/features/commodities';
 import { METRES_PER_FOOT } from '@mining-claims/core/text/format-measure';
-import { OPERATIONAL_ARCHIVE_URL } from '../ontario-archive';
 import type { FeatureSource, SourceLocation } from '../source-definition';
 import {
   classifySurficialUnit,
@@ -15,7 +14,11 @@ import {
 import { defineFeatureSource, matchCategory, type FeatureDescriber } from './define-feature-source';
 import { formatInRange, toNumber, toSentenceCase, toTitleCase } from './display-values';
 import { classifyOntarioRock } from './rock-classes';
-import { locateOntarioLayer, OPERATOR_LOCATION } from './service-locations';
+import {
+  locateOntarioArchiveMember,
+  locateOntarioLayer,
+  OPERATOR_LOCATION,
+} from '../service-locations';
 
 const INVENTORY_RECORD_URL =
   'https://www.geologyontario.mines.gov.on.ca/persistent-linking?mineral-inventory=';
@@ -189,11 +192,7 @@ const LAND_SOURCES = [
   defineFeatureSource({
     id: 'on-alienations',
     layerId: 'withdrawn-lands',
-    location: {
-      protocol: 'file',
-      url: OPERATIONAL_ARCHIVE_URL,
-      memberPattern: /Operational_Alienations\.shp$/i,
-    },
+    location: locateOntarioArchiveMember(/Operational_Alienations\.shp$/i),
     idField: 'ALIENATION',
     idPrefix: 'alienation-',
     needsPermission: true,
@@ -203,11 +202,7 @@ const LAND_SOURCES = [
   defineFeatureSource({
     id: 'on-non-mining-dispositions',
     layerId: 'withdrawn-lands',
-    location: {
-      protocol: 'file',
-      url: OPERATIONAL_ARCHIVE_URL,
-      memberPattern: /Non_Mining_Land_Tenure\.shp$/i,
-    },
+    location: locateOntarioArchiveMember(/Non_Mining_Land_Tenure\.shp$/i),
     idField: 'NON_MINING',
     idPrefix: 'disposition-',
     needsPermission: true,

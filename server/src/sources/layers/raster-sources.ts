@@ -1,6 +1,6 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { RasterSource } from '../source-definition';
-import { listLayerIdRange, NOVA_SCOTIA_GEOSCIENCE_URL } from './service-locations';
+import { listLayerIdRange, NOVA_SCOTIA_GEOSCIENCE_URL } from '../service-locations';
 
 const ARCGIS_IMAGE_QUERY = 'bbox={bbox-epsg-3857}&bboxSR=3857&imageSR=3857&size=256,256&f=image';
 

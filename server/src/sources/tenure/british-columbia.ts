@@ -1,5 +1,6 @@
 import type { TenureKind, TenureRight } from '@mining-claims/core/claims/claim';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
+import { locateBritishColumbiaLayer } from '../service-locations';
 import type { SourceRow, TenureRow, TenureSource } from '../source-definition';
 import {
   hasTerminationPassed,
@@ -72,12 +73,9 @@ export const BRITISH_COLUMBIA_TENURE_SOURCES: TenureSource[] = [
   {
     id: 'bc-claims',
     layerId: 'claims',
-    location: {
-      protocol: 'wfs',
-      serviceUrl: 'https://openmaps.gov.bc.ca/geo/pub/wfs',
-      typeName: 'pub:WHSE_MINERAL_TENURE.MTA_ACQUIRED_TENURE_SVW',
+    location: locateBritishColumbiaLayer('WHSE_MINERAL_TENURE.MTA_ACQUIRED_TENURE_SVW', {
       sortBy: ID_FIELD,
-    },
+    }),
     requiredFields: [ID_FIELD, 'TENURE_TYPE_CODE', 'GOOD_TO_DATE'],
     needsPermission: false,
     isConfirmed: true,

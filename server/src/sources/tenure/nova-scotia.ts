@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
-import type { SourceLocation, SourceRow, TenureRow, TenureSource } from '../source-definition';
+import { locateNovaRocLayer } from '../service-locations';
+import type { SourceRow, TenureRow, TenureSource } from '../source-definition';
 import {
   hashGeometry,
   hasTerminationPassed,
@@ -10,7 +11,6 @@ import {
 } from './tenure-fields';
 import { TITLE_HISTORY_LAYER_ID, type TitleHistorySource } from './title-history-source';
 
-const SERVICE_URL = 'https://novarocmaps.novascotia.ca/arcgis/rest/services/NovaRoc/MapServer';
 const ID_FIELD = 'TENURE_NUMBER_ID';
 const STATUS_FIELD = 'MINERAL_TENURE_STATUS_CODE';
 
@@ -23,10 +23,6 @@ const STATUS_LABELS = new Map([
   ['PEND_EXPIRY', 'Expiry pending'],
   ['EXPIRED', 'Expired'],
 ]);
-
-function locateLayer(layerId: number, layerName: string): SourceLocation {
-  return { protocol: 'arcgis', serviceUrl: SERVICE_URL, layerId, layerName };
-}
 
 /** Any other status, known or not, holds its ground. */
 function isTerminated(row: SourceRow, importDate: CalendarDate): boolean {
@@ -84,20 +80,20 @@ export const NOVA_SCOTIA_TENURE_SOURCES: TenureSource[] = [
   {
     ...SHARED_DEFINITION,
     id: 'ns-claims',
-    location: locateLayer(1, 'Exploration Licences'),
+    location: locateNovaRocLayer(1, 'Exploration Licences'),
     parseRow: (row, importDate) =>
       isTerminated(row, importDate) ? null : parseTitle(row, isLeaseRow(row)),
   },
   {
     ...SHARED_DEFINITION,
     id: 'ns-leases',
-    location: locateLayer(7, 'Mineral Leases'),
+    location: locateNovaRocLayer(7, 'Mineral Leases'),
     parseRow: (row, importDate) => (isTerminated(row, importDate) ? null : parseTitle(row, true)),
   },
   {
     ...SHARED_DEFINITION,
     id: 'ns-pending-expiries',
-    location: locateLayer(2, 'Pending Expired Licences'),
+    location: locateNovaRocLayer(2, 'Pending Expired Licences'),
     requiredFields: [],
     isConfirmed: false,
     isAuxiliary: true,
@@ -109,7 +105,7 @@ export const NOVA_SCOTIA_TENURE_SOURCES: TenureSource[] = [
 export const NOVA_SCOTIA_HISTORY_SOURCE: TitleHistorySource = {
   id: 'ns-title-history',
   layerId: TITLE_HISTORY_LAYER_ID,
-  location: locateLayer(20, 'Inactive Licences'),
+  location: locateNovaRocLayer(20, 'Inactive Licences'),
   requiredFields: [ID_FIELD],
   needsPermission: false,
   isConfirmed: false,

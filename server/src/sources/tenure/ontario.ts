@@ -1,7 +1,7 @@
 import type { TenureKind } from '@mining-claims/core/claims/claim';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
-import { OPERATIONAL_ARCHIVE_URL } from '../ontario-archive';
-import type { SourceLocation, SourceRow, TenureSource } from '../source-definition';
+import { locateOntarioArchiveMember } from '../service-locations';
+import type { SourceRow, TenureSource } from '../source-definition';
 import { parseCurrentHolders, parseFormerHolders } from './ontario-holders';
 import {
   readDate,
@@ -25,10 +25,6 @@ export function readClaimNumber(row: SourceRow): string | null {
   return readText(row, ...ID_FIELDS);
 }
 
-function locateMember(memberPattern: RegExp): SourceLocation {
-  return { protocol: 'file', url: OPERATIONAL_ARCHIVE_URL, memberPattern };
-}
-
 /** Forfeiture follows the due date, which extensions move past the anniversary. */
 function readDueDate(row: SourceRow): CalendarDate | null {
   if (!DUE_DATE_FIELDS.some((fieldName) => fieldName in row.attributes))
@@ -42,7 +38,7 @@ function readDueDate(row: SourceRow): CalendarDate | null {
 const claimSource: TenureSource = {
   id: 'on-claims',
   layerId: 'claims',
-  location: locateMember(/Operational_Cell_Claims\.shp$/i),
+  location: locateOntarioArchiveMember(/Operational_Cell_Claims\.shp$/i),
   // The only fields that have the same name in both forms.
   requiredFields: ['ISSUE_DATE', 'HOLDER'],
   needsPermission: true,
@@ -84,7 +80,7 @@ function readLandTenureId(row: SourceRow): string {
 const landTenureSource: TenureSource = {
   id: 'on-patents-leases',
   layerId: 'patents-leases',
-  location: locateMember(/(?<!Non_)Mining_Land_Tenure\.shp$/i),
+  location: locateOntarioArchiveMember(/(?<!Non_)Mining_Land_Tenure\.shp$/i),
   requiredFields: [],
   needsPermission: true,
   isConfirmed: true,
@@ -128,7 +124,7 @@ function readEndReason(row: SourceRow): TitleHistoryRow['endReason'] {
 export const ONTARIO_HISTORY_SOURCE: TitleHistorySource = {
   id: 'on-title-history',
   layerId: TITLE_HISTORY_LAYER_ID,
-  location: locateMember(/Cancelled_Claim_Polygons\.shp$/i),
+  location: locateOntarioArchiveMember(/Cancelled_Claim_Polygons\.shp$/i),
   requiredFields: ['TENURE_NUM', 'STATUS'],
   needsPermission: true,
   isConfirmed: true,

@@ -1,6 +1,8 @@
-import type { SourceLocation } from '../source-definition';
+import type { SourceLocation } from './source-definition';
 
 export const NOVA_SCOTIA_GEOSCIENCE_URL = 'https://fletcher.novascotia.ca/arcgis/rest/services';
+
+const NOVAROC_URL = 'https://novarocmaps.novascotia.ca/arcgis/rest/services/NovaRoc/MapServer';
 
 export function locateArcGisLayer(
   serviceUrl: string,
@@ -15,11 +17,23 @@ export function locateNovaScotiaGeoscience(servicePath: string, layerId: number)
   return locateArcGisLayer(`${NOVA_SCOTIA_GEOSCIENCE_URL}/${servicePath}/MapServer`, layerId);
 }
 
+export function locateNovaRocLayer(layerId: number, layerName?: string): SourceLocation {
+  return locateArcGisLayer(NOVAROC_URL, layerId, layerName);
+}
+
 export function locateNovaScotiaPortal(resourceId: string): SourceLocation {
   return {
     protocol: 'socrata',
     resourceUrl: `https://data.novascotia.ca/resource/${resourceId}.geojson`,
   };
+}
+
+/** Ontario's daily export of its mining lands system: about 200 MB, with one member a layer. */
+const OPERATIONAL_ARCHIVE_URL =
+  'https://www.geologyontario.mines.gov.on.ca/mmd/mines/documents/claimaps/mlas_operational_gis_data.zip';
+
+export function locateOntarioArchiveMember(memberPattern: RegExp): SourceLocation {
+  return { protocol: 'file', url: OPERATIONAL_ARCHIVE_URL, memberPattern };
 }
 
 const ONTARIO_SERVICES_URL = 'https://ws.lioservices.lrc.gov.on.ca/arcgis2/rest/services';
