@@ -1,7 +1,7 @@
 import { addDays } from '@mining-claims/core/time/calendar-date';
 
 /** The titles lie on one row of this many cells. */
-export const CELL_COUNT = 60;
+const CELL_COUNT = 60;
 
 export function listCells({ cellIndex, cellCount }) {
   return Array.from({ length: cellCount }, (_, offset) => cellIndex + offset);
@@ -13,60 +13,63 @@ export function createRegistryModel(random) {
   const droppedTitles = [];
   let nextNumber = 1000;
 
-  function isFree(title) {
+  function isUnheld(title) {
     const heldCells = [...titles.values()].flatMap(listCells);
     return listCells(title).every((cell) => cell < CELL_COUNT && !heldCells.includes(cell));
   }
 
-  function issue(today, ground) {
+  function issueTitle(today, ground) {
     const tenureId = String(nextNumber++);
     const expiresAt = addDays(today, 10 * random.getInteger(1, 12));
     titles.set(tenureId, { ...ground, tenureId, expiresAt, isRenewalPending: false });
   }
 
-  function stake(today) {
+  function stakeGround(today) {
     const ground = {
       cellIndex: random.getInteger(0, CELL_COUNT - 1),
       cellCount: random.getInteger(1, 3),
     };
-    if (isFree(ground)) issue(today, ground);
+    if (isUnheld(ground)) issueTitle(today, ground);
   }
 
-  function update(title, change) {
+  function updateTitle(title, change) {
     titles.set(title.tenureId, { ...title, ...change });
   }
 
-  function drop(title) {
+  function dropTitle(title) {
     titles.delete(title.tenureId);
     droppedTitles.push(title);
   }
 
   function changeTitle(title, today) {
     const isNearDate = title.expiresAt <= addDays(today, 20);
-    if (title.expiresAt < today && random.getBoolean(0.6)) drop(title);
+    if (title.expiresAt < today && random.getBoolean(0.6)) dropTitle(title);
     else if (isNearDate && random.getBoolean(0.04))
-      update(title, { expiresAt: addDays(title.expiresAt, 120), isRenewalPending: false });
+      updateTitle(title, { expiresAt: addDays(title.expiresAt, 120), isRenewalPending: false });
     else if (isNearDate && !title.isRenewalPending && random.getBoolean(0.03))
-      update(title, { expiresAt: addDays(title.expiresAt, 28), isRenewalPending: true });
-    else if (random.getBoolean(0.004)) drop(title);
+      updateTitle(title, { expiresAt: addDays(title.expiresAt, 28), isRenewalPending: true });
+    else if (random.getBoolean(0.004)) dropTitle(title);
     else if (title.cellCount > 1 && random.getBoolean(0.006))
-      update(title, { cellCount: title.cellCount - 1 });
+      updateTitle(title, { cellCount: title.cellCount - 1 });
     else if (random.getBoolean(0.005)) {
       // A regroup: the ground, or all but its last cell, passes to a new number.
       titles.delete(title.tenureId);
-      issue(today, { ...title, cellCount: Math.max(1, title.cellCount - random.getInteger(0, 1)) });
+      issueTitle(today, {
+        ...title,
+        cellCount: Math.max(1, title.cellCount - random.getInteger(0, 1)),
+      });
     }
   }
 
   return {
-    stake,
+    stakeGround,
     listTitles: () => [...titles.values()],
 
-    advance(today) {
+    advanceDay(today) {
       for (const title of [...titles.values()]) changeTitle(title, today);
       const restored = random.getBoolean(0.05) ? droppedTitles.pop() : undefined;
-      if (restored && isFree(restored)) titles.set(restored.tenureId, restored);
-      stake(today);
+      if (restored && isUnheld(restored)) titles.set(restored.tenureId, restored);
+      stakeGround(today);
     },
   };
 }

@@ -1,9 +1,15 @@
 import { FACTOR_IDS, listFactorLayerIds } from '../assessment/factors';
 import type { FeatureRecord } from '../features/feature';
 import type { GeodataStore } from '../geodata/geodata-store';
-import { getBounds, getBoundsCentre } from '../geometry/bounds';
-import type { LatLon } from '../geometry/types';
-import { getCellKeyAt, toCell, toCellKey, type CellKey } from '../grids/staking-grid';
+import { getBounds, getBoundsCentre, mergeBounds } from '../geometry/bounds';
+import type { Bounds, LatLon } from '../geometry/types';
+import {
+  getCellBounds,
+  getCellKeyAt,
+  toCell,
+  toCellKey,
+  type CellKey,
+} from '../grids/staking-grid';
 import { getCellConditions, type CellCondition } from '../ground/cell-conditions';
 import { listMissingGroundLayers } from '../ground/restrictions';
 import { isClearlyInProvince } from '../provinces/province-border';
@@ -17,13 +23,20 @@ const PAGE_SIZE = 20;
 /** Bounds the work of one "open ground only" request when most candidates are restricted. */
 const MAX_BATCH_COUNT = 5;
 
+export interface RankedTarget extends FeatureRecord {
+  /** The `offset` that selects this target first. Only a store that skips targets gives it. */
+  rankOffset?: number;
+}
+
 export interface TargetStore extends GeodataStore {
   /**
    * Selects features of `TARGET_LAYER_ID` by `value` descending and then `id`, that have `commodity`
-   * and lie in `bounds`. With `isOpenGroundOnly` it may skip those whose squares a listed mineral
-   * title overlaps, and `offset` then counts the rest.
+   * and lie in `bounds`, from `offset` on. With `isOpenGroundOnly` it may skip those whose squares a
+   * listed mineral title overlaps.
    */
-  listRankedTargets(request: TargetRequest, limit: number): Promise<FeatureRecord[]>;
+  listRankedTargets(request: TargetRequest, limit: number): Promise<RankedTarget[]>;
+  /** Returns a store that checks the cells in `boundsList` with fewer queries than this one. */
+  createScopedStore?(boundsList: Bounds[]): GeodataStore;
 }
 
 /** Returns the staking cells that the square around `centre` overlaps. */
@@ -59,10 +72,7 @@ function summarizeGround(
   };
 }
 
-async function toTarget(store: GeodataStore, feature: FeatureRecord, now: Date): Promise<Target> {
-  const centre = getBoundsCentre(getBounds(feature.geometry));
-  const cellKeys = listOverlappedCellKeys(store.province, centre);
-  const { cells } = await getCellConditions(store, cellKeys, 'mineral', now);
+function toTarget(feature: FeatureRecord, centre: LatLon, ground: TargetGround): Target {
   const districtCount = feature.attributes[DISTRICT_COUNT_ATTRIBUTE];
   return {
     id: feature.id,
@@ -75,8 +85,35 @@ async function toTarget(store: GeodataStore, feature: FeatureRecord, now: Date):
       return text === undefined ? [] : [{ factorId, text }];
     }),
     districtOccurrenceCount: districtCount === undefined ? null : Number(districtCount),
-    ground: summarizeGround(store.province, centre, cells, now),
+    ground,
   };
+}
+
+/** Checks the ground of all of `features` together. */
+async function checkTargets(
+  store: TargetStore,
+  features: FeatureRecord[],
+  now: Date,
+): Promise<Target[]> {
+  const { province } = store;
+  const { grid } = PROVINCES[province];
+  const squares = features.map((feature) => {
+    const centre = getBoundsCentre(getBounds(feature.geometry));
+    return { feature, centre, cellKeys: listOverlappedCellKeys(province, centre) };
+  });
+  const boundsList = squares.map(({ cellKeys }) =>
+    mergeBounds(cellKeys.map((cellKey) => getCellBounds(grid, cellKey))),
+  );
+  const { cells } = await getCellConditions(
+    store.createScopedStore?.(boundsList) ?? store,
+    [...new Set(squares.flatMap(({ cellKeys }) => cellKeys))],
+    'mineral',
+    now,
+  );
+  return squares.map(({ feature, centre, cellKeys }) => {
+    const squareCells = cells.filter(({ cellKey }) => cellKeys.includes(cellKey));
+    return toTarget(feature, centre, summarizeGround(province, centre, squareCells, now));
+  });
 }
 
 function isUnobstructed({ ground }: Target): boolean {
@@ -91,18 +128,15 @@ export async function listTargets(
 ): Promise<TargetPage> {
   const { province } = store;
   const loadedLayerIds = await store.listLoadedLayerIds();
-  // Every target's check asks for the loaded layers.
-  const checkStore = { ...store, listLoadedLayerIds: async () => loadedLayerIds };
 
   const targets: Target[] = [];
   let offset: number | null = request.offset;
   for (let batchCount = 0; batchCount < MAX_BATCH_COUNT; batchCount++) {
     const features = await store.listRankedTargets({ ...request, offset }, PAGE_SIZE + 1);
-    const batch = await Promise.all(
-      features.slice(0, PAGE_SIZE).map((feature) => toTarget(checkStore, feature, now)),
-    );
+    const batch = await checkTargets(store, features.slice(0, PAGE_SIZE), now);
     targets.push(...(request.isOpenGroundOnly ? batch.filter(isUnobstructed) : batch));
-    offset = features.length > PAGE_SIZE ? offset + PAGE_SIZE : null;
+    const nextFeature: RankedTarget | undefined = features[PAGE_SIZE];
+    offset = nextFeature ? (nextFeature.rankOffset ?? offset + PAGE_SIZE) : null;
     if (offset === null || targets.length >= PAGE_SIZE / 2) break;
   }
 

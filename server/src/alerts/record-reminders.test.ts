@@ -53,7 +53,7 @@ describe('reminders', () => {
     expect(await watcher.listClaimWatches()).toMatchObject([{ remindersSent: [30] }]);
   });
 
-  test('number one, not two, for a watch that starts with 20 days left', async () => {
+  test('are only the nearest one for a watch that starts with 20 days left', async () => {
     const { backend, watcher } = await watchClaim();
 
     await runDailyJobs(backend, '2027-02-23', '2027-02-24');

@@ -1,9 +1,9 @@
-import { PROVINCE_CODES } from '@mining-claims/core/provinces/province-config';
 import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
 import type { Dependencies } from '../dependencies';
 import {
   insertReminderAlerts,
   insertRemovalAlerts,
+  listWatchedProvinces,
   refreshClaimWatches,
 } from './recording/claim-alert-repository';
 import { lockProvince, lockWatchers } from './recording/lock-repository';
@@ -18,7 +18,7 @@ export async function recordReminders({
   clock,
 }: Pick<Dependencies, 'database' | 'clock'>): Promise<void> {
   const now = clock.getNow();
-  for (const province of PROVINCE_CODES)
+  for (const province of await listWatchedProvinces(database))
     await database.transaction().execute(async (transaction) => {
       await lockProvince(transaction, province);
       await lockWatchers(transaction, province);

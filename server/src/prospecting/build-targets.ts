@@ -6,9 +6,9 @@ import { hasTargets, TARGET_LAYER_ID } from '@mining-claims/core/targets/target'
 import { findTargetFeatures } from '@mining-claims/core/targets/target-features';
 import type { Dependencies } from '../dependencies';
 import { commitStagedLayer, getLayerKey } from '../features/commit-staged-layer';
-import { listLayerVersions } from '../features/feature-repository';
 import { stageFeatures } from '../features/feature-staging-repository';
 import { withImportSession } from '../import/import-session';
+import { listLayerVersions } from '../import/layer-versions';
 import { isSourceDue } from '../import/source-refresh';
 import { readSourceFeatures } from './target-repository';
 

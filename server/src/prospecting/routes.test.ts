@@ -138,6 +138,24 @@ describe('"open ground only"', () => {
     expect(await listNames({ isOpenGroundOnly: true })).toEqual(['Near Copper Hill']);
   });
 
+  test('has each open target once over its pages', async () => {
+    const centres = Array.from({ length: 30 }, (_, index) => getTargetCentre(5 * index));
+    const sources = centres.flatMap((centre, index) => buildTargetSources(`Site ${index}`, centre));
+    const { backend, requestTargets } = await startWithTargets({ sources });
+    const heldCentres = centres.filter((_, index) => index % 6 === 0);
+    await insertClaims(
+      backend,
+      heldCentres.map((point, index) => buildClaim({ tenureId: `${index}`, point })),
+    );
+
+    const firstPage = (await requestTargets({ isOpenGroundOnly: true })).json();
+    const offset = firstPage.nextOffset;
+    const lastPage = (await requestTargets({ isOpenGroundOnly: true, offset })).json();
+
+    const names = [...firstPage.targets, ...lastPage.targets].map(({ name }) => name);
+    expect([names.length, new Set(names).size, lastPage.nextOffset]).toEqual([25, 25, null]);
+  });
+
   test('keeps a target whose claim has just lapsed, and says so', async () => {
     const { backend, requestTargets } = await startWithTargets();
     await insertClaims(backend, [

@@ -1,14 +1,15 @@
 import { listFactorLayerIds, type FactorId } from '@mining-claims/core/assessment/factors';
 import type { Geometry } from '@mining-claims/core/geometry/types';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import type { TargetStore } from '@mining-claims/core/targets/list-targets';
+import type { RankedTarget, TargetStore } from '@mining-claims/core/targets/list-targets';
 import type { SourceFeature, SourceFeatures } from '@mining-claims/core/targets/score-squares';
-import { TARGET_LAYER_ID } from '@mining-claims/core/targets/target';
-import { sql, type SqlBool } from 'kysely';
+import { TARGET_LAYER_ID, type TargetRequest } from '@mining-claims/core/targets/target';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { matchBounds } from '../database/geometry-sql';
 import { selectFeatureRecords } from '../features/feature-repository';
 import { createPostgisGeodataStore } from '../features/postgis-geodata-store';
+import { createScopedStore } from './scoped-store';
 
 /** Lines and polygons are read in pieces of this size, so that a long one is not measured whole for each square. */
 const MAX_PIECE_VERTEX_COUNT = 256;
@@ -54,29 +55,47 @@ export async function readSourceFeatures(
   return { occurrences, geochemistry, faults, bedrock, workings };
 }
 
-// `offset 0` keeps the subquery out of a join, so that it runs only for the rows of the page.
-const HAS_NO_TITLE = sql<SqlBool>`not exists (
+// `offset 0` keeps the subquery out of a join, so that it runs only until the page is full.
+const HAS_NO_TITLE = sql`not exists (
   select from claims
-  where ST_Intersects(claims.geometry, ST_Expand(features.geometry, ${sql.lit(INNER_HALF_SIDE_DEGREES)}))
-    and claims.province = features.province and tenure_right = 'mineral' and removed_at is null
+  where ST_Intersects(claims.geometry, ST_Expand(ranked.geometry, ${sql.lit(INNER_HALF_SIDE_DEGREES)}))
+    and claims.province = ranked.province and tenure_right = 'mineral' and removed_at is null
   offset 0
 )`;
+
+function listRankedTargets(
+  database: Database,
+  province: ProvinceCode,
+  { commodity, bounds, isOpenGroundOnly, offset }: TargetRequest,
+  limit: number,
+): Promise<RankedTarget[]> {
+  // The layer ID is a literal, which the partial index's predicate needs. The filter keeps the
+  // order of `ranked`; a second ORDER BY would make PostgreSQL sort every target first.
+  const page = sql<{ targetId: string; rankOffset: number }>`(
+    select id as target_id, rank_offset from (
+      select province, id, geometry,
+        row_number() over (order by value desc, id rows unbounded preceding) - 1 as rank_offset
+      from features
+      where province = ${province} and layer_id = ${sql.lit(TARGET_LAYER_ID)}
+        and ${commodity ? sql`${commodity} = any(commodities)` : sql`true`}
+        and ${bounds ? matchBounds('geometry', bounds) : sql`true`}
+      order by value desc, id offset ${offset}
+    ) as ranked
+    where ${isOpenGroundOnly ? HAS_NO_TITLE : sql`true`}
+    limit ${limit}
+  )`;
+  return selectFeatureRecords(database, province)
+    .innerJoin(page.as('page'), 'page.targetId', 'features.id')
+    .select('page.rankOffset')
+    .where('layerId', '=', TARGET_LAYER_ID)
+    .orderBy('page.rankOffset')
+    .execute();
+}
 
 export function createPostgisTargetStore(database: Database, province: ProvinceCode): TargetStore {
   return {
     ...createPostgisGeodataStore(database, province),
-
-    listRankedTargets({ commodity, bounds, isOpenGroundOnly, offset }, limit) {
-      // A literal, which the partial index's predicate needs.
-      let query = selectFeatureRecords(database, province).where(
-        'layerId',
-        '=',
-        sql.lit(TARGET_LAYER_ID),
-      );
-      if (commodity) query = query.where(sql<SqlBool>`${commodity} = any(commodities)`);
-      if (bounds) query = query.where(matchBounds('features.geometry', bounds));
-      if (isOpenGroundOnly) query = query.where(HAS_NO_TITLE);
-      return query.orderBy('value', 'desc').orderBy('id').offset(offset).limit(limit).execute();
-    },
+    listRankedTargets: (request, limit) => listRankedTargets(database, province, request, limit),
+    createScopedStore: (boundsList) => createScopedStore(database, province, boundsList),
   };
 }

@@ -50,13 +50,13 @@ describe('APNs', () => {
     apns.client = new apns.client.constructor(origin);
     onTestFinished(() => apns.destroy());
     const transport = createApnsTransport(apns, createFakeClock('2027-01-10T00:00:00Z'));
-    return { requests, send: () => transport(TOKEN, MESSAGE) };
+    return { requests, sendPush: () => transport(TOKEN, MESSAGE) };
   }
 
   test('gets an alert with a collapse ID, and the data under the key that Expo reads', async () => {
-    const { requests, send } = await startApns(200);
+    const { requests, sendPush } = await startApns(200);
 
-    expect(await send()).toBe('sent');
+    expect(await sendPush()).toBe('sent');
 
     expect(requests).toMatchObject([
       {
@@ -73,9 +73,9 @@ describe('APNs', () => {
   });
 
   test('gets a provider token signed with the team’s key', async () => {
-    const { requests, send } = await startApns(200);
+    const { requests, sendPush } = await startApns(200);
 
-    await send();
+    await sendPush();
 
     const token = requests[0].headers.authorization.replace('bearer ', '');
     expect(await jwtVerify(token, publicKey)).toMatchObject({
@@ -88,14 +88,14 @@ describe('APNs', () => {
     [410, 'Unregistered'],
     [400, 'BadDeviceToken'],
   ])('%i %s unregisters the token', async (status, reason) => {
-    expect(await (await startApns(status, { reason })).send()).toBe('unregistered');
+    expect(await (await startApns(status, { reason })).sendPush()).toBe('unregistered');
   });
 
   test.each([
     [403, 'InvalidProviderToken'],
     [503, 'ServiceUnavailable'],
   ])('%i %s is left for a retry', async (status, reason) => {
-    await expect((await startApns(status, { reason })).send()).rejects.toThrow(reason);
+    await expect((await startApns(status, { reason })).sendPush()).rejects.toThrow(reason);
   });
 });
 
@@ -105,7 +105,7 @@ describe('FCM', () => {
     const authClient = new OAuth2Client();
     authClient.setCredentials({ access_token: 'access-token' });
     const transport = createFcmTransport(authClient, `${origin}/v1/projects/sample/messages:send`);
-    return { requests, send: () => transport(TOKEN, MESSAGE) };
+    return { requests, sendPush: () => transport(TOKEN, MESSAGE) };
   }
 
   function buildError(code, errorCode) {
@@ -114,9 +114,9 @@ describe('FCM', () => {
   }
 
   test('gets a data message with the keys that Expo displays', async () => {
-    const { requests, send } = await startFcm(200, { name: 'projects/sample/messages/1' });
+    const { requests, sendPush } = await startFcm(200, { name: 'projects/sample/messages/1' });
 
-    expect(await send()).toBe('sent');
+    expect(await sendPush()).toBe('sent');
 
     expect(requests[0].headers.authorization).toBe('Bearer access-token');
     expect(requests[0].body.message).toEqual({
@@ -133,16 +133,16 @@ describe('FCM', () => {
   });
 
   test('UNREGISTERED unregisters the token', async () => {
-    const { send } = await startFcm(404, buildError(404, 'UNREGISTERED'));
+    const { sendPush } = await startFcm(404, buildError(404, 'UNREGISTERED'));
 
-    expect(await send()).toBe('unregistered');
+    expect(await sendPush()).toBe('unregistered');
   });
 
   test.each([
     [503, buildError(503, 'UNAVAILABLE')],
     [404, { error: { code: 404, message: 'The project was not found' } }],
   ])('%i without UNREGISTERED is left for a retry', async (status, replyBody) => {
-    await expect((await startFcm(status, replyBody)).send()).rejects.toThrow(`${status}`);
+    await expect((await startFcm(status, replyBody)).sendPush()).rejects.toThrow(`${status}`);
   });
 });
 

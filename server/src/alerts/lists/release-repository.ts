@@ -13,7 +13,7 @@ const CELL_REACH_DEGREES = 0.005;
 
 type ReleaseRow = Omit<Release, 'areaHectares' | 'cellCount'> & { cellKeys: CellKey[] };
 
-/** Returns a page of the releases from `since` on, the newest first. */
+/** Returns a page of the releases from `since` on, the newest first. Distances are to the nearest cell's centre. */
 export async function listReleases(
   database: Database,
   province: ProvinceCode,
@@ -21,21 +21,31 @@ export async function listReleases(
   query: ClaimListQuery,
 ): Promise<ReleaseRow[]> {
   const { cursor } = query;
+  const formerHolderKey = sql`(
+    select normalize_holder(holder) from claims
+    where claims.province = ${province} and tenure_id = former_tenure_id
+  )`;
   const { rows } = await sql<ReleaseRow>`
-    with page as (
-      select lapsed_at, former_tenure_id as tenure_id, min(cells.tenure_right) as tenure_right,
-        min(holder) as holder, array_agg(distinct cell_key) as cell_keys,
-        ST_Collect(centre) as centres
-      from opened_cells as cells
-      join claims on claims.province = cells.province and claims.tenure_id = former_tenure_id
-      where cells.province = ${province} and lapsed_at >= ${since}
+    with releases as (
+      select distinct lapsed_at, former_tenure_id from opened_cells
+      where province = ${province} and lapsed_at >= ${since}
         and ${cursor ? sql`(lapsed_at, former_tenure_id) < (${cursor.date}, ${cursor.id})` : sql`true`}
-        and ${matchHolder(sql`normalize_holder(holder)`, query)}
-        and ${matchRadiusBounds('claims.geometry', query)}
-        and ${matchDistance('claims.geometry', query)}
-      group by lapsed_at, former_tenure_id
+        and ${matchHolder(formerHolderKey, query)}
+        and ${matchRadiusBounds('centre', query)} and ${matchDistance('centre', query)}
       order by lapsed_at desc, former_tenure_id desc
       limit ${PAGE_SIZE + 1}
+    ),
+    page as (
+      select lapsed_at, tenure_id, holder, cells.*
+      from releases
+      join claims on claims.province = ${province} and claims.tenure_id = former_tenure_id,
+      lateral (
+        select min(tenure_right) as tenure_right, array_agg(distinct cell_key) as cell_keys,
+          ST_Collect(centre) as centres
+        from opened_cells
+        where province = ${province} and lapsed_at = releases.lapsed_at
+          and former_tenure_id = releases.former_tenure_id
+      ) as cells
     )
     select lapsed_at, tenure_id, page.tenure_right, page.holder, page.cell_keys,
       ${selectDistance('centres', query)} as distance_metres,

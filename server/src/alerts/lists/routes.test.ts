@@ -142,3 +142,21 @@ test('the released list has the newest first, and counts the cells staked again'
     { tenureId: '1', lapsedAt: '2027-01-11', cellCount: 2, restakedCellCount: 1 },
   ]);
 });
+
+test.each([
+  ['lat=48.502&lon=-81.328&radiusKm=1', [['1', 4]]],
+  ['holder=other', [['2', 1]]],
+])('the released list, filtered by %s, has whole releases', async (query, expected) => {
+  const { backend, publishClaims, importNight } = await createTenureRegistry('ON');
+  publishClaims([
+    buildTitleRow('ON', '1', { cellCount: 4 }),
+    buildTitleRow('ON', '2', { cellIndex: 10, HOLDER: '(100) Sample Other Ltd.' }),
+  ]);
+  await importNight();
+  publishClaims([]);
+  await importNight();
+
+  const { items } = await (await createWatcher(backend)).get(`/provinces/ON/released?${query}`);
+
+  expect(items.map(({ tenureId, cellCount }) => [tenureId, cellCount])).toEqual(expected);
+});

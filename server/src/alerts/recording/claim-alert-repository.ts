@@ -4,6 +4,16 @@ import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
+export async function listWatchedProvinces(database: Database): Promise<ProvinceCode[]> {
+  const rows = await database
+    .selectFrom('claimWatches')
+    .select('province')
+    .distinct()
+    .orderBy('province')
+    .execute();
+  return rows.map(({ province }) => province);
+}
+
 /**
  * Brings the watches up to date with their claims. A later date resets the reminders, unless the
  * renewal is only applied for. A claim that is listed again can be reported as removed again.
