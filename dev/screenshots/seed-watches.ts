@@ -26,6 +26,8 @@ import type { SceneContext } from './scene';
 const TODAY = INITIAL_INSTANT.slice(0, 10);
 const { grid } = PROVINCES.ON;
 const { centre } = getShowcaseDistrict('ON');
+/** The days until each watched claim is due, at least. */
+const DUE_DAY_COUNTS = [7, 57, 207, 80, 457, 807, 1257];
 const LAPSED_TENURE_ID = '598214';
 
 function listCorners([west, south, east, north]: Bounds): LatLon[] {
@@ -104,8 +106,8 @@ export async function seedWatches(context: SceneContext, claimCount = 3): Promis
     expandBounds(getPointBounds(centre), 30_000),
   );
 
-  for (let index = 0; index < claimCount; index++) {
-    const dueDate = addDays(TODAY, 7 + 50 * index ** 2);
+  for (const dayCount of DUE_DAY_COUNTS.slice(0, claimCount)) {
+    const dueDate = addDays(TODAY, dayCount);
     const [claim] = nearbyClaims
       .filter(({ expiresAt }) => expiresAt !== null && expiresAt >= dueDate)
       .sort((a, b) => String(a.expiresAt).localeCompare(String(b.expiresAt)));

@@ -74,7 +74,7 @@ test('acceptance 7: a lapse in a watched area makes a push, and the ledger lists
   await tapPush(phone, pushes[0]);
 
   expect(pushes.map((push) => push.title)).toEqual(['2 cells lapsed in North Belt']);
-  expect(await screen.findByText('42A11C388, 42A11C387')).toBeOnTheScreen();
+  expect(await screen.findByText('42A11C387, 42A11C388')).toBeOnTheScreen();
   expect(screen.getByText('12 Jan at 10:00')).toBeOnTheScreen();
   expect(phone.map.props.content.sources['lapsed-cells'].data.features).toHaveLength(2);
 });
@@ -204,7 +204,7 @@ test('a watch works with both permissions denied, and says what is off', async (
   await watchClaim(phone);
   await press('Alerts');
 
-  expect(await screen.findByText('Sample Minerals Ltd. · 9 Feb')).toBeOnTheScreen();
+  expect(await screen.findByText('9 Feb · Sample Minerals Ltd.')).toBeOnTheScreen();
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   expect(screen.getByText('Calendar events are off')).toBeOnTheScreen();
 });
@@ -217,7 +217,7 @@ test('the last known watches show after a start without a signal', async () => {
   await press('Alerts');
 
   expect(await screen.findByText(/as this phone last saw them/)).toBeOnTheScreen();
-  expect(screen.getByText('Sample Minerals Ltd. · 9 Feb')).toBeOnTheScreen();
+  expect(screen.getByText('9 Feb · Sample Minerals Ltd.')).toBeOnTheScreen();
 });
 
 describe('an area', () => {

@@ -24,7 +24,7 @@ const SOURCES = [
   ...buildTargetSources('Copper Hill', getTargetCentre(10), ['Copper']),
 ];
 
-async function launch({
+async function launchWithData({
   province = 'ON',
   claims = [],
   features = [],
@@ -52,7 +52,7 @@ async function openTool(name) {
 }
 
 async function openCalculator(options = {}) {
-  const phone = await launch(options);
+  const phone = await launchWithData(options);
   await openTool(/Staking calculator/);
   await screen.findByText(/CAD a (cell|ha)/);
   await phone.map.panTo(TEST_POINTS[options.province ?? 'ON'], 13);
@@ -160,6 +160,7 @@ describe('the staking calculator', () => {
 
     expect(await screen.findByText(/^Not loaded: Claims/)).toBeOnTheScreen();
     expect(screen.queryByText(/No claim or closure/)).toBeNull();
+    expect(phone.map.props.content.sources['selected-cell-marks'].data.features).toEqual([]);
   });
 
   test('after an offline restart it prices from the stored fees, and says that the ground is unchecked', async () => {
@@ -196,7 +197,7 @@ describe('the staking calculator', () => {
   });
 
   test('the selection stops at 100 cells', async () => {
-    const phone = await launch({ features: SOURCES, preparePhone: enlargeFirstTarget });
+    const phone = await launchWithData({ features: SOURCES, preparePhone: enlargeFirstTarget });
     await openTool(/Targets/);
     await press(/Near Gold Ridge/);
 
@@ -211,7 +212,7 @@ describe('the staking calculator', () => {
 
 describe('targets', () => {
   test('acceptance 9: British Columbia shows that they are not available', async () => {
-    await launch({ province: 'BC' });
+    await launchWithData({ province: 'BC' });
 
     await openTool(/Targets/);
 
@@ -219,7 +220,7 @@ describe('targets', () => {
   });
 
   test('the list and the heatmap show together', async () => {
-    const { map } = await launch({ features: SOURCES });
+    const { map } = await launchWithData({ features: SOURCES });
 
     await openTool(/Targets/);
 
@@ -230,7 +231,7 @@ describe('targets', () => {
   });
 
   test('"Open ground only" drops a held target', async () => {
-    await launch({ features: SOURCES, claims: [buildClaim({ point: GOLD_CENTRE })] });
+    await launchWithData({ features: SOURCES, claims: [buildClaim({ point: GOLD_CENTRE })] });
     await openTool(/Targets/);
 
     await press('Open ground only');
@@ -240,7 +241,7 @@ describe('targets', () => {
   });
 
   test('a commodity keeps only its targets', async () => {
-    await launch({ features: SOURCES });
+    await launchWithData({ features: SOURCES });
     await openTool(/Targets/);
 
     await press('Commodity');
@@ -250,7 +251,7 @@ describe('targets', () => {
   });
 
   test('no target is called open while a layer is missing', async () => {
-    await launch({ features: SOURCES, isGroundLoaded: false });
+    await launchWithData({ features: SOURCES, isGroundLoaded: false });
 
     await openTool(/Targets/);
 
@@ -260,7 +261,10 @@ describe('targets', () => {
 
 describe('a claim', () => {
   async function openClaim() {
-    const phone = await launch({ features: SOURCES, claims: [buildClaim({ point: GOLD_CENTRE })] });
+    const phone = await launchWithData({
+      features: SOURCES,
+      claims: [buildClaim({ point: GOLD_CENTRE })],
+    });
     await phone.map.press(GOLD_CENTRE, { claims: [{ id: '612847' }] });
     return phone;
   }

@@ -21,6 +21,8 @@ interface PagedListProps<Item> {
   getKey(item: Item): string;
   renderRow(item: Item): ReactNode;
   emptyState: ReactElement;
+  /** Shown above the first row. */
+  header?: ReactElement;
   /** Shown after the last row. */
   footnote?: string;
 }
@@ -33,6 +35,7 @@ export function PagedList<Item>({
   getKey,
   renderRow,
   emptyState,
+  header,
   footnote,
 }: PagedListProps<Item>): ReactNode {
   const api = useApi();
@@ -96,6 +99,8 @@ export function PagedList<Item>({
       onEndReached={() => {
         if (data && hasNextPage && !isValidating) void setSize(data.length + 1);
       }}
+      ListHeaderComponent={items.length > 0 ? header : null}
+      ListHeaderComponentStyle={{ paddingBottom: SPACING.md }}
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={renderFooter()}
       ListFooterComponentStyle={{ paddingVertical: SPACING.lg }}

@@ -11,13 +11,22 @@ import { useWatches } from './watches/use-watches';
 interface WatchAllButtonProps {
   province: ProvinceCode;
   holderName: string;
+  /** The titles that the holder has now. */
+  titleCount?: number;
 }
 
-/** On the list of a holder's claims. It stays offered, since the holder may have staked more. */
-export function WatchAllButton({ province, holderName }: WatchAllButtonProps): ReactNode {
+/** On the list of a holder's claims. It is offered again when the holder has staked more. */
+export function WatchAllButton({
+  province,
+  holderName,
+  titleCount = Infinity,
+}: WatchAllButtonProps): ReactNode {
   const watchedCount =
     useWatches().data?.claims.filter(
-      (watch) => watch.province === province && watch.holderNames.includes(holderName),
+      (watch) =>
+        watch.province === province &&
+        watch.removedAt === null &&
+        watch.holderNames.includes(holderName),
     ).length ?? 0;
   const { isBusy, startWatching, stopWatching } = useClaimWatchToggle(
     `/claim-watches/${province}?holderName=${encodeURIComponent(holderName)}`,
@@ -25,13 +34,9 @@ export function WatchAllButton({ province, holderName }: WatchAllButtonProps): R
   );
   return (
     <Column gap="sm">
-      <Button
-        icon={Bell}
-        label="Watch all"
-        variant={watchedCount > 0 ? 'secondary' : 'primary'}
-        isBusy={isBusy}
-        onPress={startWatching}
-      />
+      {watchedCount < titleCount && (
+        <Button icon={Bell} label="Watch all" isBusy={isBusy} onPress={startWatching} />
+      )}
       {watchedCount > 0 && (
         <Notice
           tone="primary"

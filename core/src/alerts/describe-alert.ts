@@ -1,5 +1,6 @@
 import { formatReopening, getReopening } from '../ground/reopening';
 import { getProvinceDate, PROVINCES } from '../provinces/provinces';
+import { formatList } from '../text/format-list';
 import { formatArea } from '../text/format-measure';
 import { formatCount, formatNumber } from '../text/format-number';
 import { countDaysBetween, formatDate } from '../time/calendar-date';
@@ -16,15 +17,15 @@ type ContentOf<Kind> = Extract<AlertContent, { kind: Kind }>;
 export function formatIdList(ids: string[], totalCount: number): string {
   const parts =
     totalCount > ids.length ? [...ids, `${formatNumber(totalCount - ids.length)} more`] : ids;
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
+  return formatList(parts);
 }
 
-function nameClaims({ claimCount, tenureIds }: ContentOf<'reminder' | 'removal'>): string {
+function formatClaimSubject({ claimCount, tenureIds }: ContentOf<'reminder' | 'removal'>): string {
   return claimCount === 1 ? `Claim ${tenureIds[0]}` : formatCount(claimCount, 'claim');
 }
 
 /** Returns `Ontario` for one claim, and `Ontario claims 1 and 2` for several. */
-function locateClaims(content: ContentOf<'reminder' | 'removal'>): string {
+function formatProvinceAndClaims(content: ContentOf<'reminder' | 'removal'>): string {
   const { name } = PROVINCES[content.province];
   return content.claimCount === 1
     ? name
@@ -38,8 +39,8 @@ function describeReminder(content: ContentOf<'reminder'>, now: Date): AlertText 
   const predicate =
     daysLeft < 0 ? 'reached the due date' : `${isSingle ? 'expires' : 'expire'} ${when}`;
   return {
-    title: `${nameClaims(content)} ${predicate}`,
-    body: `${locateClaims(content)} · due ${formatDate(content.expiresAt)}.`,
+    title: `${formatClaimSubject(content)} ${predicate}`,
+    body: `${formatProvinceAndClaims(content)} · due ${formatDate(content.expiresAt)}.`,
   };
 }
 
@@ -51,8 +52,8 @@ function describeRemoval(content: ContentOf<'removal'>): AlertText {
     all: `The ground is still held under ${successors}.`,
   }[content.heldShare];
   return {
-    title: `${nameClaims(content)} left the registry early`,
-    body: `${locateClaims(content)} · not listed since ${formatDate(content.removedAt)}. ${ground}`,
+    title: `${formatClaimSubject(content)} left the registry early`,
+    body: `${formatProvinceAndClaims(content)} · not listed since ${formatDate(content.removedAt)}. ${ground}`,
   };
 }
 

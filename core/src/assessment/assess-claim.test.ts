@@ -15,7 +15,7 @@ const ON_CLAIM = TEST_POINTS.ON;
 const NORTH_EDGE = { lat: 48.5041667, lon: -81.328 };
 const ALL_LAYER_IDS = ['occurrences', 'geochemistry', 'faults', 'bedrock', 'mine-workings'];
 
-function assess(features, { claim = buildClaim(), loadedLayerIds = ALL_LAYER_IDS } = {}) {
+function assessFeatures(features, { claim = buildClaim(), loadedLayerIds = ALL_LAYER_IDS } = {}) {
   const store = {
     province: claim.province,
     findClaim: async () => claim,
@@ -26,7 +26,9 @@ function assess(features, { claim = buildClaim(), loadedLayerIds = ALL_LAYER_IDS
 }
 
 async function assessFactor(factorId, features, options) {
-  const factor = (await assess(features, options)).factors.find(({ id }) => id === factorId);
+  const factor = (await assessFeatures(features, options)).factors.find(
+    ({ id }) => id === factorId,
+  );
   return { ...factor, text: describeFactor(factor, 'metric') };
 }
 
@@ -45,7 +47,7 @@ const MIXED_FEATURES = [
 
 describe('the score', () => {
   test('is the sum of the factors', async () => {
-    const { score, factors } = await assess(MIXED_FEATURES);
+    const { score, factors } = await assessFeatures(MIXED_FEATURES);
 
     // (1 + 0.8) / 5 × 30, 0.84 × 25, 1 × 15, 0.6 × 15 and 1 / 3 × 15.
     expect(factors.map(({ points }) => points)).toEqual([11, 21, 15, 9, 5]);
@@ -53,7 +55,9 @@ describe('the score', () => {
   });
 
   test('does not depend on the order of the rows', async () => {
-    expect(await assess([...MIXED_FEATURES].reverse())).toEqual(await assess(MIXED_FEATURES));
+    expect(await assessFeatures([...MIXED_FEATURES].reverse())).toEqual(
+      await assessFeatures(MIXED_FEATURES),
+    );
   });
 
   test('is 100 at most', async () => {
@@ -67,11 +71,11 @@ describe('the score', () => {
       buildRock('ultramafic', -81),
     ];
 
-    expect((await assess([...sites, ...others])).score).toBe(100);
+    expect((await assessFeatures([...sites, ...others])).score).toBe(100);
   });
 
   test('is not called weak when most factors have no data', async () => {
-    const assessment = await assess([], { loadedLayerIds: ['occurrences'] });
+    const assessment = await assessFeatures([], { loadedLayerIds: ['occurrences'] });
 
     expect(summarizeAssessment(assessment).headline).toBe('Too little data');
   });

@@ -1,4 +1,5 @@
 import { formatCompassPoint } from '../geometry/geodesy';
+import { formatList } from '../text/format-list';
 import { formatDistance, type UnitSystem } from '../text/format-measure';
 import { formatCount, formatNumber } from '../text/format-number';
 import type { Assessment, Evidence, Factor, RockShare } from './assessment';
@@ -83,12 +84,6 @@ export function countUnmeasuredPoints({ factors }: Assessment): number {
     .reduce((sum, { id }) => sum + FACTORS[id].maxPoints, 0);
 }
 
-function joinPhrases(phrases: string[]): string {
-  return phrases.length > 1
-    ? `${phrases.slice(0, -1).join(', ')} and ${phrases.slice(-1).join('')}`
-    : phrases.join('');
-}
-
 export function summarizeAssessment(assessment: Assessment): { headline: string; text: string } {
   const band = SCORE_BANDS.find(({ minScore }) => assessment.score >= minScore);
   const measuredPoints = 100 - countUnmeasuredPoints(assessment);
@@ -105,7 +100,7 @@ export function summarizeAssessment(assessment: Assessment): { headline: string;
     headline: band?.headline ?? 'Few signs',
     text:
       strengths.length > 0
-        ? `On or near it: ${joinPhrases(strengths)}.`
+        ? `On or near it: ${formatList(strengths)}.`
         : 'No one factor stands out in the public records.',
   };
 }

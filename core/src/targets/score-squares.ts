@@ -21,7 +21,7 @@ import {
 
 export const MIN_AGREEING_SOURCE_COUNT = 3;
 /** A feature agrees with the squares whose centres are within this distance. */
-const AGREEMENT_RADIUS_METRES = 1000;
+export const AGREEMENT_RADIUS_METRES = 1000;
 const MIN_ANOMALOUS_PERCENTILE = 90;
 
 export type SourceFeature = Pick<

@@ -106,6 +106,9 @@ export const scenes: Scene[] = [
       await press('Back');
       await page.getByText('Sent today').last().scrollIntoViewIfNeeded();
       await capture('alerts-recent');
+      await press('All alerts');
+      await capture('alerts-all');
+      await press('Back');
       await setPermissions(context, 'granted');
       await setOnline(false);
       await press('Expiring');
@@ -137,6 +140,12 @@ export const scenes: Scene[] = [
       await capture('alerts-draw-crossing');
       await moveMap({ lat: lat - 0.005, lon: lon - 0.02 }, 10);
       await capture('alerts-draw');
+      await press('Close');
+      await capture('alerts-draw-closed');
+      await press('Alerts');
+      await press('Draw an area');
+      await capture('alerts-draw-restore');
+      await press('Restore');
       await press('Finish');
       await fill('Name', 'Lightning Creek');
       await capture('alerts-name-area');
@@ -158,6 +167,20 @@ export const scenes: Scene[] = [
       await press('Watch all');
       await page.getByText('of this holder').first().waitFor();
       await capture('alerts-watch-all');
+    },
+  },
+  {
+    name: 'alerts-loading',
+    user: 'pro',
+    async prepare({ page }) {
+      // These requests are never answered.
+      await page.route(/\/(watches|expiring)\b/, () => {});
+    },
+    async run({ press, capture }) {
+      await press('Alerts');
+      await capture('alerts-watched-loading');
+      await press('Expiring');
+      await capture('alerts-expiring-loading');
     },
   },
   {

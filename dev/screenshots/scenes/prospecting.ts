@@ -7,6 +7,8 @@ import {
 } from '@mining-claims/core/grids/staking-grid';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
+import { targetPageSchema } from '@mining-claims/core/targets/target';
+import type { Route } from 'playwright-core';
 import { DISTRICTS } from '../../sample-data/districts';
 import type { Scene, SceneContext } from '../scene';
 
@@ -32,6 +34,19 @@ async function selectCells(
     await context.pressMap(getCellCentre(grid, cellKey));
   }
   await context.page.getByText('Checking for claims').waitFor({ state: 'hidden' });
+}
+
+/** Gives each target a block of 10 by 10 cells to price. */
+async function enlargeTargets(route: Route): Promise<void> {
+  const response = await route.fetch();
+  const targetPage = targetPageSchema.parse(await response.json());
+  for (const { centre, ground } of targetPage.targets) {
+    const { column, row } = toCell(getCellKeyAt(PROVINCES.ON.grid, centre));
+    ground.unheldCellKeys = Array.from({ length: 100 }, (_, index) =>
+      toCellKey({ column: column + (index % 10), row: row + Math.floor(index / 10) }),
+    );
+  }
+  await route.fulfill({ response, json: targetPage });
 }
 
 function getDistrictCentre(province: ProvinceCode): LatLon {
@@ -79,6 +94,39 @@ export const scenes: Scene[] = [
       await press('Any commodity');
       await press('In view');
       await capture('targets-province');
+    },
+  },
+  {
+    name: 'prospecting-loading',
+    user: 'pro',
+    async run(context: SceneContext): Promise<void> {
+      const { page, press, pressMap, capture, setOnline } = context;
+      // These requests are never answered.
+      await page.route(/\/(assessment|targets)$/, () => {});
+      await pressMap(FEATURED_CLAIM);
+      await press('Assess');
+      await capture('assessment-loading');
+      await press('Back');
+      await press('Close');
+      await openTool(context, 'Targets');
+      await capture('targets-loading');
+      await setOnline(false);
+      await press('Open ground only');
+      await capture('targets-offline');
+    },
+  },
+  {
+    name: 'prospecting-hundred-cells',
+    user: 'pro',
+    async prepare({ page }: SceneContext): Promise<void> {
+      await page.route('**/targets', enlargeTargets);
+    },
+    async run(context: SceneContext): Promise<void> {
+      await openTool(context, 'Targets');
+      await context.press(/\b1\. /);
+      await context.press(/^Price/);
+      await context.page.getByText('Checking for claims').waitFor({ state: 'hidden' });
+      await context.capture('calculator-hundred-cells');
     },
   },
   {

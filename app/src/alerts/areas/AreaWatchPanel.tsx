@@ -150,14 +150,14 @@ export function AreaWatchPanel({ params }: { params: { areaWatchId: string } }):
               { value: formatLargeArea(area.areaHectares, units), label: 'watched' },
               {
                 value: formatNumber(area.dueClaimCount),
-                label: `due in ${EXPIRING_SOON_DAYS} days`,
+                label: `${area.dueClaimCount === 1 ? 'claim' : 'claims'} due in ${EXPIRING_SOON_DAYS} days`,
               },
             ]}
           />
-          <AreaActions area={area} />
           <ProLock feature="open-ground">
             <AreaLedger areaWatchId={area.id} />
           </ProLock>
+          <AreaActions area={area} />
         </>
       ) : (
         <StateView

@@ -14,6 +14,7 @@ import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { tenureRightFilterAtom } from '../../layers/layer-settings';
 import { ClosedDraftNotice } from '../../map/ClosedDraftNotice';
 import { Crosshair } from '../../map/Crosshair';
 import { useMapPanels } from '../../map/map-panels';
@@ -35,11 +36,11 @@ import { AreaNameSheet } from './AreaNameSheet';
 /** Given when a drawing is restored. */
 export type NewAreaWatchParams = { points: LatLon[] } | undefined;
 
-const MINERAL_ONLY: TenureRight[] = ['mineral'];
-const RIGHT_OPTIONS: { value: TenureRight[]; label: string }[] = [
-  { value: MINERAL_ONLY, label: 'Mineral' },
-  { value: ['placer'], label: 'Placer' },
-  { value: ['mineral', 'placer'], label: 'Both' },
+/** Null is every right of the province. */
+const RIGHT_OPTIONS: { value: TenureRight | null; label: string }[] = [
+  { value: 'mineral', label: 'Mineral' },
+  { value: 'placer', label: 'Placer' },
+  { value: null, label: 'Both' },
 ];
 
 function ShapeNotice({ problem }: { problem: AreaProblem | null }): ReactNode {
@@ -76,7 +77,10 @@ function SaveAreaSheet({ points, onSaved, onClose }: SaveAreaSheetProps): ReactN
   const { sendChange, announceWatch } = useWatchActions();
   // One ID for every attempt, so that a retry after a lost response makes no second area.
   const [id] = useState(() => system.createUuid());
-  const [tenureRights, setTenureRights] = useState(MINERAL_ONLY);
+  // It starts as the map's filter, so that the area watches the claims that the user drew around.
+  const [chosenRight, setChosenRight] = useState(useAtomValue(tenureRightFilterAtom));
+  const hasSeveralRights = province.tenureRights.length > 1;
+  const tenureRights = hasSeveralRights && chosenRight ? [chosenRight] : [...province.tenureRights];
 
   async function saveArea(name: string): Promise<void> {
     const body: NewAreaWatch = { province: province.code, name, tenureRights, points };
@@ -93,14 +97,14 @@ function SaveAreaSheet({ points, onSaved, onClose }: SaveAreaSheetProps): ReactN
       onSubmit={saveArea}
       onClose={onClose}
     >
-      {province.tenureRights.length > 1 && (
+      {hasSeveralRights && (
         <Column gap="sm">
           <SectionTitle>Ground to watch</SectionTitle>
           <SegmentedControl
             label="Ground to watch"
             options={RIGHT_OPTIONS}
-            value={tenureRights}
-            onChange={setTenureRights}
+            value={chosenRight}
+            onChange={setChosenRight}
           />
         </Column>
       )}

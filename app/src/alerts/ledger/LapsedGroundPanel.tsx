@@ -121,7 +121,7 @@ function CopyCellsButton({ ground }: GroundProps): ReactNode {
   const cellIds = new Set(ground.lapses.flatMap(({ cells }) => cells.map((cell) => cell.cellId)));
 
   async function copyCellIds(): Promise<void> {
-    await system.copyText([...cellIds].join(', '));
+    await system.copyText([...cellIds].sort().join(', '));
     showToast({ message: `Copied ${formatCount(cellIds.size, 'cell ID')}.` });
   }
 

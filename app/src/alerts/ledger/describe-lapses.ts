@@ -50,7 +50,7 @@ export function groupCells(cells: CellCondition[]): CellGroup[] {
     group.cellIds.push(cell.cellId);
     groups.set(description, group);
   }
-  return [...groups.values()];
+  return [...groups.values()].map((group) => ({ ...group, cellIds: group.cellIds.sort() }));
 }
 
 /** Returns a short label for the most severe condition of the cells, or null. */

@@ -41,7 +41,7 @@ function GroupClaimList({ group: { claims, claimCount } }: { group: GroupClaims 
           <ListRow
             leading={<DaysWell claim={item} today={today} />}
             title={item.tenureId}
-            subtitle={joinParts(item.holder, describeClaimDate(item, today))}
+            subtitle={joinParts(describeClaimDate(item, today), item.holder)}
             onPress={() => pushPanel('Claim', { tenureId: item.tenureId })}
           />
         </ListItemFrame>

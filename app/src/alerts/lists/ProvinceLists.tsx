@@ -83,6 +83,11 @@ function ProvinceList({ name, filters, onClearFilters }: ProvinceListProps): Rea
   ) : (
     <PagedList
       {...listProps}
+      header={
+        name === 'overdue' ? (
+          <Notice message="The registry still lists these claims, so their ground is not open." />
+        ) : undefined
+      }
       pageSchema={claimGroupPageSchema}
       getKey={(group) => `${group.expiresAt}/${group.tenureId}`}
       renderRow={(group) => <ClaimGroupRow group={group} today={today} />}
@@ -108,6 +113,14 @@ export function ProvinceLists({ segment }: { segment: 'expiring' | 'released' })
   return (
     <>
       <ChipRow>
+        {segment === 'released' && (
+          <Chip
+            icon={CalendarX}
+            label="Past its date"
+            isSelected={isOverdue}
+            onPress={() => setIsOverdue(!isOverdue)}
+          />
+        )}
         <Chip
           icon={Navigation}
           label={distance ? `Within ${formatRadius(distance.radiusKm, units)}` : 'Distance'}
@@ -122,18 +135,7 @@ export function ProvinceLists({ segment }: { segment: 'expiring' | 'released' })
             onPress={() => setOpenSheet('holder')}
           />
         )}
-        {segment === 'released' && (
-          <Chip
-            icon={CalendarX}
-            label="Past its date"
-            isSelected={isOverdue}
-            onPress={() => setIsOverdue(!isOverdue)}
-          />
-        )}
       </ChipRow>
-      {listName === 'overdue' && (
-        <Notice message="The registry still lists these claims, so their ground is not open." />
-      )}
       <ProvinceList
         name={listName}
         filters={filters}

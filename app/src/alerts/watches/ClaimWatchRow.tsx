@@ -27,12 +27,12 @@ export function ClaimWatchRow({ watch, isCalendarSynced }: ClaimWatchRowProps): 
       leading={<DaysWell claim={watch} today={today} />}
       title={tenureId}
       subtitle={joinParts(
-        isInOtherProvince && PROVINCES[province].name,
-        watch.holder,
         describeClaimDate(watch, today),
         removedAt === null &&
           watch.registryStatus === RENEWAL_PENDING_STATUS &&
           RENEWAL_PENDING_STATUS,
+        isInOtherProvince && PROVINCES[province].name,
+        watch.holder,
       )}
       trailing={
         hasEvent ? (

@@ -77,7 +77,7 @@ export function WatchNotices({ watches, isStale }: WatchNoticesProps): ReactNode
           icon={CalendarOff}
           tone="neutral"
           title="Calendar events are off"
-          message="Their alarms ring even without a signal."
+          message="Turn them on for alarms that ring without a signal."
           action={createPermissionAction('calendar')}
         />
       )}

@@ -19,7 +19,7 @@ import { Section } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { FACTOR_ICONS } from '../factor-icons';
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -34,7 +34,9 @@ function EvidenceRow({ evidence }: { evidence: Evidence }): ReactNode {
     <ListRow
       leading={<LayerSymbol layer={layer} category={category} />}
       title={getFeatureTitle(layer, evidence)}
-      subtitle={[capitalize(describeLocation(evidence, units)), detail].filter(Boolean).join(' · ')}
+      subtitle={[capitalizeText(describeLocation(evidence, units)), detail]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => pushPanel('Feature', { layerId, featureId: id, tapPoint: position })}
     />
   );
@@ -73,7 +75,7 @@ export function EvidenceSection({ factor, maxRowCount }: EvidenceSectionProps): 
           key={rock.category}
           leading={bedrockLayer && <LayerSymbol layer={bedrockLayer} category={rock.category} />}
           title={rock.label}
-          subtitle={capitalize(describeRockShare(rock))}
+          subtitle={capitalizeText(describeRockShare(rock))}
         />
       ))}
     </Section>

@@ -30,9 +30,14 @@ export function FactorRow({ factor, onPress }: { factor: Factor; onPress(): void
         <Row gap="sm" justify="space-between" isWrapping>
           <Text weight="semibold">{name}</Text>
           {hasData ? (
-            <Text color="textSecondary" isTabular>
-              <Text weight="bold">{factor.points}</Text> / {maxPoints}
-            </Text>
+            <Row gap="xs">
+              <Text weight="bold" isTabular>
+                {factor.points}
+              </Text>
+              <Text color="textSecondary" isTabular>
+                / {maxPoints}
+              </Text>
+            </Row>
           ) : (
             <Text color="textSecondary">No data</Text>
           )}

@@ -10,7 +10,6 @@ import { useAtomValue } from 'jotai';
 import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useIsPro } from '../../account/entitlement';
 import { ProLock } from '../../account/ProLock';
 import { TENURE_RIGHT_NAMES } from '../../claims/describe-claim';
@@ -43,9 +42,6 @@ export interface CalculatorParams {
   /** True when `cellKeys` is the user's own selection, restored after the tool was closed. */
   isRestored?: boolean;
 }
-
-/** Below this window height, at the user's text size, the footnote scrolls to leave room for the warnings. */
-const COMPACT_HEIGHT = 760;
 
 function describeRate({ fee, cellCount, feeTableQuery }: StakingQuote): string {
   if (!fee) return 'fee';
@@ -99,7 +95,7 @@ function FeeFootnote({ fee }: Pick<StakingQuote, 'fee'>): ReactNode {
     <Footnote>
       An estimate, not legal advice. Confirm in {registry.name}.
       {fee &&
-        `\n${fee.isConfirmed ? 'Fees' : 'Unconfirmed fees'} as of ${formatDate(fee.updatedOn)}.`}
+        ` ${fee.isConfirmed ? 'Fees' : 'Unconfirmed fees'} as of ${formatDate(fee.updatedOn)}.`}
     </Footnote>
   );
 }
@@ -133,8 +129,6 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
     isUserSelection && quote.cellCount > 0 ? draft : null,
   );
 
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < COMPACT_HEIGHT;
   const { fee, feeTableQuery, cellCount } = quote;
   const { isDiscretionary } = PROSPECTING_RULES[province];
   const selectionTitle = isDiscretionary ? 'Tap cells to apply for' : 'Tap cells to select them';
@@ -144,34 +138,33 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
 
   async function copyDescription(): Promise<void> {
     await system.copyText(getDescription());
-    showToast(
-      check.warnings.length > 0
-        ? {
-            message: `Copied, with ${formatCount(check.warnings.length, 'warning')}.`,
-            action: { label: 'Review', onPress: openDetails },
-          }
-        : { message: `Copied. Check the corners in ${registry.name}.` },
-    );
+    if (check.warnings.length > 0)
+      showToast({
+        message: `Copied, with ${formatCount(check.warnings.length, 'warning')}.`,
+        action: { label: 'Review', onPress: openDetails },
+      });
+    else if (check.status !== 'checked' || check.missingLayerNames.length > 0)
+      showToast({
+        message: `Copied, but this ground is not checked. Confirm in ${registry.name}.`,
+      });
+    else showToast({ message: `Copied. Check the corners in ${registry.name}.` });
   }
 
   return (
     <>
       <MapToolBar
         title={selection.isGridHidden ? 'Tap the map to zoom in to the cells' : selectionTitle}
-        onUndo={selection.undo}
+        onUndo={selection.undoChange}
         canUndo={selection.canUndo}
       />
       <MapToolSheet
         footer={
-          <>
-            <Button
-              icon={Copy}
-              label="Copy tract description"
-              isDisabled={cellCount === 0}
-              onPress={() => void copyDescription()}
-            />
-            {!isCompact && <FeeFootnote fee={fee} />}
-          </>
+          <Button
+            icon={Copy}
+            label="Copy tract description"
+            isDisabled={cellCount === 0}
+            onPress={() => void copyDescription()}
+          />
         }
       >
         {tenureRights.length > 1 && (
@@ -203,7 +196,7 @@ function Calculator({ params }: { params: CalculatorParams }): ReactNode {
         <Section>
           <SummaryRow quote={quote} onPress={openDetails} />
         </Section>
-        {isCompact && <FeeFootnote fee={fee} />}
+        <FeeFootnote fee={fee} />
       </MapToolSheet>
       {areDetailsOpen && (
         <StakingDetailsSheet

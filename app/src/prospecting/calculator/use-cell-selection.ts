@@ -26,7 +26,7 @@ export interface CellSelection {
   /** While it is true, a tap zooms in and selects nothing. */
   isGridHidden: boolean;
   canUndo: boolean;
-  undo(): void;
+  undoChange(): void;
   deselectCells(cellKeys: CellKey[]): void;
 }
 
@@ -93,7 +93,7 @@ export function useCellSelection(initialCellKeys: CellKey[] = []): CellSelection
     omittedCellCount: history.length === 0 ? preselectedKeys.length - firstKeys.length : 0,
     isGridHidden,
     canUndo: history.length > 0,
-    undo: () => setHistory((selections) => selections.slice(0, -1)),
+    undoChange: () => setHistory((selections) => selections.slice(0, -1)),
     deselectCells: (removedKeys) =>
       changeSelection((keys) => keys.filter((key) => !removedKeys.includes(key))),
   };

@@ -40,7 +40,7 @@ function createMarkGeometry(grid: StakingGrid, cellKey: CellKey, mark: Mark): Mu
 function buildSelectionOverlay(
   grid: StakingGrid,
   cellKeys: CellKey[],
-  { warnings, checkedCellKeys }: GroundCheck,
+  { warnings, checkedCellKeys, missingLayerNames }: GroundCheck,
   colors: Colors,
 ): MapOverlay {
   const warnedKeys = new Set(warnings.flatMap((warning) => warning.cellKeys));
@@ -49,7 +49,9 @@ function buildSelectionOverlay(
     properties: { color: warnedKeys.has(cellKey) ? colors.warning : colors.primary },
     geometry: getCellPolygon(grid, cellKey),
   }));
-  const marks = checkedCellKeys.map((cellKey): Feature => ({
+  // A check mark reads as open ground, which is unknown while a layer is missing.
+  const markedKeys = missingLayerNames.length > 0 ? [...warnedKeys] : checkedCellKeys;
+  const marks = markedKeys.map((cellKey): Feature => ({
     type: 'Feature',
     properties: {},
     geometry: createMarkGeometry(

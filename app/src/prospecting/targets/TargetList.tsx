@@ -47,8 +47,12 @@ function EmptyTargets({ page }: { page: TargetPage }): ReactNode {
       <StateView
         icon={TargetIcon}
         tone="neutral"
-        title="No targets in view"
-        message="Move the map, or look farther."
+        title={
+          filter.commodity
+            ? `No ${filter.commodity.toLowerCase()} targets in view`
+            : 'No targets in view'
+        }
+        message="Move the map, or change a filter."
         action={{
           label: 'Search the whole province',
           onPress: () => setFilter({ ...filter, isInViewOnly: false }),

@@ -1,10 +1,10 @@
 import { formatRoundDistance } from '@mining-claims/core/assessment/describe-assessment';
-import { FACTORS } from '@mining-claims/core/assessment/factors';
 import { formatCoordinate } from '@mining-claims/core/coordinates/format-coordinate';
 import {
   DISTRICT_RADIUS_METRES,
   MAX_DISTRICT_POINTS,
 } from '@mining-claims/core/targets/gold-district';
+import { AGREEMENT_RADIUS_METRES } from '@mining-claims/core/targets/score-squares';
 import type { Target } from '@mining-claims/core/targets/target';
 import { getSquareBounds, getSquarePolygon } from '@mining-claims/core/targets/target-grid';
 import { formatCount } from '@mining-claims/core/text/format-number';
@@ -56,7 +56,7 @@ function DistrictSection({ occurrenceCount }: { occurrenceCount: number }): Reac
   return (
     <Section
       title="The district"
-      footer={`Gold clusters, so known gold in the district earns up to ${MAX_DISTRICT_POINTS} of the 100 points. The rest is from the evidence at the target.`}
+      footer={`Gold deposits cluster, so known gold nearby earns up to ${MAX_DISTRICT_POINTS} of the 100 points. The rest is from the evidence at the target.`}
     >
       <ListRow icon={Radar} title={`${subject} within ${radius}`} />
     </Section>
@@ -74,6 +74,7 @@ function TargetDetails({ target, isFullyChecked, stepButtons }: TargetDetailsPro
   const { pushPanel } = useMapPanels();
   const { showBounds } = useMapCamera();
   const coordinateFormat = useAtomValue(coordinateFormatAtom);
+  const agreementRadius = formatRoundDistance(AGREEMENT_RADIUS_METRES, useAtomValue(unitsAtom));
   const { name, centre, score, reasons, commodities, districtOccurrenceCount, ground } = target;
   const square = useMemo(() => getSquarePolygon(centre), [centre]);
   const courseText = useCourseText(square);
@@ -107,19 +108,6 @@ function TargetDetails({ target, isFullyChecked, stepButtons }: TargetDetailsPro
         }
         onPress={() => pushPanel('Calculator', { cellKeys })}
       />
-      <Section title={`${reasons.length} kinds of evidence agree`}>
-        {reasons.map(({ factorId, text }) => (
-          <ListRow
-            key={factorId}
-            icon={FACTOR_ICONS[factorId]}
-            title={text}
-            subtitle={FACTORS[factorId].name}
-          />
-        ))}
-      </Section>
-      {districtOccurrenceCount !== null && (
-        <DistrictSection occurrenceCount={districtOccurrenceCount} />
-      )}
       <Row gap="sm" align="stretch">
         <SaveActions subject={{ province, label: name, point: centre, record: null }} />
         <ShareAction
@@ -128,6 +116,23 @@ function TargetDetails({ target, isFullyChecked, stepButtons }: TargetDetailsPro
           url={null}
         />
       </Row>
+      <Section title={`${reasons.length} kinds of evidence agree`}>
+        {reasons.map(({ factorId, text }) => (
+          <ListRow
+            key={factorId}
+            icon={FACTOR_ICONS[factorId]}
+            title={text}
+            subtitle={
+              factorId === 'bedrock'
+                ? 'Under the centre'
+                : `Within ${agreementRadius} of the centre`
+            }
+          />
+        ))}
+      </Section>
+      {districtOccurrenceCount !== null && (
+        <DistrictSection occurrenceCount={districtOccurrenceCount} />
+      )}
       <Section>
         {commodities.length > 0 && <ValueRow label="Commodities" value={commodities.join(', ')} />}
         <ValueRow label="Centre" value={formatCoordinate(centre, coordinateFormat)} />

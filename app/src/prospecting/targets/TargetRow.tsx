@@ -23,10 +23,12 @@ export function TargetRow({ target, rank, isFullyChecked, onPress }: TargetRowPr
     <ListRow
       leading={<ScoreRing score={target.score} isCompact />}
       title={`${rank}. ${target.name}`}
-      subtitle={target.reasons.map(({ text }) => text).join(' · ')}
       onPress={onPress}
     >
-      <Row isWrapping style={{ marginTop: SPACING.xs, columnGap: SPACING.sm, rowGap: SPACING.xs }}>
+      <Row
+        isWrapping
+        style={{ marginVertical: SPACING.xs, columnGap: SPACING.sm, rowGap: SPACING.xs }}
+      >
         <Badge {...describeTargetGround(target.ground, isFullyChecked)} />
         {courseText && (
           <Text variant="caption" color="textSecondary">
@@ -34,6 +36,9 @@ export function TargetRow({ target, rank, isFullyChecked, onPress }: TargetRowPr
           </Text>
         )}
       </Row>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {target.reasons.map(({ text }) => text).join(' · ')}
+      </Text>
     </ListRow>
   );
 }
