@@ -19,6 +19,12 @@ test('adds the legend class to the subtitle when the layer has several', () => {
   );
 });
 
+test('does not repeat a kind that the legend class names', () => {
+  expect(getFeatureSubtitle(findLayer('ON', 'mines'), { category: 'producer' })).toBe(
+    'Producing mine',
+  );
+});
+
 test('lists commodities, then the present fields in catalog order with their units', () => {
   const feature = { commodities: ['Gold', 'Zinc'], attributes: { DIP: '-45', LENGTH: '76.5' } };
 

@@ -20,9 +20,10 @@ export function getFeatureSubtitle(
   feature: Pick<FeatureRecord, 'category'>,
 ): string {
   const legendClass = findLegendClass(layer, feature.category);
-  return legendClass && listLegendClasses(layer).length > 1
-    ? `${layer.featureLabel} · ${legendClass.label}`
-    : layer.featureLabel;
+  if (!legendClass || listLegendClasses(layer).length === 1) return layer.featureLabel;
+  const { label } = legendClass;
+  const namesKind = label.toLowerCase().includes(layer.featureLabel.toLowerCase());
+  return namesKind ? label : `${layer.featureLabel} · ${label}`;
 }
 
 /** The commodities, then each of the layer's fields that the feature has, with its unit. */

@@ -1,4 +1,5 @@
 import { bbox } from '@turf/bbox';
+import type { Polygon } from 'geojson';
 import type { Bounds, Geometry, LatLon } from './types';
 
 /** The shortest degree of latitude, so that a distance converted with it is never too small. */
@@ -14,6 +15,18 @@ export function getPointBounds({ lat, lon }: LatLon): Bounds {
 
 export function getBoundsCentre([west, south, east, north]: Bounds): LatLon {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+/** The ring runs counter-clockwise from the south-west corner. */
+export function toBoundsPolygon([west, south, east, north]: Bounds): Polygon {
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: 'Polygon', coordinates: [ring] };
 }
 
 /** `boundsList` must not be empty. */

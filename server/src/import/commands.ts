@@ -1,3 +1,4 @@
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import type { AreaGeometry } from '@mining-claims/core/geometry/types';
 import {
   PROVINCE_CODES,
@@ -47,14 +48,7 @@ function parseRectangle(text: string): AreaGeometry {
     throw new InvalidArgumentError(
       'It must be WEST,SOUTH,EAST,NORTH in decimal degrees, such as -81.34,48.5,-81.32,48.51.',
     );
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring] };
+  return toBoundsPolygon([west, south, east, north]);
 }
 
 /** An empty value, as from an unset shell variable, must not select the live services. */
