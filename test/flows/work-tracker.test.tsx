@@ -15,6 +15,7 @@ import { buildClaim } from '../support/records';
 
 const { buildWorkEntry, insertSavedItems } = loadNodeModule('test/support/saved-items.ts');
 const { listWorkEntries } = loadNodeModule('server/src/saved-items/work-entries.ts');
+const { listItemsOfKind } = loadNodeModule('server/src/saved-items/saved-item-repository.ts');
 
 /** One Ontario cell in its eighth year: $400 is due by 11 March, and work counts from 12 March 2026. */
 const CLAIM = { issuedAt: '2019-03-11', expiresAt: '2027-03-11' };
@@ -47,7 +48,12 @@ async function setUpPhone(entryFields = [{}], user = 'pro') {
     userId,
     entryFields.map((fields) => buildWorkEntry(fields)),
   );
-  return { backend, phone, readServerEntries: () => listWorkEntries(backend.database, userId) };
+  return {
+    backend,
+    phone,
+    readServerEntries: () => listWorkEntries(backend.database, userId),
+    readServerItems: (kind) => listItemsOfKind(backend.database, userId, kind),
+  };
 }
 
 async function addEntry(cost) {
@@ -63,7 +69,7 @@ async function openCostSummary() {
 }
 
 describe('the list of claims', () => {
-  it('adds a claim by its number, and shows the work that it needs', async () => {
+  test('adds a claim by its number, and shows the work that it needs', async () => {
     const { phone } = await setUpPhone([]);
     await openTracker(phone);
     await press('Add a claim');
@@ -73,7 +79,7 @@ describe('the list of claims', () => {
     expect(screen.getByText('$400 to go')).toBeOnTheScreen();
   });
 
-  it('adds a number that the data lacks only when the user confirms it', async () => {
+  test('adds a number that the data lacks only when the user confirms it', async () => {
     const { phone } = await setUpPhone([]);
     await openTracker(phone);
     await press('Add a claim');
@@ -83,7 +89,18 @@ describe('the list of claims', () => {
     expect(await screen.findByText(/its due date is unknown/)).toBeOnTheScreen();
   });
 
-  it('is locked for a free user without entries', async () => {
+  test('removes a claim that has no entry', async () => {
+    const { phone } = await setUpPhone([]);
+    await openTracker(phone);
+    await press('Add a claim');
+    await fill('Claim number', '612847');
+    await press('Add claim');
+    await screen.findByText(/Estimate: 1 cell/);
+    await press('Remove from the work tracker');
+    expect(await screen.findByText('Keep your claims in good standing')).toBeOnTheScreen();
+  });
+
+  test('is locked for a free user without entries', async () => {
     const { phone } = await setUpPhone([], 'free');
     await openTracker(phone);
     expect(await screen.findByRole('button', { name: 'See Pro' })).toBeOnTheScreen();
@@ -92,7 +109,7 @@ describe('the list of claims', () => {
 });
 
 describe('the entry editor', () => {
-  it('saves every field offline, and syncs it later', async () => {
+  test('saves every field offline, and syncs it later', async () => {
     const { phone, readServerEntries } = await setUpPhone();
     await openRecord(phone);
     await phone.setOnline(false);
@@ -120,7 +137,7 @@ describe('the entry editor', () => {
     });
   });
 
-  it('names the cause of an ambiguous amount', async () => {
+  test('names the cause of an ambiguous amount', async () => {
     await openRecord((await setUpPhone()).phone);
     await press('Add entry');
     await fill('Cost', '1.234');
@@ -128,7 +145,7 @@ describe('the entry editor', () => {
     expect(await screen.findByText(/The point has three digits after it/)).toBeOnTheScreen();
   });
 
-  it('keeps typed text and the receipt when the app is killed', async () => {
+  test('keeps typed text and the receipt when the app is killed', async () => {
     const { phone } = await setUpPhone();
     await openRecord(phone);
     await press('Add entry');
@@ -141,7 +158,7 @@ describe('the entry editor', () => {
     expect(await phone.services.fileStorage.listFiles('photos')).toHaveLength(1);
   });
 
-  it('restores a deleted entry with Undo', async () => {
+  test('restores a deleted entry with Undo', async () => {
     await openRecord((await setUpPhone()).phone);
     await press(/Grass roots prospecting/);
     await press('Delete entry');
@@ -152,23 +169,26 @@ describe('the entry editor', () => {
 });
 
 describe('progress', () => {
-  it('leaves out the work of an earlier period', async () => {
+  test('leaves out the work of an earlier period', async () => {
     await openRecord((await setUpPhone([{ date: '2026-03-12' }, { date: '2026-03-11' }])).phone);
     expect(await screen.findByText('$150 to go')).toBeOnTheScreen();
     expect(screen.getByText('2026 · earlier work, not counted')).toBeOnTheScreen();
   });
 
-  it('keeps the user’s amount after a restart', async () => {
-    const { phone } = await setUpPhone();
+  test('shows the user’s amount on their next phone', async () => {
+    const { backend, phone, readServerItems } = await setUpPhone();
     await openRecord(phone);
     await press('Adjust');
     await fill('Amount required', '$1,000');
     await press('Save');
-    await restartAtRecord(phone);
+    await waitFor(async () =>
+      expect(await readServerItems('tracked-claim')).toMatchObject([{ requiredCents: 100_000 }]),
+    );
+    await restartAtRecord(await createPhone(backend, { user: phone.session }));
     expect(await screen.findByText('$750 to go')).toBeOnTheScreen();
   });
 
-  it('asks for a review, and claims no progress, when the due date moves', async () => {
+  test('asks for a review, and claims no progress, when the due date moves', async () => {
     const { backend, phone } = await setUpPhone([{ costCents: 40_000 }]);
     await openRecord(phone);
     await screen.findByText('Enough logged to file');
@@ -180,13 +200,13 @@ describe('progress', () => {
 });
 
 describe('without a verified Pro', () => {
-  it('shows the entries after Pro has lapsed', async () => {
+  test('shows the entries after Pro has lapsed', async () => {
     await openRecord((await setUpPhone([{ description: 'Panned the creek' }], 'free')).phone);
     expect(screen.getByText('Pro has ended')).toBeOnTheScreen();
     expect(screen.getByText('Panned the creek')).toBeOnTheScreen();
   });
 
-  it('saves an entry and shows progress after ten days offline', async () => {
+  test('saves an entry and shows progress after ten days offline', async () => {
     const { backend, phone } = await setUpPhone();
     await openRecord(phone);
     await screen.findByText('$150 to go');
@@ -199,7 +219,7 @@ describe('without a verified Pro', () => {
 });
 
 describe('a worksheet', () => {
-  it('is shared as a PDF that has the entry just saved', async () => {
+  test('is shared as a PDF that has the entry just saved', async () => {
     const { phone } = await setUpPhone([{ photoIds: [randomUUID()] }]);
     await openRecord(phone);
     await addEntry('100.25');
@@ -216,7 +236,7 @@ describe('a worksheet', () => {
     expect(text).toMatch(/Sample Minerals Ltd\. .* Grand total 8 \$350\.25/);
   });
 
-  it('is not made while an entry cannot sync', async () => {
+  test('is not made while an entry cannot sync', async () => {
     const { phone } = await setUpPhone();
     const { fetch } = phone.services;
     phone.services.fetch = (url, init) =>
@@ -232,7 +252,7 @@ describe('a worksheet', () => {
     expect(phone.services.system.shareFile).not.toHaveBeenCalled();
   });
 
-  it('remembers the holder after a restart', async () => {
+  test('remembers the holder after a restart', async () => {
     const { phone } = await setUpPhone();
     await openRecord(phone);
     await openCostSummary();
@@ -240,18 +260,5 @@ describe('a worksheet', () => {
     await restartAtRecord(phone);
     await openCostSummary();
     expect(await screen.findByDisplayValue('400123')).toBeOnTheScreen();
-  });
-
-  it('does not show the holder to another user of the phone', async () => {
-    const { backend, phone } = await setUpPhone();
-    await openRecord(phone);
-    await openCostSummary();
-    await fill('Name', 'Sample Minerals Ltd.');
-    const otherUserPhone = await createPhone(backend, { user: 'pro' });
-    otherUserPhone.services.settingsStorage = phone.services.settingsStorage;
-    await insertSavedItems(backend, otherUserPhone.session.user.id, [buildWorkEntry()]);
-    await restartAtRecord(otherUserPhone);
-    await openCostSummary();
-    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
   });
 });

@@ -1,5 +1,29 @@
 import { screen } from '@testing-library/react-native';
-import { fill, press } from './app-harness';
+import { createPhone, fill, launchApp, loadNodeModule, press, startBackend } from './app-harness';
+
+export const EMAIL = 'prospector@example.com';
+export const PASSWORD = 'quartz vein 42';
+
+export function createAccount(backend, options = {}) {
+  return loadNodeModule('dev/server/create-user-session.ts').createUserSession(backend, {
+    email: EMAIL,
+    password: PASSWORD,
+    ...options,
+  });
+}
+
+export async function preparePhone(accountOptions = {}) {
+  const backend = await startBackend();
+  const phone = await createPhone(backend, { user: await createAccount(backend, accountOptions) });
+  return { backend, phone, gateway: phone.services.purchaseGateway };
+}
+
+export async function launchSignedOut(phoneOptions = {}) {
+  const backend = await startBackend();
+  const phone = await createPhone(backend, phoneOptions);
+  await launchApp(phone);
+  return { backend, phone, gateway: phone.services.purchaseGateway };
+}
 
 export async function openSettings() {
   await press('Tools');

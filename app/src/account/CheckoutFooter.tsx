@@ -3,9 +3,10 @@ import type { ComponentProps, ReactNode } from 'react';
 import type { Plan } from '../platform/purchase-gateway';
 import { Button } from '../ui/Button';
 import { Footnote, Notice } from '../ui/Notice';
+import type { CheckoutOutcome } from './checkout';
 import { PLAN_LABELS } from './PlanPicker';
 import { canAuthenticateAtom } from './session';
-import type { Checkout, CheckoutOutcome } from './use-checkout';
+import type { Checkout } from './use-checkout';
 
 const OUTCOME_NOTICES: Record<CheckoutOutcome, ComponentProps<typeof Notice> | null> = {
   active: null,

@@ -65,7 +65,7 @@ export function DeleteAccountScreen(): ReactNode {
         </Row>
         <Text color="textSecondary">
           Your notes, photos, favourites, watches and work records will be removed from our server
-          and from this phone. Export anything you want to keep first.
+          and from every phone that is signed in. Export anything you want to keep first.
         </Text>
       </Card>
       {subscription?.willRenew && (

@@ -84,6 +84,15 @@ export async function signOut(store: AppStore): Promise<void> {
   ]);
 }
 
+/** Deletes the data of a deleted account from this phone, and signs its user out. */
+export async function deleteLocalAccount(store: AppStore, userId: string): Promise<void> {
+  try {
+    await deleteLocalUserData(store, userId);
+  } finally {
+    if (store.get(userAtom)?.id === userId) await signOut(store);
+  }
+}
+
 /** Deletes the account on the server, and then its data on this phone. */
 export async function deleteAccount(store: AppStore, password: string): Promise<void> {
   const user = store.get(userAtom);
@@ -96,6 +105,5 @@ export async function deleteAccount(store: AppStore, password: string): Promise<
     // An earlier attempt succeeded, and its response was lost.
     if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
   }
-  await signOut(store);
-  await deleteLocalUserData(store, user.id);
+  await deleteLocalAccount(store, user.id);
 }

@@ -40,6 +40,9 @@ export const isSessionExpiredAtom = atom((get) => get(sessionAtom)?.isExpired ??
 /** False when signed out, and also when the session is expired. */
 export const canAuthenticateAtom = atom((get) => get(sessionAtom)?.isExpired === false);
 
+/** Set when the server says that the session's user has deleted the account. */
+export const deletedUserIdAtom = atom<string | null>(null);
+
 /** The latest refresh, which all requests that were refused with `accessToken` share. */
 const refreshAtom = atom<{ accessToken: string; completion: Promise<void> } | null>(null);
 
@@ -99,7 +102,7 @@ export async function saveAccount(store: AppStore, account: Account): Promise<vo
 
 /** Only a 401 expires the session. Any other failure is thrown, and the same token is sent next time. */
 async function rotateTokens(store: AppStore, refreshToken: string): Promise<void> {
-  const rotated = await store
+  const response = await store
     .get(apiAtom)
     .request('/auth/refresh', sessionSchema, {
       method: 'POST',
@@ -107,14 +110,17 @@ async function rotateTokens(store: AppStore, refreshToken: string): Promise<void
       isAnonymous: true,
     })
     .catch((error: unknown) => {
-      if (error instanceof ApiError && error.statusCode === 401) return null;
+      if (error instanceof ApiError && error.statusCode === 401) return error;
       throw error;
     });
   const session = store.get(sessionAtom);
   if (session?.refreshToken !== refreshToken) return;
-  await (rotated
-    ? saveSession(store, rotated, getNow(store))
-    : saveSession(store, session, new Date(session.verifiedAt), true));
+  if (!(response instanceof ApiError)) return saveSession(store, response, getNow(store));
+  if (response.code !== 'account_deleted')
+    return saveSession(store, session, new Date(session.verifiedAt), true);
+  // Not stored, so that the next start asks again if the app is killed before it has deleted the data.
+  store.set(sessionAtom, { ...session, isExpired: true });
+  store.set(deletedUserIdAtom, session.user.id);
 }
 
 export function createAuthenticator(store: AppStore): Authenticator {

@@ -1,4 +1,5 @@
 import type { AppStore } from '../state/services';
+import { migrateWorkSettings } from '../work-tracker/migrate-work-settings';
 import { listDraftPhotoIds } from './list-draft-photo-ids';
 import { getSyncContext, hasLoadFailedAtom } from './saved-item-state';
 import { deleteUnusedPhotos } from './sync/photo-files';
@@ -10,6 +11,8 @@ export async function loadSavedItems(store: AppStore): Promise<void> {
   try {
     await Promise.all([
       itemStore.readState(),
+      // After a failure, the legacy settings stay for the next start.
+      migrateWorkSettings(store).catch(console.error),
       deleteUnusedPhotos(fileStorage, itemStore, listDraftPhotoIds(store)),
     ]);
   } catch (error) {

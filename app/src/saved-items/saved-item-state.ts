@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { userAtom } from '../account/session';
 import { apiAtom } from '../api/use-api';
 import { servicesAtom, type AppStore } from '../state/services';
-import { createItemStore, listRecords, type ItemState } from './sync/item-store';
+import { createItemStore, listItems, type ItemState } from './sync/item-store';
 import { GUEST_ID } from './sync/local-record';
 import type { SyncFailure } from './sync/pending-queue';
 import type { SyncContext } from './sync/sync-items';
@@ -24,7 +24,7 @@ export const ownerIdAtom = atom((get) => get(userAtom)?.id ?? GUEST_ID);
 /** The items of the current user, and of nobody else. */
 export const savedItemsAtom = atom((get): SavedItem[] => {
   const state = get(itemStateAtom);
-  return state ? listRecords(state, get(ownerIdAtom)).flatMap(({ item }) => item ?? []) : [];
+  return state ? listItems(state, get(ownerIdAtom)) : [];
 });
 
 /** The last failure, or null, of each of the current user's changes that the server lacks. */
@@ -80,5 +80,5 @@ export function useSyncState(itemId: string): SyncState {
 }
 
 export const placedItemsAtom = atom((get): PlacedItem[] =>
-  get(savedItemsAtom).filter((item) => item.kind !== 'work-entry'),
+  get(savedItemsAtom).filter((item) => item.kind === 'note' || item.kind === 'favourite'),
 );

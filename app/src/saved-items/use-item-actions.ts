@@ -1,5 +1,10 @@
 import { findFreeSaveRefusal } from '@mining-claims/core/saved-items/save-rules';
-import type { ItemInput, ItemKind, SavedItem } from '@mining-claims/core/saved-items/saved-item';
+import type {
+  ItemInput,
+  PlacedItem,
+  SavedItem,
+  WorkEntry,
+} from '@mining-claims/core/saved-items/saved-item';
 import { useStore } from 'jotai';
 import { useMemo } from 'react';
 import { entitlementAtom } from '../account/entitlement';
@@ -11,7 +16,9 @@ import { retrySync, runSync } from './run-sync';
 import { getSyncContext, ownerIdAtom, savedItemsAtom } from './saved-item-state';
 import { deleteItems, restoreItem, saveItem } from './sync/edit-items';
 
-const DELETION_MESSAGES: Record<ItemKind, string> = {
+type DeletableItem = PlacedItem | WorkEntry;
+
+const DELETION_MESSAGES: Record<DeletableItem['kind'], string> = {
   favourite: 'Favourite removed',
   note: 'Note deleted',
   'work-entry': 'Entry deleted',
@@ -30,7 +37,7 @@ export interface ItemActions {
    */
   saveItem(input: ItemInput, original: SavedItem | null): Promise<void>;
   /** Shows a toast with Undo, or with the failure. */
-  deleteItem(item: SavedItem): Promise<void>;
+  deleteItem(item: DeletableItem): Promise<void>;
   restoreItem(item: SavedItem): Promise<void>;
   /** Sends what is pending or failed. Resolves when the sync ends, whatever its result. */
   retrySync(): Promise<void>;

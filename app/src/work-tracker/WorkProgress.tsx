@@ -19,8 +19,8 @@ export function ClaimStatusBadge({ record: { facts, today } }: { record: WorkRec
 }
 
 /** Never says that the claim is safe: logged work keeps no claim until it is filed. */
-function describeRemainder({ trackedClaim }: WorkRecord, remainingCents: number): string {
-  if (trackedClaim?.previousDueDate) return 'Due date moved: review';
+function describeRemainder({ previousDueDate }: WorkRecord, remainingCents: number): string {
+  if (previousDueDate) return 'Due date moved: review';
   return remainingCents > 0 ? `${formatMoney(remainingCents)} to go` : 'Enough logged to file';
 }
 
@@ -46,7 +46,7 @@ export function WorkProgress({ record, isLarge }: WorkProgressProps): ReactNode 
           <Text
             variant="caption"
             weight="semibold"
-            color={record.trackedClaim?.previousDueDate ? 'warning' : 'primary'}
+            color={record.previousDueDate ? 'warning' : 'primary'}
           >
             {describeRemainder(record, requiredCents - creditedCents)}
           </Text>

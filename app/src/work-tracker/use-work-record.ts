@@ -3,34 +3,45 @@ import { estimateRequiredWork, type RequiredWork } from '@mining-claims/core/sta
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { WORK_RULES } from '@mining-claims/core/work-tracker/provinces/work-rules-by-province';
 import {
+  formatClaimKey,
   getPeriodStart,
   isInPeriod,
   isSameClaim,
   type ClaimKey,
 } from '@mining-claims/core/work-tracker/work-period';
 import type { WorkRules } from '@mining-claims/core/work-tracker/work-rules';
+import {
+  getClaimSettings,
+  selectTrackedClaims,
+  type ClaimSettings,
+} from '@mining-claims/core/work-tracker/work-settings';
 import { computeTotals, type WorkTotals } from '@mining-claims/core/work-tracker/work-totals';
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useMemo } from 'react';
 import { useClaim } from '../claims/use-claim';
 import { useFeeTable } from '../prospecting/use-fee-table';
-import { useSavedItems } from '../saved-items/saved-item-state';
-import type { AppStore } from '../state/services';
+import { ownerIdAtom, useSavedItems } from '../saved-items/saved-item-state';
 import { useToday } from '../state/use-today';
 import {
+  claimFactsAtom,
   claimFactsSchema,
-  trackedClaimsAtom,
+  storeClaimFacts,
   updateTrackedClaim,
   type ClaimFacts,
-  type TrackedClaim,
 } from './work-state';
 
 /** A claim with its entries and its progress. */
 export interface WorkRecord extends ClaimKey {
   rules: WorkRules;
   today: CalendarDate;
-  /** Undefined until the user adds the claim or an entry. */
-  trackedClaim: TrackedClaim | undefined;
+  /** False until the user adds the claim or an entry. */
+  isTracked: boolean;
+  settings: ClaimSettings;
+  /**
+   * Set from a move of the due date until the user has reviewed `settings`. A later date usually
+   * means that work was filed, which must not count again.
+   */
+  previousDueDate: CalendarDate | null;
   /** Null when the phone has never read the claim. */
   facts: ClaimFacts | null;
   /** Why the claim or the fee table could not be read. */
@@ -57,21 +68,12 @@ function compareNewestFirst(a: WorkEntry, b: WorkEntry): number {
   return b.date.localeCompare(a.date) || b.createdAt.localeCompare(a.createdAt);
 }
 
-/** A later due date usually means that work was filed, which must not count towards the next one. */
-async function storeClaimFacts(
-  store: AppStore,
-  claimKey: ClaimKey,
-  facts: ClaimFacts,
-): Promise<void> {
-  const stored = store.get(trackedClaimsAtom).find((claim) => isSameClaim(claim, claimKey));
-  if (JSON.stringify(stored?.facts) === JSON.stringify(facts)) return;
-  const storedDueDate = stored?.facts?.expiresAt;
-  const hasMoved = storedDueDate && facts.expiresAt && facts.expiresAt > storedDueDate;
-  await updateTrackedClaim(
-    store,
-    claimKey,
-    hasMoved ? { facts, previousDueDate: storedDueDate } : { facts },
-  );
+function findPreviousDueDate(
+  { reviewedDueDate }: ClaimSettings,
+  facts: ClaimFacts | null,
+): CalendarDate | null {
+  const hasMoved = reviewedDueDate && facts?.expiresAt && facts.expiresAt > reviewedDueDate;
+  return hasMoved ? reviewedDueDate : null;
 }
 
 export function useWorkRecord({ province, tenureId }: ClaimKey): WorkRecord {
@@ -80,9 +82,9 @@ export function useWorkRecord({ province, tenureId }: ClaimKey): WorkRecord {
   const claimQuery = useClaim(province, tenureId);
   const feeQuery = useFeeTable(province);
   const userEntries = useSavedItems('work-entry');
-  const trackedClaim = useAtomValue(trackedClaimsAtom).find((claim) =>
-    isSameClaim(claim, { province, tenureId }),
-  );
+  const trackedClaims = selectTrackedClaims(useSavedItems('tracked-claim'), { province, tenureId });
+  const settings = getClaimSettings(trackedClaims);
+  const storedFacts = useAtomValue(claimFactsAtom)[formatClaimKey({ province, tenureId })];
   const entries = useMemo(
     () =>
       userEntries
@@ -92,19 +94,23 @@ export function useWorkRecord({ province, tenureId }: ClaimKey): WorkRecord {
   );
 
   const claim = claimQuery.data;
-  const isTracked = trackedClaim !== undefined || entries.length > 0;
+  const isTracked = trackedClaims.length > 0 || entries.length > 0;
+  const hasReviewedDueDate = settings.reviewedDueDate !== null;
   useEffect(() => {
     if (!claim || !isTracked) return;
-    storeClaimFacts(store, claim, claimFactsSchema.parse(claim)).catch(console.warn);
-  }, [store, claim, isTracked]);
+    const facts = claimFactsSchema.parse(claim);
+    storeClaimFacts(store, store.get(ownerIdAtom), claim, facts).catch(console.warn);
+    if (claim.expiresAt && !hasReviewedDueDate)
+      updateTrackedClaim(store, claim, { reviewedDueDate: claim.expiresAt }).catch(console.warn);
+  }, [store, claim, isTracked, hasReviewedDueDate]);
 
   const rules = WORK_RULES[province];
   const { feeTable } = feeQuery;
-  const facts = claim ?? trackedClaim?.facts ?? null;
+  const facts = claim ?? storedFacts ?? null;
   const estimate = facts && feeTable ? estimateRequiredWork(feeTable, facts) : null;
   const defaultPeriodStart =
     facts && feeTable ? getPeriodStart(facts, feeTable.workPeriodYears, today) : null;
-  const periodStart = trackedClaim?.periodStart ?? defaultPeriodStart;
+  const periodStart = settings.periodStart ?? defaultPeriodStart;
   const periodEntries = entries.filter((entry) => isInPeriod(entry, periodStart));
   const loadError: unknown =
     (facts ? undefined : claimQuery.error) ?? (feeTable ? undefined : feeQuery.error);
@@ -113,12 +119,14 @@ export function useWorkRecord({ province, tenureId }: ClaimKey): WorkRecord {
     tenureId,
     rules,
     today,
-    trackedClaim,
+    isTracked,
+    settings,
+    previousDueDate: findPreviousDueDate(settings, facts),
     facts,
     loadError,
     isLoading: !(facts && feeTable) && !loadError,
     estimate,
-    requiredCents: trackedClaim?.requiredCents ?? estimate?.amountCents ?? null,
+    requiredCents: settings.requiredCents ?? estimate?.amountCents ?? null,
     defaultPeriodStart,
     periodStart,
     periodEntries,

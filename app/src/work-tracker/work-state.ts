@@ -1,15 +1,22 @@
 import { tenureIdSchema } from '@mining-claims/core/api/params';
 import { claimRecordSchema } from '@mining-claims/core/claims/claim';
 import { provinceCodeSchema } from '@mining-claims/core/provinces/province-config';
+import { isSameValue } from '@mining-claims/core/saved-items/merge-items';
 import { idSchema, workEntrySchema } from '@mining-claims/core/saved-items/saved-item';
-import { calendarDateSchema } from '@mining-claims/core/time/calendar-date';
 import { entryFormValuesSchema } from '@mining-claims/core/work-tracker/entry-form';
-import { isSameClaim, type ClaimKey } from '@mining-claims/core/work-tracker/work-period';
+import { formatClaimKey, type ClaimKey } from '@mining-claims/core/work-tracker/work-period';
+import {
+  selectTrackedClaims,
+  type ClaimSettings,
+} from '@mining-claims/core/work-tracker/work-settings';
 import { atom } from 'jotai';
 import { z } from 'zod';
-import { ownerIdAtom } from '../saved-items/saved-item-state';
+import { runSync } from '../saved-items/run-sync';
+import { getSyncContext, ownerIdAtom, savedItemsAtom } from '../saved-items/saved-item-state';
+import { deleteItems } from '../saved-items/sync/edit-items';
 import { createPersistedAtom, type PersistedAtom } from '../state/persisted-atom';
 import type { AppStore } from '../state/services';
+import { saveClaimSettings } from './edit-work-settings';
 
 const claimKeySchema = z.object({ province: provinceCodeSchema, tenureId: tenureIdSchema });
 
@@ -28,17 +35,6 @@ export const claimFactsSchema = claimRecordSchema.pick({
 });
 export type ClaimFacts = z.infer<typeof claimFactsSchema>;
 
-const trackedClaimSchema = claimKeySchema.extend({
-  /** As last read, so that progress shows without a signal or a pack. */
-  facts: claimFactsSchema.nullable(),
-  /** The user's overrides. */
-  requiredCents: z.int().nullable(),
-  periodStart: calendarDateSchema.nullable(),
-  /** Set from a change of the due date until the user has reviewed the two values above. */
-  previousDueDate: calendarDateSchema.nullable(),
-});
-export type TrackedClaim = z.infer<typeof trackedClaimSchema>;
-
 const entryDraftSchema = claimKeySchema.extend({
   id: idSchema,
   values: entryFormValuesSchema,
@@ -46,15 +42,6 @@ const entryDraftSchema = claimKeySchema.extend({
   original: workEntrySchema.nullable(),
 });
 export type EntryDraft = z.infer<typeof entryDraftSchema>;
-
-/** As typed. Each registry issues its own client number. */
-const holderDetailsSchema = z.object({
-  name: z.string(),
-  address: z.string(),
-  phone: z.string(),
-  email: z.string(),
-  clientNumbers: z.partialRecord(provinceCodeSchema, z.string()),
-});
 
 interface UserState<Value> {
   valuesByUserAtom: PersistedAtom<Record<string, Value>>;
@@ -78,39 +65,43 @@ function createUserState<Value>(
   return { valuesByUserAtom, valueAtom };
 }
 
-const trackedClaims = createUserState('work-claims', z.array(trackedClaimSchema), []);
+const claimFacts = createUserState('work-claim-facts', z.record(z.string(), claimFactsSchema), {});
 const entryDrafts = createUserState('work-drafts', z.array(entryDraftSchema), []);
-const holderDetails = createUserState('work-holder', holderDetailsSchema, {
-  name: '',
-  address: '',
-  phone: '',
-  email: '',
-  clientNumbers: {},
-});
 
-export const trackedClaimsAtom = trackedClaims.valueAtom;
+/** Each tracked claim as last read, by `formatClaimKey`, so that progress shows without a signal or a pack. */
+export const claimFactsAtom = claimFacts.valueAtom;
 /** Newest first. */
 export const entryDraftsAtom = entryDrafts.valueAtom;
-export const holderDetailsAtom = holderDetails.valueAtom;
 
-/** Starts to track the claim if it is not tracked yet. */
-export function updateTrackedClaim(
+export async function storeClaimFacts(
   store: AppStore,
-  { province, tenureId }: ClaimKey,
-  changes: Partial<Omit<TrackedClaim, keyof ClaimKey>>,
+  userId: string,
+  claimKey: ClaimKey,
+  facts: ClaimFacts,
 ): Promise<void> {
-  const newClaim = {
-    province,
-    tenureId,
-    facts: null,
-    requiredCents: null,
-    periodStart: null,
-    previousDueDate: null,
-  };
-  return store.set(trackedClaimsAtom, (claims) => [
-    ...claims.filter((claim) => !isSameClaim(claim, newClaim)),
-    { ...newClaim, ...claims.find((claim) => isSameClaim(claim, newClaim)), ...changes },
-  ]);
+  const key = formatClaimKey(claimKey);
+  const factsByUser = store.get(claimFacts.valuesByUserAtom);
+  if (isSameValue(factsByUser[userId]?.[key], facts)) return;
+  await store.set(claimFacts.valuesByUserAtom, {
+    ...factsByUser,
+    [userId]: { ...factsByUser[userId], [key]: facts },
+  });
+}
+
+/** Saves `changes` for the current user and starts a sync. Rejects when the phone's storage fails. */
+export async function updateTrackedClaim(
+  store: AppStore,
+  claimKey: ClaimKey,
+  changes: Partial<ClaimSettings>,
+): Promise<void> {
+  await saveClaimSettings(getSyncContext(store), store.get(ownerIdAtom), claimKey, changes);
+  void runSync(store);
+}
+
+export async function deleteTrackedClaim(store: AppStore, claimKey: ClaimKey): Promise<void> {
+  const itemIds = selectTrackedClaims(store.get(savedItemsAtom), claimKey).map(({ id }) => id);
+  await deleteItems(getSyncContext(store), store.get(ownerIdAtom), itemIds);
+  void runSync(store);
 }
 
 export function storeEntryDraft(store: AppStore, draft: EntryDraft): Promise<void> {
@@ -130,15 +121,11 @@ export function listEntryDraftPhotoIds(store: AppStore): string[] {
   return drafts.flatMap(({ values }) => values.photoIds);
 }
 
-/** Deletes the tracked claims, drafts and holder details of `userId` from the phone. */
+/** Deletes the claim facts and the drafts of `userId` from the phone. */
 export async function deleteWorkData(store: AppStore, userId: string): Promise<void> {
   const deleteValue = <Value>({ valuesByUserAtom }: UserState<Value>): Promise<void> =>
     store.set(valuesByUserAtom, (values) =>
       Object.fromEntries(Object.entries(values).filter(([id]) => id !== userId)),
     );
-  await Promise.all([
-    deleteValue(trackedClaims),
-    deleteValue(entryDrafts),
-    deleteValue(holderDetails),
-  ]);
+  await Promise.all([deleteValue(claimFacts), deleteValue(entryDrafts)]);
 }

@@ -4,6 +4,9 @@ export const FREE_ITEM_LIMITS: Record<ItemKind, number> = {
   favourite: 3,
   note: 3,
   'work-entry': 0,
+  // A user whose Pro has lapsed can still adjust the claims that have entries.
+  'tracked-claim': Infinity,
+  holder: Infinity,
 };
 
 export type SaveRefusal = 'limit_reached' | 'pro_required';

@@ -6,14 +6,20 @@ import { calendarDateSchema } from '../time/calendar-date';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_BODY_LENGTH = 5000;
-export const MAX_PHOTO_COUNTS = { favourite: 0, note: 10, 'work-entry': 1 };
+export const MAX_PHOTO_COUNTS = {
+  favourite: 0,
+  note: 10,
+  'work-entry': 1,
+  'tracked-claim': 0,
+  holder: 0,
+};
 export const MAX_LABEL_LENGTH = 500;
 
 /** Lower case only: IDs are compared as strings and used in file names. */
 export const idSchema = z.uuid().lowercase();
 
 /** For a claim, `layerId` is `claims` and `featureId` is the tenure ID. */
-export const recordKeySchema = z.object({
+const recordKeySchema = z.object({
   layerId: z.string().max(100),
   featureId: z.string().max(300),
 });
@@ -44,18 +50,13 @@ export const favouriteSchema = createItemSchema('favourite').extend({
 });
 export type Favourite = z.infer<typeof favouriteSchema>;
 
-/** The fields that the user types, with the messages that the form shows. */
-export const noteTextSchema = z.object({
+export const noteSchema = createItemSchema('note').extend({
   title: z
     .string()
     .trim()
     .min(1, 'Give the note a title.')
     .max(MAX_TITLE_LENGTH, 'Keep the title to 120 characters.'),
   body: z.string().max(MAX_BODY_LENGTH, 'Keep the note to 5,000 characters, or split it in two.'),
-});
-
-export const noteSchema = createItemSchema('note').extend({
-  ...noteTextSchema.shape,
   point: latLonSchema,
   /** Null unless the GPS gave `point`. */
   accuracyMetres: z.number().min(0).max(40_000_000).nullable(),
@@ -79,10 +80,38 @@ export const workEntrySchema = createItemSchema('work-entry').extend({
 });
 export type WorkEntry = z.infer<typeof workEntrySchema>;
 
+/** A claim of the work tracker. A null override keeps the computed value. */
+export const trackedClaimSchema = createItemSchema('tracked-claim').extend({
+  tenureId: tenureIdSchema,
+  requiredCents: workEntrySchema.shape.costCents.nullable(),
+  periodStart: calendarDateSchema.nullable(),
+  /** The due date that the overrides and the counted work were last valid for. Null until it is known. */
+  reviewedDueDate: calendarDateSchema.nullable(),
+});
+export type TrackedClaim = z.infer<typeof trackedClaimSchema>;
+
+function createHolderField(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength, `Keep this to ${maxLength} characters.`);
+}
+
+export const holderFieldsSchema = z.object({
+  name: createHolderField(200),
+  address: createHolderField(300),
+  phone: createHolderField(40),
+  email: createHolderField(254),
+  clientNumber: createHolderField(40),
+});
+
+/** What the user last typed for a worksheet of `province`, whose registry issues `clientNumber`. */
+const holderDetailsSchema = createItemSchema('holder').extend(holderFieldsSchema.shape);
+export type HolderDetails = z.infer<typeof holderDetailsSchema>;
+
 export const savedItemSchema = z.discriminatedUnion('kind', [
   favouriteSchema,
   noteSchema,
   workEntrySchema,
+  trackedClaimSchema,
+  holderDetailsSchema,
 ]);
 export type SavedItem = z.infer<typeof savedItemSchema>;
 export type ItemKind = SavedItem['kind'];

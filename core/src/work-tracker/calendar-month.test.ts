@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { addMonths, listMonthWeeks } from './calendar-month';
 
-it.each([
+test.each([
   ['2027-01-10', -1, '2026-12-10'],
   ['2027-03-31', -1, '2027-02-28'],
   ['2028-02-29', -12, '2027-02-28'],
@@ -9,7 +9,7 @@ it.each([
   expect(addMonths(date, monthCount)).toBe(expected);
 });
 
-it('listMonthWeeks pads the first and the last week', () => {
+test('listMonthWeeks pads the first and the last week', () => {
   const weeks = listMonthWeeks('2027-01-10');
   expect([weeks[0], weeks.at(-1)]).toEqual([
     [null, null, null, null, null, '2027-01-01', '2027-01-02'],

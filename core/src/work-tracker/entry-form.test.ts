@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildWorkEntry } from '../../../test/support/saved-items';
 import { entryFormSchema, toEntryFormValues } from './entry-form';
 import { WORK_RULES } from './provinces/work-rules-by-province';
@@ -12,18 +12,18 @@ function parseForm(overrides) {
 }
 
 describe('entryFormSchema', () => {
-  it('stores hours without a cost as 0 cents', () => {
+  test('stores hours without a cost as 0 cents', () => {
     expect(parseForm({ cost: ' ', hours: '7,5' }).data).toMatchObject({ costCents: 0, hours: 7.5 });
   });
 
-  it('stores no unit without a quantity', () => {
+  test('stores no unit without a quantity', () => {
     expect(parseForm({ quantity: '', unit: 'days' }).data).toMatchObject({
       quantity: null,
       unit: null,
     });
   });
 
-  it.each([
+  test.each([
     [{ cost: '', hours: '' }, 'cost', 'Enter a cost, the hours, or both.'],
     [{ cost: '100000000.01' }, 'cost', 'This is too large. Check the digits.'],
     [{ hours: '9'.repeat(400) }, 'hours', 'This is too large. Check the digits.'],
@@ -32,7 +32,7 @@ describe('entryFormSchema', () => {
     expect(parseForm(overrides).error.issues).toMatchObject([{ path: [field], message }]);
   });
 
-  it('changes no number of an entry that is opened and saved', () => {
+  test('changes no number of an entry that is opened and saved', () => {
     const numbers = fc.record({
       costCents: fc.integer({ min: 0, max: 10_000_000_000 }),
       hours: fc.nat(1_000_000).map((value) => value / 100),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { formatMoney } from '../text/format-number';
 import { parseCents, parseDecimal } from './parse-decimal';
 
@@ -7,7 +7,7 @@ const PROPERTY_OPTIONS = { seed: 610, numRuns: 1000 };
 const centsArbitrary = fc.integer({ min: 0, max: 10_000_000_000 });
 
 describe('parseCents', () => {
-  it.each([
+  test.each([
     ['1,234.50', 123450],
     ['$1234.5', 123450],
     ['1 234,50', 123450],
@@ -26,7 +26,7 @@ describe('parseCents', () => {
     expect(parseCents(text)).toEqual({ value: expectedCents });
   });
 
-  it.each([
+  test.each([
     ['1.234', 'The point has three digits after it. Type 1234, or use 2 decimals.'],
     ['1234.567', 'Use at most 2 decimals.'],
     ['0,125', 'Use at most 2 decimals.'],
@@ -44,7 +44,7 @@ describe('parseCents', () => {
     expect(parseCents(text)).toEqual({ problem: expect.stringContaining(expectedProblem) });
   });
 
-  it('reads any amount alike in every notation', () => {
+  test('reads any amount alike in every notation', () => {
     const separators = fc.constantFrom(
       ['', '.'],
       ['', ','],
@@ -71,7 +71,7 @@ describe('parseCents', () => {
     );
   });
 
-  it('reads back what formatMoney writes', () => {
+  test('reads back what formatMoney writes', () => {
     const wholeDollars = fc.nat(2_000_000).map((dollars) => 100 * dollars);
     fc.assert(
       fc.property(fc.oneof(centsArbitrary, wholeDollars), (cents) => {
@@ -81,7 +81,7 @@ describe('parseCents', () => {
     );
   });
 
-  it('returns whole cents or a problem for any text', () => {
+  test('returns whole cents or a problem for any text', () => {
     const text = fc.string({ unit: fc.constantFrom(...'0123456789 ,.$-e') });
     fc.assert(
       fc.property(text, (input) => {
@@ -94,7 +94,7 @@ describe('parseCents', () => {
 });
 
 describe('parseDecimal with three decimals', () => {
-  it.each([
+  test.each([
     ['1.234', 1.234],
     ['0,125', 0.125],
     ['1 234', 1234],
@@ -102,7 +102,7 @@ describe('parseDecimal with three decimals', () => {
     expect(parseDecimal(text, 3)).toEqual({ value: expected });
   });
 
-  it('offers both readings of 1,234', () => {
+  test('offers both readings of 1,234', () => {
     expect(parseDecimal('1,234', 3)).toEqual({
       problem: 'The comma could mark thousands or decimals. Type 1234 or 1.234.',
     });

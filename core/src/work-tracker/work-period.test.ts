@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getPeriodStart } from './work-period';
 
 const TODAY = '2027-01-10';
 
 describe('getPeriodStart', () => {
-  it.each([
+  test.each([
     [
       'starts the day after the last anniversary',
       'ON',

@@ -10,6 +10,10 @@ export interface ClaimKey {
   tenureId: string;
 }
 
+export function formatClaimKey({ province, tenureId }: ClaimKey): string {
+  return `${province}/${tenureId}`;
+}
+
 export function isSameClaim(a: ClaimKey, b: ClaimKey): boolean {
   return a.province === b.province && a.tenureId === b.tenureId;
 }

@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildWorkEntry } from '../../../test/support/saved-items';
 import { WORK_RULES } from './provinces/work-rules-by-province';
 import { DEFAULT_CATEGORY_ID, getCategory } from './work-rules';
 import { computeTotals, formatQuantities } from './work-totals';
 
 describe('computeTotals', () => {
-  it('sums each category in the order of the form', () => {
+  test('sums each category in the order of the form', () => {
     const { categoryTotals } = computeTotals(WORK_RULES.NS, [
       buildWorkEntry({ category: 'assays', costCents: 10 }),
       buildWorkEntry({ category: 'prospecting', costCents: 25_000 }),
@@ -17,7 +17,7 @@ describe('computeTotals', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [100_000, 9_999, 109_999],
     [100_000, 10_000, 110_000],
     [100_000, 10_001, 110_000],
@@ -34,12 +34,12 @@ describe('computeTotals', () => {
     },
   );
 
-  it('credits supplies in full in Ontario', () => {
+  test('credits supplies in full in Ontario', () => {
     const entries = [buildWorkEntry({ category: 'supplies', costCents: 5_000 })];
     expect(computeTotals(WORK_RULES.ON, entries).creditedCents).toBe(5_000);
   });
 
-  it('leaves out a conflict copy', () => {
+  test('leaves out a conflict copy', () => {
     const entries = [
       buildWorkEntry({ costCents: 700 }),
       buildWorkEntry({ costCents: 900, isConflictCopy: true }),
@@ -49,24 +49,24 @@ describe('computeTotals', () => {
 });
 
 describe.each(Object.entries(WORK_RULES))('the rules of %s', (_province, rules) => {
-  it('count an unknown category as other', () => {
+  test('count an unknown category as other', () => {
     const { categoryTotals } = computeTotals(rules, [
       buildWorkEntry({ category: 'unknown', costCents: 700 }),
     ]);
     expect(categoryTotals).toMatchObject([{ category: { id: 'other' }, costCents: 700 }]);
   });
 
-  it('have unique category IDs', () => {
+  test('have unique category IDs', () => {
     expect(new Set(rules.categories.map(({ id }) => id)).size).toBe(rules.categories.length);
   });
 
-  it('have the default category', () => {
+  test('have the default category', () => {
     expect(getCategory(rules, DEFAULT_CATEGORY_ID).id).toBe(DEFAULT_CATEGORY_ID);
   });
 });
 
 describe('formatQuantities', () => {
-  it('sums each unit apart', () => {
+  test('sums each unit apart', () => {
     const entries = [
       buildWorkEntry({ quantity: 1199.9, unit: 'm' }),
       buildWorkEntry({ quantity: 1, unit: 'holes' }),

@@ -43,7 +43,7 @@ export const PRIVACY_PAGE: LegalPage = {
     },
     {
       heading: 'With an account',
-      text: 'We store your email address, a hash of your password, your province, and what you save: favourites and notes with their positions, photos, watched claims and areas, work records and receipts. We also store your subscription’s status and, if you allow notifications, your phone’s push token. Other users can’t see any of it. We don’t sell it, and the app has no advertising.',
+      text: 'We store your email address, a hash of your password, your province, and what you save: favourites and notes with their positions, photos, watched claims and areas, work records, receipts and the holder details that you enter for worksheets. We also store your subscription’s status and, if you allow notifications, your phone’s push token. Other users can’t see any of it. We don’t sell it, and the app has no advertising.',
     },
     {
       heading: 'Location, camera and calendar',
@@ -55,7 +55,7 @@ export const PRIVACY_PAGE: LegalPage = {
     },
     {
       heading: 'Deleting your account',
-      text: 'In the app, open Tools, then Settings, then Delete account. This removes your account, records and photos from our server and from that phone. It does not cancel a subscription: do that in the store. You can also contact us to see, correct or delete your information.',
+      text: 'In the app, open Tools, then Settings, then Delete account. This removes your account, records and photos from our server, from that phone, and from your other signed-in phones when they next connect. We keep only account and sign-in identifiers, without your address, so that nothing deleted can come back. It does not cancel a subscription: do that in the store. You can also contact us to see, correct or delete your information.',
     },
   ],
 };

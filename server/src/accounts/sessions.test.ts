@@ -4,6 +4,7 @@ import { insertChallenge } from './credential-repository';
 import { enforceRateLimit } from './rate-limits';
 import { removeExpiredCredentials } from './remove-expired-credentials';
 import { refreshSession, revokeSession } from './sessions';
+import { deleteUser } from './user-repository';
 
 const SESSION_EXPIRED = { statusCode: 401, code: 'session_expired' };
 
@@ -43,6 +44,24 @@ test('refuses a refresh token after sign-out', async () => {
   const { backend, refreshToken } = await createSignedInBackend();
 
   await revokeSession(backend, refreshToken);
+
+  await expect(refreshSession(backend, refreshToken)).rejects.toMatchObject(SESSION_EXPIRED);
+});
+
+test('tells the phone of a deleted account that it was deleted', async () => {
+  const { backend, refreshToken, user } = await createSignedInBackend();
+
+  await deleteUser(backend.database, user);
+
+  await expect(refreshSession(backend, refreshToken)).rejects.toMatchObject({
+    code: 'account_deleted',
+  });
+});
+
+test('does not report an account that a restore lost as deleted', async () => {
+  const { backend, refreshToken } = await createSignedInBackend();
+
+  await backend.database.deleteFrom('users').execute();
 
   await expect(refreshSession(backend, refreshToken)).rejects.toMatchObject(SESSION_EXPIRED);
 });

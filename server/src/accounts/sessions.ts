@@ -9,6 +9,7 @@ import {
   type SessionRow,
 } from './credential-repository';
 import { signToken, verifyToken } from './tokens';
+import { isSessionOfDeletedUser } from './user-repository';
 
 /** Counted from the last refresh. It spans the winter between two field seasons. */
 const SESSION_LIFETIME_MS = 365 * 86_400_000;
@@ -55,6 +56,8 @@ export async function refreshSession(
     const rotation = { id: claims.subject, generation: claims.version, expiresAt };
     const session = await rotateSession(database, rotation, clock.getNow());
     if (session) return issueTokens(dependencies, session);
+    if (await isSessionOfDeletedUser(database, claims.subject))
+      throw new ApiError(401, 'account_deleted', 'The account of refreshToken was deleted');
     await deleteSession(database, claims.subject);
   }
   throw new ApiError(401, 'session_expired', 'refreshToken is invalid, expired or revoked');

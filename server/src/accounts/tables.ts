@@ -16,6 +16,14 @@ export interface UserTable {
   createdAt: Date;
 }
 
+/** All that remains of an account that its user deleted. */
+interface DeletedUserTable {
+  /** No later account gets this ID. */
+  id: string;
+  /** The phones of these sessions are told to delete their copy of the account's data. */
+  sessionIds: string[];
+}
+
 /** One signed-in phone. */
 export interface SessionTable {
   id: Generated<string>;
@@ -38,7 +46,7 @@ export interface ChallengeTable {
   expiresAt: Date;
 }
 
-export interface RateLimitCounterTable {
+interface RateLimitCounterTable {
   key: string;
   requestCount: number;
   expiresAt: Date;
@@ -46,6 +54,7 @@ export interface RateLimitCounterTable {
 
 export interface AccountTables {
   users: UserTable;
+  deletedUsers: DeletedUserTable;
   sessions: SessionTable;
   challenges: ChallengeTable;
   rateLimitCounters: RateLimitCounterTable;

@@ -1,5 +1,5 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../database/database';
 import type { UserTable } from './tables';
 
@@ -56,6 +56,32 @@ export async function updateCurrentProvince(
 
 /** Every other row of the user is deleted by its foreign key. */
 export async function deleteUser(database: Database, { id, email }: UserRow): Promise<void> {
+  await database
+    .insertInto('deletedUsers')
+    .values({ id, sessionIds: sql`array(select id from sessions where user_id = ${id})` })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   await database.deleteFrom('challenges').where('email', '=', email).execute();
   await database.deleteFrom('users').where('id', '=', id).execute();
+}
+
+export async function isDeletedUser(database: Database, userId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('deletedUsers')
+    .select('id')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function isSessionOfDeletedUser(
+  database: Database,
+  sessionId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('deletedUsers')
+    .select('id')
+    .where('sessionIds', '@>', sql<string[]>`array[${sessionId}::uuid]`)
+    .executeTakeFirst();
+  return row !== undefined;
 }

@@ -15,6 +15,7 @@ import { alertsMigration } from './migrations/0011-alerts';
 import { prospectingMigration } from './migrations/0012-prospecting';
 import { packsMigration } from './migrations/0013-packs';
 import { unlocatedTitlesMigration } from './migrations/0014-unlocated-titles';
+import { deletedUsersMigration } from './migrations/0015-deleted-users';
 
 /** SQL scripts, applied in name order. A released migration is never edited: add another. */
 const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -32,6 +33,7 @@ const MIGRATION_SCRIPTS: Record<string, string> = {
   '0012-prospecting': prospectingMigration,
   '0013-packs': packsMigration,
   '0014-unlocated-titles': unlocatedTitlesMigration,
+  '0015-deleted-users': deletedUsersMigration,
 };
 
 function toMigration(script: string): Migration {

@@ -19,7 +19,7 @@ const PUSH_BODY_LIMIT_BYTES = 10 * 1024 * 1024;
 
 const paramsSchema = z.object({ userId: idSchema });
 
-/** Changes when a backup is restored, and when the account is created again under the same ID. */
+/** Changes when a backup is restored, and when an account that it lacks is created again. */
 async function getSyncEpoch(
   dependencies: Pick<Dependencies, 'database'>,
   userId: string,
@@ -38,7 +38,7 @@ export function registerSavedItemRoutes(
       config: { access: 'account' },
       onRequest: requireOwner,
       schema: {
-        summary: 'The favourites, notes and work entries that changed after a cursor',
+        summary: 'The saved items that changed after a cursor',
         params: paramsSchema,
         querystring: z.object({ after: z.coerce.number().int().min(0).default(0) }),
         response: { 200: pullResponseSchema },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTestServer, createTestUser } from '../../../test/support/backend';
 import { insertClaims } from '../../../test/support/insert-records';
 import { readPdfPages } from '../../../test/support/read-pdf';
@@ -34,7 +34,7 @@ async function setUpEntries(province, entryFields, { isPro = true } = {}) {
 }
 
 describe('Form 10', () => {
-  it('totals each line and caps the overhead', async () => {
+  test('totals each line and caps the overhead', async () => {
     const { readWorksheet } = await setUpEntries('NS', [
       { category: 'prospecting', costCents: 100_000, quantity: 2, unit: 'days' },
       { category: 'soil-samples', costCents: 23_450, quantity: 12, unit: 'samples' },
@@ -49,7 +49,7 @@ describe('Form 10', () => {
     );
   });
 
-  it('names the licence and the holder', async () => {
+  test('names the licence and the holder', async () => {
     const { backend, readWorksheet } = await setUpEntries('NS', [{}]);
     await insertClaims(backend, [buildClaim({ province: 'NS', issuedAt: '2025-03-11' })]);
     const text = await readWorksheet('form-10');
@@ -57,7 +57,7 @@ describe('Form 10', () => {
     expect(text).toMatch(/Name Sample Minerals Ltd\. .* Address 1 Sample Road, Truro NS/);
   });
 
-  it('lists a worker once, with each date', async () => {
+  test('lists a worker once, with each date', async () => {
     const { readWorksheet } = await setUpEntries('NS', [
       { date: '2027-01-04', workers: 'Sample Crew, Truro\nSample Helper' },
       { date: '2027-01-05', workers: 'sample  crew, Truro' },
@@ -69,7 +69,7 @@ describe('Form 10', () => {
 });
 
 describe('Form 11', () => {
-  it('has the tracts, the observations and the samples', async () => {
+  test('has the tracts, the observations and the samples', async () => {
     const { backend, readWorksheet } = await setUpEntries('NS', [
       { observations: 'Rusty quartz vein', samples: 'R-101, 1.2 g/t Au' },
     ]);
@@ -81,7 +81,7 @@ describe('Form 11', () => {
 });
 
 describe('Ontario’s cost summary', () => {
-  it('prints each receipt on a page that names its entry', async () => {
+  test('prints each receipt on a page that names its entry', async () => {
     const { requestWorksheet } = await setUpEntries('ON', [
       { date: '2027-01-04' },
       { date: '2027-01-05', category: 'assays', costCents: 8_650, photoIds: [randomUUID()] },
@@ -92,7 +92,7 @@ describe('Ontario’s cost summary', () => {
     expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(1);
   });
 
-  it('is refused while a receipt is not uploaded', async () => {
+  test('is refused while a receipt is not uploaded', async () => {
     const { backend, userId, requestWorksheet } = await setUpEntries('ON', []);
     const item = buildWorkEntry({ photoIds: [randomUUID()] });
     await pushRevisions(backend, { id: userId, isPro: true }, [
@@ -104,7 +104,7 @@ describe('Ontario’s cost summary', () => {
 });
 
 describe('British Columbia’s Statement of Work', () => {
-  it('separates technical work, physical work and supporting costs', async () => {
+  test('separates technical work, physical work and supporting costs', async () => {
     const { readWorksheet } = await setUpEntries('BC', [
       { category: 'prospecting', costCents: 50_000 },
       { category: 'trenching', costCents: 30_025 },
@@ -124,7 +124,7 @@ describe.each([
   ['ON', 'cost-summary', 'Grand total 1,600 $20,301.00'],
   ['BC', 'statement-of-work', 'Grand total 1,600 $20,301.00'],
 ])('%s %s with 200 entries', (province, worksheetId, expectedTotal) => {
-  it('has the total and every entry, on numbered pages', async () => {
+  test('has the total and every entry, on numbered pages', async () => {
     // The costs are $1.01 times 1 to 200.
     const { requestWorksheet } = await setUpEntries(
       province,
@@ -142,7 +142,7 @@ describe.each([
 });
 
 describe('the entries of a worksheet', () => {
-  it('are those of the claim in the province', async () => {
+  test('are those of the claim in the province', async () => {
     const { entries, readWorksheet } = await setUpEntries('ON', [
       { costCents: 700 },
       { tenureId: '612848' },
@@ -153,7 +153,7 @@ describe('the entries of a worksheet', () => {
     );
   });
 
-  it('start at periodStart, and the worksheet counts those before it', async () => {
+  test('start at periodStart, and the worksheet counts those before it', async () => {
     const { entries, readWorksheet } = await setUpEntries('ON', [
       { date: '2026-03-12', costCents: 700 },
       { date: '2026-03-11' },
@@ -165,7 +165,7 @@ describe('the entries of a worksheet', () => {
     expect(text).toMatch(/leaves out 1 entry before 12 Mar 2026.* Grand total 8 \$7\.00/);
   });
 
-  it.each([
+  test.each([
     ['an entry that the server lacks', ([first, second]) => [first.id, second.id, randomUUID()]],
     ['fewer entries than the server', ([first]) => [first.id]],
     ['as many entries, but another one', ([first]) => [first.id, randomUUID()]],
@@ -175,12 +175,12 @@ describe('the entries of a worksheet', () => {
     expect([response.statusCode, response.json().code]).toEqual([409, 'entries_not_synced']);
   });
 
-  it('are refused while one is a conflict copy', async () => {
+  test('are refused while one is a conflict copy', async () => {
     const { requestWorksheet } = await setUpEntries('ON', [{}, { isConflictCopy: true }]);
     expect((await requestWorksheet('cost-summary')).json().code).toBe('entry_conflict');
   });
 
-  it('are never those of another user', async () => {
+  test('are never those of another user', async () => {
     const { backend, requestWorksheet } = await setUpEntries('ON', [{}]);
     const { headers } = await createTestUser(backend, { isPro: true });
     expect((await requestWorksheet('cost-summary', {}, headers)).statusCode).toBe(409);
@@ -188,17 +188,17 @@ describe('the entries of a worksheet', () => {
 });
 
 describe('the worksheet route', () => {
-  it('refuses a user without Pro', async () => {
+  test('refuses a user without Pro', async () => {
     const { requestWorksheet } = await setUpEntries('ON', [{}], { isPro: false });
     expect((await requestWorksheet('cost-summary')).statusCode).toBe(403);
   });
 
-  it('refuses another province’s worksheet', async () => {
+  test('refuses another province’s worksheet', async () => {
     const { requestWorksheet } = await setUpEntries('ON', [{}]);
     expect((await requestWorksheet('form-10')).json().code).toBe('worksheet_not_found');
   });
 
-  it('refuses more than 1,000 entries', async () => {
+  test('refuses more than 1,000 entries', async () => {
     const { requestWorksheet } = await setUpEntries('ON', []);
     const entryIds = Array.from({ length: 1001 }, () => randomUUID());
     expect((await requestWorksheet('cost-summary', { entryIds })).statusCode).toBe(400);

@@ -6,7 +6,13 @@ import {
   type SavedItem,
 } from '@mining-claims/core/saved-items/saved-item';
 import type { Clock } from '@mining-claims/core/time/clock';
-import { listRecords, type ItemState, type ItemStore, type ItemUpdate } from './item-store';
+import {
+  listItems,
+  listRecords,
+  type ItemState,
+  type ItemStore,
+  type ItemUpdate,
+} from './item-store';
 import { changeRecord, createRecord, GUEST_ID, type LocalRecord } from './local-record';
 
 export interface EditContext {
@@ -27,6 +33,20 @@ function listOwnedRecords({ records }: ItemState, ownerId: string, ids: string[]
   });
 }
 
+function completeItem(
+  input: ItemInput,
+  previousItem: SavedItem | null | undefined,
+  clock: Clock,
+): SavedItem {
+  const now = clock.getNow().toISOString();
+  return savedItemSchema.parse({
+    ...input,
+    createdAt: previousItem?.createdAt ?? now,
+    updatedAt: now,
+    isConflictCopy: false,
+  });
+}
+
 /**
  * Stores a new or edited item. `original` is the item as it was when the user began to edit:
  * whatever a sync has changed since then is merged and not overwritten.
@@ -41,18 +61,38 @@ export function saveItem(
     const record = state.records.get(input.id);
     if (record && record.ownerId !== ownerId)
       throw new Error(`Item ${input.id} does not belong to ownerId ${ownerId}`);
-    const now = clock.getNow().toISOString();
-    const edited = savedItemSchema.parse({
-      ...input,
-      createdAt: (original ?? record?.item)?.createdAt ?? now,
-      updatedAt: now,
-      isConflictCopy: false,
-    });
+    const edited = completeItem(input, original ?? record?.item, clock);
     if (!record) return toPendingUpdate([createRecord(ownerId, edited, createId())]);
 
     const { item, conflictCopy } = mergeItems(original, edited, record.item, createId);
     const copies = conflictCopy ? [createRecord(ownerId, conflictCopy, createId())] : [];
     return toPendingUpdate([changeRecord(record, item, createId()), ...copies]);
+  });
+}
+
+type ReplacementInput<Input = ItemInput> = Input extends ItemInput ? Omit<Input, 'id'> : never;
+
+interface Replacement {
+  /** The first becomes `input`, and the others are deleted. With none, `input` is a new item. */
+  replacedItems: SavedItem[];
+  input: ReplacementInput;
+}
+
+/** Stores an item that is found by its content and not by its ID. `buildReplacement` receives the owner's items. */
+export function replaceItems(
+  { itemStore, clock, createId }: EditContext,
+  ownerId: string,
+  buildReplacement: (items: SavedItem[]) => Replacement,
+): Promise<void> {
+  return itemStore.update((state) => {
+    const { replacedItems, input } = buildReplacement(listItems(state, ownerId));
+    const replacedIds = replacedItems.map(({ id }) => id);
+    const [record, ...duplicates] = listOwnedRecords(state, ownerId, replacedIds);
+    const item = completeItem({ ...input, id: record?.id ?? createId() }, record?.item, clock);
+    return toPendingUpdate([
+      record ? changeRecord(record, item, createId()) : createRecord(ownerId, item, createId()),
+      ...duplicates.map((duplicate) => changeRecord(duplicate, null, createId())),
+    ]);
   });
 }
 

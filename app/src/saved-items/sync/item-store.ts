@@ -1,3 +1,4 @@
+import type { SavedItem } from '@mining-claims/core/saved-items/saved-item';
 import type { SettingsStorage } from '../../platform/settings-storage';
 import type { Sqlite } from '../../platform/sqlite';
 import { hasUnsentChange, type LocalRecord } from './local-record';
@@ -126,4 +127,9 @@ export function createItemStore(
 
 export function listRecords({ records }: ItemState, ownerId: string): LocalRecord[] {
   return [...records.values()].filter((record) => record.ownerId === ownerId);
+}
+
+/** Omits deleted items. */
+export function listItems(state: ItemState, ownerId: string): SavedItem[] {
+  return listRecords(state, ownerId).flatMap(({ item }) => item ?? []);
 }

@@ -1,5 +1,5 @@
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
-import type { ClaimKey } from '@mining-claims/core/work-tracker/work-period';
+import { formatClaimKey, type ClaimKey } from '@mining-claims/core/work-tracker/work-period';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
@@ -21,39 +21,29 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatClaimTitle, useWorkRecord } from '../use-work-record';
-import { entryDraftsAtom, trackedClaimsAtom } from '../work-state';
+import { claimFactsAtom, entryDraftsAtom } from '../work-state';
 import { useIsWorkLocked, WorkGate, WorkNotice } from '../WorkAccess';
 import { ClaimStatusBadge, WorkProgress } from '../WorkProgress';
 import { AddClaimSheet } from './AddClaimSheet';
 
 const LAST_DATE = '9999-12-31';
 
-function getListKey({ province, tenureId }: ClaimKey): string {
-  return `${province}/${tenureId}`;
-}
-
 /** Returns the claims that were added or have an entry or a draft, the earliest due first. */
 function useWorkClaims(): ClaimKey[] {
-  const trackedClaims = useAtomValue(trackedClaimsAtom);
+  const factsByKey = useAtomValue(claimFactsAtom);
   const claims = [
     ...useSavedItems('work-entry'),
     ...useAtomValue(entryDraftsAtom),
-    ...trackedClaims,
-  ];
-  const claimsByKey = new Map(
-    claims.map(({ province, tenureId }) => [
-      getListKey({ province, tenureId }),
-      { province, tenureId },
-    ]),
-  );
-  const dueDatesByKey = new Map(
-    trackedClaims.map((claim) => [
-      getListKey(claim),
-      claim.facts?.removedAt ? null : claim.facts?.expiresAt,
-    ]),
-  );
-  const getSortKey = (claim: ClaimKey): string =>
-    `${dueDatesByKey.get(getListKey(claim)) ?? LAST_DATE} ${getListKey(claim)}`;
+    ...useSavedItems('tracked-claim'),
+  ].map(({ province, tenureId }) => ({ province, tenureId }));
+  const claimsByKey = new Map(claims.map((claim) => [formatClaimKey(claim), claim]));
+
+  function getSortKey(claim: ClaimKey): string {
+    const facts = factsByKey[formatClaimKey(claim)];
+    const dueDate = facts?.removedAt ? null : facts?.expiresAt;
+    return `${dueDate ?? LAST_DATE} ${formatClaimKey(claim)}`;
+  }
+
   return [...claimsByKey.values()].sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
 }
 
@@ -100,7 +90,7 @@ export function WorkTrackerScreen(): ReactNode {
         {hasList ? (
           <FlashList
             data={claims}
-            keyExtractor={getListKey}
+            keyExtractor={formatClaimKey}
             renderItem={({ item }) => <ClaimCard claimKey={item} />}
             // Claims move as their due dates load, and the list must stay at its top.
             maintainVisibleContentPosition={{ disabled: true }}

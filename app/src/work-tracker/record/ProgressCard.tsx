@@ -15,9 +15,9 @@ import type { WorkRecord } from '../use-work-record';
 import { ClaimStatusBadge, WorkProgress } from '../WorkProgress';
 import { RequirementSheet } from './RequirementSheet';
 
-function describeBasis({ trackedClaim, estimate, periodStart, totals }: WorkRecord): string {
+function describeBasis({ settings, estimate, periodStart, totals }: WorkRecord): string {
   const excessCents = totals.overheadCents - totals.creditedOverheadCents;
-  const hasOverride = typeof trackedClaim?.requiredCents === 'number';
+  const hasOverride = settings.requiredCents !== null;
   const estimateText = estimate
     ? `Estimate: ${estimate.basis}${estimate.isConfirmed ? '' : ', an unconfirmed rate'}.`
     : 'No estimate of the required work.';
@@ -54,7 +54,7 @@ function LoadErrorNotice({
 /** The progress towards the due date, what it rests on, and the way to change that. */
 export function ProgressCard({ record }: { record: WorkRecord }): ReactNode {
   const [isAdjusting, setIsAdjusting] = useState(false);
-  const { facts, trackedClaim, periodEntries } = record;
+  const { facts, previousDueDate, periodEntries } = record;
   const openSheet = (): void => setIsAdjusting(true);
   if (record.isLoading) return <SkeletonBlock height={190} />;
   return (
@@ -85,9 +85,9 @@ export function ProgressCard({ record }: { record: WorkRecord }): ReactNode {
         </Row>
       </Card>
       <LoadErrorNotice record={record} />
-      {trackedClaim?.previousDueDate && (
+      {previousDueDate && (
         <Notice
-          title={`The due date moved from ${formatDate(trackedClaim.previousDueDate)}`}
+          title={`The due date moved from ${formatDate(previousDueDate)}`}
           message="Work that you have filed can’t count again. Check the date that work counts from, and the amount."
           action={{ label: 'Review', onPress: openSheet }}
         />

@@ -30,8 +30,8 @@ export function RequirementSheet({
   onClose(): void;
 }): ReactNode {
   const store = useStore();
-  const { province, estimate, today, defaultPeriodStart } = record;
-  const { requiredCents = null, periodStart = null } = record.trackedClaim ?? {};
+  const { province, estimate, today, defaultPeriodStart, facts } = record;
+  const { requiredCents, periodStart } = record.settings;
   const form = useForm({
     resolver: zodResolver(overridesSchema),
     defaultValues: {
@@ -42,8 +42,9 @@ export function RequirementSheet({
   const selectedStart = useWatch({ control: form.control, name: 'periodStart' });
 
   async function saveOverrides(overrides: z.output<typeof overridesSchema>): Promise<void> {
+    const reviewedDueDate = facts?.expiresAt ?? record.settings.reviewedDueDate;
     try {
-      await updateTrackedClaim(store, record, { ...overrides, previousDueDate: null });
+      await updateTrackedClaim(store, record, { ...overrides, reviewedDueDate });
       onClose();
     } catch {
       form.setError('requiredCents', { message: STORAGE_ERROR_MESSAGE });

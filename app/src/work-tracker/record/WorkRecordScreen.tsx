@@ -5,7 +5,7 @@ import { useAtomValue, useStore } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { useSaveGate } from '../../saved-items/use-item-actions';
+import { STORAGE_ERROR_MESSAGE, useSaveGate } from '../../saved-items/use-item-actions';
 import { useServices } from '../../state/services';
 import { Button, IconButton } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -13,13 +13,8 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/Toast';
-import { formatClaimTitle, useWorkRecord } from '../use-work-record';
-import {
-  entryDraftsAtom,
-  trackedClaimsAtom,
-  updateTrackedClaim,
-  type TrackedClaim,
-} from '../work-state';
+import { formatClaimTitle, useWorkRecord, type WorkRecord } from '../use-work-record';
+import { deleteTrackedClaim, entryDraftsAtom, updateTrackedClaim } from '../work-state';
 import { useIsWorkLocked, WorkGate, WorkNotice } from '../WorkAccess';
 import { DraftRows, EntryListItem, listEntryItems, NoEntries } from './EntryList';
 import { ProgressCard } from './ProgressCard';
@@ -32,27 +27,32 @@ const SEGMENTS = [
 ] as const;
 type Segment = (typeof SEGMENTS)[number]['value'];
 
-function RemoveClaimButton({ trackedClaim }: { trackedClaim: TrackedClaim }): ReactNode {
+function RemoveClaimButton({ record }: { record: WorkRecord }): ReactNode {
   const store = useStore();
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const showStorageError = (): void => showToast({ message: STORAGE_ERROR_MESSAGE });
 
-  function removeClaim(): void {
-    store
-      .set(trackedClaimsAtom, (claims) =>
-        claims.filter((claim) => !isSameClaim(claim, trackedClaim)),
-      )
-      .catch(console.error);
+  function restoreClaim(): void {
+    updateTrackedClaim(store, record, record.settings).catch(showStorageError);
+  }
+
+  async function removeClaim(): Promise<void> {
+    await deleteTrackedClaim(store, record);
     navigation.goBack();
-    const restoreClaim = (): void =>
-      void updateTrackedClaim(store, trackedClaim, trackedClaim).catch(console.error);
     showToast({
-      message: `${formatClaimTitle(trackedClaim)} removed`,
+      message: `${formatClaimTitle(record)} removed`,
       action: { label: 'Undo', onPress: restoreClaim },
     });
   }
 
-  return <IconButton icon={Trash} label="Remove from the work tracker" onPress={removeClaim} />;
+  return (
+    <IconButton
+      icon={Trash}
+      label="Remove from the work tracker"
+      onPress={() => void removeClaim().catch(showStorageError)}
+    />
+  );
 }
 
 export function WorkRecordScreen({
@@ -92,9 +92,7 @@ export function WorkRecordScreen({
     <Screen
       title={formatClaimTitle(claimKey)}
       isScrollable={isLocked}
-      headerAction={
-        isEmpty && record.trackedClaim && <RemoveClaimButton trackedClaim={record.trackedClaim} />
-      }
+      headerAction={isEmpty && record.isTracked && <RemoveClaimButton record={record} />}
       footer={!isLocked && <Button label="Add entry" icon={Plus} onPress={addEntry} />}
     >
       <WorkGate>

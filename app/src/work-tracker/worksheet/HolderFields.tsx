@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
+import { holderFieldsSchema } from '@mining-claims/core/saved-items/saved-item';
+import { getHolder } from '@mining-claims/core/work-tracker/work-settings';
 import {
   holderSchema,
   type Holder,
@@ -7,35 +9,37 @@ import {
 import { useStore } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { runSync } from '../../saved-items/run-sync';
+import { getSyncContext, ownerIdAtom, useSavedItems } from '../../saved-items/saved-item-state';
 import { STORAGE_ERROR_MESSAGE } from '../../saved-items/use-item-actions';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { FormTextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/Toast';
-import { holderDetailsAtom } from '../work-state';
+import { saveHolder } from '../edit-work-settings';
 
-/** Starts with the user's stored details, and stores each change. */
+/** Starts with the user's saved details, saves each change, and syncs when it unmounts. */
 export function useHolderForm(province: ProvinceCode): UseFormReturn<Holder> {
   const store = useStore();
   const showToast = useShowToast();
-  const { clientNumbers, ...contactDetails } = store.get(holderDetailsAtom);
   const form = useForm<Holder>({
     resolver: zodResolver(holderSchema),
-    defaultValues: { ...contactDetails, clientNumber: clientNumbers[province] ?? '' },
+    defaultValues: getHolder(useSavedItems('holder'), province),
   });
 
   useEffect(() => {
-    function storeDetails(): void {
-      const { clientNumber, ...details } = form.getValues();
-      store
-        .set(holderDetailsAtom, (stored) => ({
-          ...details,
-          clientNumbers: { ...stored.clientNumbers, [province]: clientNumber },
-        }))
-        .catch(() => showToast({ message: STORAGE_ERROR_MESSAGE }));
-    }
-    return form.watch(storeDetails).unsubscribe;
+    const subscription = form.watch(() => {
+      const { data: holder } = holderFieldsSchema.safeParse(form.getValues());
+      if (!holder) return;
+      saveHolder(getSyncContext(store), store.get(ownerIdAtom), province, holder).catch(() =>
+        showToast({ message: STORAGE_ERROR_MESSAGE }),
+      );
+    });
+    return () => {
+      subscription.unsubscribe();
+      void runSync(store);
+    };
   }, [store, form, province, showToast]);
 
   return form;
@@ -54,7 +58,7 @@ export function HolderFields({ control, clientNumberLabel }: HolderFieldsProps):
           Holder
         </Text>
         <Text variant="caption" color="textSecondary">
-          Kept on this phone for your next worksheet. A blank prints as a line to fill in.
+          Saved to your account for your next worksheet. A blank prints as a line to fill in.
         </Text>
       </Column>
       <FormTextField

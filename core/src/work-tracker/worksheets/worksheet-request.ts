@@ -1,20 +1,12 @@
 import { z } from 'zod';
-import { idSchema } from '../../saved-items/saved-item';
+import { holderFieldsSchema, idSchema } from '../../saved-items/saved-item';
 import { calendarDateSchema } from '../../time/calendar-date';
 
 export const MAX_WORKSHEET_ENTRY_COUNT = 1000;
 
-function createDetailField(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Keep this to ${maxLength} characters.`);
-}
-
 /** A blank detail is printed as a line to fill in by hand. */
-export const holderSchema = z.object({
-  name: createDetailField(200).min(1, 'Enter the holder’s name.'),
-  address: createDetailField(300),
-  phone: createDetailField(40),
-  email: createDetailField(254),
-  clientNumber: createDetailField(40),
+export const holderSchema = holderFieldsSchema.extend({
+  name: holderFieldsSchema.shape.name.min(1, 'Enter the holder’s name.'),
 });
 export type Holder = z.infer<typeof holderSchema>;
 

@@ -1,7 +1,7 @@
 import { WORK_RULES } from '@mining-claims/core/work-tracker/provinces/work-rules-by-province';
 import { computeTotals } from '@mining-claims/core/work-tracker/work-totals';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readPdfPages } from '../../../../test/support/read-pdf';
 import { buildWorkEntry } from '../../../../test/support/saved-items';
 import { renderWorksheet } from './render-worksheet';
@@ -30,14 +30,14 @@ async function readForm11(entryFields) {
 }
 
 describe('renderWorksheet', () => {
-  it('embeds Inter and uses no other font', async () => {
+  test('embeds Inter and uses no other font', async () => {
     const fontNames = (await renderForm11({})).toString('latin1').match(/(?<=\/BaseFont \/)\S+/g);
     expect(new Set(fontNames.map((name) => name.replace(/^\w+\+/, '')))).toEqual(
       new Set(['Inter-Regular', 'Inter-SemiBold']),
     );
   });
 
-  it.each([
+  test.each([
     [
       'accents and Indigenous names',
       'Rivière Cœur Mi’kmaw Tŝilhqot’in ʔEsdilagh',
@@ -53,24 +53,24 @@ describe('renderWorksheet', () => {
     expect(text).not.toContain('□');
   });
 
-  it('substitutes each character that the font lacks, and says so', async () => {
+  test('substitutes each character that the font lacks, and says so', async () => {
     const text = await readForm11({ samples: 'Gold 金 👍 \ud83d \u0007 end' });
     expect(text).toContain('Gold □ □ □ □ end');
     expect(text).toContain('□ stands for a character that could not be printed.');
   });
 
-  it('continues a row that is taller than a page, under the column labels', async () => {
+  test('continues a row that is taller than a page, under the column labels', async () => {
     const observations = Array.from({ length: 150 }, (_, index) => `Line${index}`).join('\n');
     const text = await readForm11({ observations });
     expect(text.match(/Line\d+/g)).toEqual(observations.split('\n'));
     expect(text).toContain('Work done and observations, continued Date Work Observations Hours');
   });
 
-  it('prints all of a word that is wider than the page', async () => {
+  test('prints all of a word that is wider than the page', async () => {
     expect((await readForm11({ samples: 'Z'.repeat(5000) })).match(/Z/g)).toHaveLength(5000);
   });
 
-  it('renders any text', async () => {
+  test('renders any text', async () => {
     // Latin, phonetic, combining, Greek and Cyrillic characters reach the font's layout tables.
     const coveredCharacter = fc
       .integer({ min: 0, max: 0x52f })
@@ -91,7 +91,7 @@ describe('renderWorksheet', () => {
 });
 
 describe('wrapText', () => {
-  it('keeps every visible character, in lines no wider than maxWidth', () => {
+  test('keeps every visible character, in lines no wider than maxWidth', () => {
     const text = fc.string({ unit: fc.constantFrom(...'abc  \n'), maxLength: 200, size: 'max' });
     fc.assert(
       fc.property(text, fc.integer({ min: 1, max: 20 }), (input, maxWidth) => {
