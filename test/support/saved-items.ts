@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import {
   favouriteSchema,
   noteSchema,
+  trackedClaimSchema,
   workEntrySchema,
   type Favourite,
   type Note,
   type SavedItem,
+  type TrackedClaim,
   type WorkEntry,
 } from '@mining-claims/core/saved-items/saved-item';
 import type { Dependencies } from '@mining-claims/server/dependencies';
@@ -64,6 +66,18 @@ export function buildWorkEntry(overrides: Partial<WorkEntry> = {}): WorkEntry {
     workers: '',
     observations: '',
     samples: '',
+    ...overrides,
+  });
+}
+
+export function buildTrackedClaim(overrides: Partial<TrackedClaim> = {}): TrackedClaim {
+  return trackedClaimSchema.parse({
+    ...buildCommonFields(),
+    kind: 'tracked-claim',
+    tenureId: '612847',
+    requiredCents: null,
+    periodStart: null,
+    reviewedDueDate: null,
     ...overrides,
   });
 }

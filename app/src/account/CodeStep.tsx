@@ -69,7 +69,7 @@ export function CodeStep({ request, initialChallengeId, onConfirmed }: CodeStepP
     >
       <Column gap="md" align="center">
         <IconWell icon={MailCheck} size={64} />
-        <Column>
+        <Column style={styles.address}>
           <Text color="textSecondary" align="center">
             {challengeId === initialChallengeId ? 'We sent an email to' : 'We sent a new email to'}
           </Text>
@@ -80,7 +80,7 @@ export function CodeStep({ request, initialChallengeId, onConfirmed }: CodeStepP
       </Column>
       <TextField
         label="6-digit code"
-        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Check your junk mail too.`}
+        hint={`Good for ${CODE_LIFETIME_MINUTES} minutes. Check junk mail too.`}
         error={fieldState.error?.message}
         value={field.value}
         onChangeText={changeCode}
@@ -96,6 +96,7 @@ export function CodeStep({ request, initialChallengeId, onConfirmed }: CodeStepP
 }
 
 const styles = StyleSheet.create({
+  address: { alignSelf: 'stretch' },
   code: {
     fontSize: 28,
     fontFamily: FONTS.semibold,

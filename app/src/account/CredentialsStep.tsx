@@ -34,11 +34,11 @@ interface CredentialsStepProps {
 const HEADINGS: Record<ChallengePurpose, { title: string; subtitle: string }> = {
   'sign-in': {
     title: 'Welcome back',
-    subtitle: 'Sign in for your notes, alerts and Pro tools.',
+    subtitle: 'Sign in for your notes, alerts and Pro.',
   },
   'sign-up': {
     title: 'Keep your finds safe',
-    subtitle: 'A free account backs up your field notes.',
+    subtitle: 'A free account backs up your notes.',
   },
   'password-reset': {
     title: 'Reset your password',

@@ -33,20 +33,26 @@ interface HeroScreenProps {
 }
 
 const HERO_HEIGHT_FRACTION = 0.36;
+/** Also keeps the headline below the Close button. */
+const SCRIM_FADE_HEIGHT = TOUCH_TARGET + SPACING.lg;
 
-/** Darkens the lower part of the illustration, whatever its height, so that the headline is legible. */
+/** Darkens the illustration behind the headline, whatever the height of its text. */
 function HeadlineScrim(): ReactNode {
+  const styles = useStyles();
   const gradientId = useId();
   return (
-    <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" aria-hidden>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0.25} stopColor={ILLUSTRATION_BACKGROUND} stopOpacity={0} />
-          <Stop offset={0.62} stopColor={ILLUSTRATION_BACKGROUND} stopOpacity={0.85} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
+    <View style={[StyleSheet.absoluteFill, styles.scrim]} aria-hidden>
+      <Svg width="100%" height={SCRIM_FADE_HEIGHT}>
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={ILLUSTRATION_BACKGROUND} stopOpacity={0} />
+            <Stop offset={1} stopColor={ILLUSTRATION_BACKGROUND} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+      <View style={styles.scrimFill} />
+    </View>
   );
 }
 
@@ -90,14 +96,18 @@ export function HeroScreen({
               </Text>
             </View>
           ) : (
-            <Column gap="sm" justify="flex-end" style={[styles.hero, { minHeight: heroHeight }]}>
+            <Column justify="flex-end" style={[styles.hero, { minHeight: heroHeight }]}>
               <ClaimsIllustration />
-              <HeadlineScrim />
-              {badge && <Row>{badge}</Row>}
-              <Text role="heading" variant="title" style={styles.heroText}>
-                {title}
-              </Text>
-              <Text style={styles.heroText}>{subtitle}</Text>
+              <Column gap="sm" style={styles.headline}>
+                <HeadlineScrim />
+                {badge && <Row>{badge}</Row>}
+                <Text role="heading" variant="title" style={styles.heroText}>
+                  {title}
+                </Text>
+                <Text maxFontSizeMultiplier={1.5} style={styles.heroText}>
+                  {subtitle}
+                </Text>
+              </Column>
             </Column>
           )}
           <Column gap="lg" style={styles.body}>
@@ -120,13 +130,14 @@ export function HeroScreen({
 const useStyles = createUseStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBar: { backgroundColor: ILLUSTRATION_BACKGROUND },
-  hero: {
+  hero: { overflow: 'hidden', backgroundColor: ILLUSTRATION_BACKGROUND },
+  headline: {
     paddingHorizontal: 20,
-    paddingTop: TOUCH_TARGET + SPACING.lg,
+    paddingTop: SCRIM_FADE_HEIGHT,
     paddingBottom: 20 + RADIUS.sheet,
-    overflow: 'hidden',
-    backgroundColor: ILLUSTRATION_BACKGROUND,
   },
+  scrim: { opacity: 0.85 },
+  scrimFill: { flex: 1, backgroundColor: ILLUSTRATION_BACKGROUND },
   bar: {
     padding: 20,
     paddingRight: TOUCH_TARGET + SPACING.lg,

@@ -17,6 +17,7 @@ import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
 import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import { ChoiceRow } from './ChoiceRow';
 import { useExport, type ExportSource, type ExportStatus } from './use-export';
 
@@ -39,7 +40,14 @@ const exportFormatAtom = createPersistedAtom('export-format', z.enum(EXPORT_FORM
 
 function ExportStatusView({ status }: { status: ExportStatus }): ReactNode {
   if (status.state === 'running' && status.fraction > 0)
-    return <ProgressBar label="Reading the records" fraction={status.fraction} />;
+    return (
+      <Column gap="sm">
+        <Text variant="caption" color="textSecondary" isTabular>
+          Reading the records · {Math.floor(100 * status.fraction)}%
+        </Text>
+        <ProgressBar label="Reading the records" fraction={status.fraction} />
+      </Column>
+    );
   if (status.state === 'failed')
     return (
       <Notice

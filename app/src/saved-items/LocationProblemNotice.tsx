@@ -6,7 +6,7 @@ import type { LocationProblem } from './use-user-position';
 
 interface LocationProblemNoticeProps {
   problem: LocationProblem;
-  /** Completes "Allow it in Settings to …". */
+  /** Completes "Allow location for this app to …". */
   purpose: string;
 }
 
@@ -22,7 +22,7 @@ export function LocationProblemNotice({ problem, purpose }: LocationProblemNotic
   return (
     <Notice
       icon={MapPinOff}
-      message={`Location is turned off for this app. Allow it in Settings to ${purpose}.`}
+      message={`Allow location for this app to ${purpose}.`}
       action={{ label: 'Settings', onPress: () => void system.openAppSettings() }}
     />
   );

@@ -63,7 +63,7 @@ function createItemActions(store: AppStore): ItemActions {
       store.set(toastAtom, { message: DELETION_MESSAGES[item.kind], action: undo });
       // Once synced, a deletion by a user whose Pro has lapsed may be refused its undo.
       if (findRequiredFeature(store, item)) setTimeout(() => void retrySync(store), UNDO_PERIOD_MS);
-      // The deletion may make room for an item that the free limit kept on the phone.
+      // After the deletion, the free limit may admit an item that it had refused.
       else void retrySync(store);
     },
     async restoreItem(item) {

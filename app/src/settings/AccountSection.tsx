@@ -46,8 +46,8 @@ export function AccountSection(): ReactNode {
       {session ? (
         <ListRow
           icon={UserRound}
-          title={session.user.email}
-          subtitle={session.isExpired ? 'Sign-in expired' : 'Signed in'}
+          title={session.isExpired ? 'Sign-in expired' : 'Signed in'}
+          subtitle={session.user.email}
         />
       ) : (
         <ListRow

@@ -36,12 +36,14 @@ export function WorkProgress({ record, isLarge }: WorkProgressProps): ReactNode 
   return (
     <Column gap="sm">
       <Row gap="sm" align="baseline" justify="space-between" isWrapping>
-        <Text variant={isLarge ? 'body' : 'caption'} color="textSecondary">
+        <Row gap="xs" align="baseline" isWrapping>
           <Text variant={isLarge ? 'largeTitle' : 'headline'} isTabular>
             {formatMoney(creditedCents)}
           </Text>
-          {requiredCents === null ? ' logged' : ` of ${formatMoney(requiredCents)}`}
-        </Text>
+          <Text variant={isLarge ? 'body' : 'caption'} color="textSecondary">
+            {requiredCents === null ? 'logged' : `of ${formatMoney(requiredCents)}`}
+          </Text>
+        </Row>
         {requiredCents !== null && (
           <Text
             variant="caption"

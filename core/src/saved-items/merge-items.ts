@@ -44,7 +44,7 @@ function mergeFields(
 
 /**
  * Merges two versions that were both made from `base`, and loses the text of neither.
- * Null is a deleted item, and an edit outweighs a deletion.
+ * Null is a deleted item, and an edit takes precedence over a deletion.
  */
 export function mergeItems(
   base: SavedItem | null,

@@ -71,6 +71,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'accounts-paywall-loading',
+    async run(context: SceneContext): Promise<void> {
+      // A route that is never answered keeps the request pending.
+      await context.page.route('**/billing/stores', () => {});
+      await openPaywall(context);
+      await context.capture('paywall-loading');
+    },
+  },
+  {
     name: 'accounts-paywall-offline',
     async run(context: SceneContext): Promise<void> {
       await context.setOnline(false);

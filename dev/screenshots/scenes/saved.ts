@@ -1,6 +1,10 @@
 import type { SavedItem } from '@mining-claims/core/saved-items/saved-item';
+import type { Route } from 'playwright-core';
 import { buildFavourite, buildNote, insertSavedItems } from '../../../test/support/saved-items';
 import type { Scene, SceneContext } from '../scene';
+
+/** One batch of an export's reads. */
+const ANSWERED_REQUEST_COUNT = 8;
 
 function buildSampleItems(): SavedItem[] {
   return [
@@ -126,6 +130,56 @@ export const scenes: Scene[] = [
       await capture('saved-favourite-panel');
       await press('Rename');
       await capture('saved-rename');
+    },
+  },
+  {
+    name: 'saved-second-version',
+    user: 'pro',
+    prepare: ({ backend, userId }) =>
+      insertSavedItems(backend, userId, [
+        buildNote({ body: '30 cm wide, strike 045.', isConflictCopy: true }),
+        buildNote({ body: '30 cm wide, strike 040.', createdAt: '2027-01-09T14:00:00.000Z' }),
+      ]),
+    async run({ page, press, capture }: SceneContext): Promise<void> {
+      await press('Saved');
+      await page.getByText('Second version').waitFor();
+      await capture('saved-second-version');
+      await press(/Second version/);
+      await capture('saved-second-version-panel');
+      await press('Edit');
+      await page.evaluate(
+        `window.standIns.photoPicker.pickPhotos = async () => ({ status: 'denied' })`,
+      );
+      await press('Camera');
+      await capture('note-editor-camera-denied');
+    },
+  },
+  {
+    name: 'export-records',
+    user: 'pro',
+    prepare: ({ backend, userId }) =>
+      insertSavedItems(
+        backend,
+        userId,
+        Array.from({ length: 20 }, (_, index) =>
+          buildFavourite({ record: { layerId: 'claims', featureId: String(612_847 + index) } }),
+        ),
+      ),
+    async run({ page, press, capture }: SceneContext): Promise<void> {
+      const heldRequests: Route[] = [];
+      let requestCount = 0;
+      await page.route('**/provinces/ON/claims/*', (route) =>
+        ++requestCount <= ANSWERED_REQUEST_COUNT ? route.continue() : heldRequests.push(route),
+      );
+      await press('Tools');
+      await press('Export');
+      await press('Favourite claims');
+      await press('Export as KML');
+      await page.getByText('Reading the records').waitFor();
+      await capture('export-progress');
+      await Promise.allSettled(heldRequests.map((route) => route.abort()));
+      await page.getByText('Couldn’t export').waitFor();
+      await capture('export-failed');
     },
   },
   {

@@ -1,5 +1,10 @@
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { WorkEntry } from '@mining-claims/core/saved-items/saved-item';
+import {
+  buildTrackedClaim,
+  buildWorkEntry,
+  insertSavedItems,
+} from '../../../test/support/saved-items';
 import { createSampleEntries, insertSampleEntries } from '../../work-samples/sample-entries';
 import type { Scene, SceneContext } from '../scene';
 
@@ -114,6 +119,44 @@ export const scenes: Scene[] = [
       await press('Make the PDF');
       await page.getByText('No PDF was made').waitFor();
       await capture('work-worksheet-failed');
+    },
+  },
+  {
+    name: 'work-loading',
+    user: 'pro',
+    prepare: seedEntries,
+    async run(context) {
+      const { page, press, capture, setOnline } = context;
+      // A route that is never answered keeps the request pending.
+      await page.route('**/provinces/*/claims/*', () => {});
+      await openTracker(context);
+      await page.getByText(/^Licence/).waitFor();
+      await capture('work-tracker-loading');
+      await press(/^Licence/);
+      await capture('work-record-loading');
+      await setOnline(false);
+      await page.getByText('Couldn’t load what this claim needs').waitFor();
+      await capture('work-record-failed');
+    },
+  },
+  {
+    name: 'work-review',
+    user: 'pro',
+    async prepare(context) {
+      const claimKey = {
+        province: 'ON',
+        tenureId: await findTenureId(context, 'ON', '2028-03-01'),
+      } as const;
+      await insertSavedItems(context.backend, context.userId, [
+        buildTrackedClaim({ ...claimKey, reviewedDueDate: '2027-03-01' }),
+        buildWorkEntry(claimKey),
+        buildWorkEntry({ ...claimKey, costCents: 27_500, isConflictCopy: true }),
+      ]);
+    },
+    async run(context) {
+      await openTracker(context);
+      await context.press('Due date moved');
+      await context.capture('work-record-review');
     },
   },
   {

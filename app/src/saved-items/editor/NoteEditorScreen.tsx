@@ -58,7 +58,7 @@ export function NoteEditorScreen({
   route: { params: NoteEditorParams };
 }): ReactNode {
   const store = useStore();
-  // Read once: a sync must not replace the text under the user's fingers.
+  // Read once: a sync must not replace text that is being edited.
   const [content] = useState(() => findContent(store, params));
   if (content) return <NoteForm {...content} />;
   return (

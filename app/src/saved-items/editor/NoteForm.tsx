@@ -1,7 +1,6 @@
 import { FREE_ITEM_LIMITS } from '@mining-claims/core/saved-items/save-rules';
 import { MAX_BODY_LENGTH } from '@mining-claims/core/saved-items/saved-item';
 import { formatNumber } from '@mining-claims/core/text/format-number';
-import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,76 +11,47 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { FormTextField } from '../../ui/TextField';
-import { useShowToast } from '../../ui/Toast';
 import { deleteDraft, draftsAtom, type NoteDraft } from '../note-drafts';
 import { PhotoField } from '../photos/PhotoField';
 import { PositionSection } from '../PositionSection';
 import { useSavedItems } from '../saved-item-state';
-import { STORAGE_ERROR_MESSAGE, useItemActions, useSaveGate } from '../use-item-actions';
+import { STORAGE_ERROR_MESSAGE } from '../use-item-actions';
 import { KeepDraftSheet } from './KeepDraftSheet';
-import { useNoteForm, type NoteFormValues } from './use-note-form';
+import { useEditor } from './use-editor';
+import { useNoteForm } from './use-note-form';
 
-/** The length from which the editor shows how much room is left. */
+/** The length from which the editor shows the character count. */
 const COUNTER_MIN_LENGTH = 4500;
 
 export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): ReactNode {
   const store = useStore();
-  const navigation = useNavigation();
-  const showToast = useShowToast();
-  const { saveItem } = useItemActions();
-  const runIfAllowed = useSaveGate();
   const { form, writeDraft, hasDraftFailed } = useNoteForm({ input, original });
   const [body, photoIds] = useWatch({ control: form.control, name: ['body', 'photoIds'] });
-  const [saveState, setSaveState] = useState<'idle' | 'saving' | 'failed'>('idle');
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const isFree = useAtomValue(entitlementAtom) === 'free';
   const otherNoteCount = useSavedItems('note').filter(({ id }) => id !== input.id).length;
 
-  function closeEditor(): void {
-    setIsConfirmingClose(false);
-    navigation.goBack();
-  }
-
-  function closeWithoutDraft(): void {
-    deleteDraft(store, input.id).catch(console.error);
-    closeEditor();
-  }
-
-  async function saveNote(values: NoteFormValues): Promise<void> {
-    setSaveState('saving');
-    try {
-      await saveItem({ ...input, ...values }, original);
-    } catch {
-      return setSaveState('failed');
-    }
-    closeWithoutDraft();
-    showToast({ message: 'Note saved' });
-  }
-
-  const submit = form.handleSubmit((values) =>
-    runIfAllowed({ ...input, ...values }, () => void saveNote(values)),
-  );
-
-  function requestClose(): void {
-    if (store.get(draftsAtom).some((draft) => draft.input.id === input.id))
-      setIsConfirmingClose(true);
-    else closeEditor();
-  }
+  const editor = useEditor({
+    original,
+    savedMessage: 'Note saved',
+    hasDraft: () => store.get(draftsAtom).some((draft) => draft.input.id === input.id),
+    deleteDraft: () => deleteDraft(store, input.id),
+  });
+  const submit = form.handleSubmit((values) => editor.saveInput({ ...input, ...values }));
 
   return (
     <Screen
       variant="modal"
       title={original ? 'Edit note' : 'New note'}
-      onBack={requestClose}
+      onBack={editor.requestClose}
       footer={
         <Column gap="sm">
-          {(saveState === 'failed' || hasDraftFailed) && (
+          {(editor.saveState === 'failed' || hasDraftFailed) && (
             <Notice tone="danger" message={STORAGE_ERROR_MESSAGE} />
           )}
           <Button
             label="Save note"
-            isBusy={saveState === 'saving'}
+            isBusy={editor.saveState === 'saving'}
             isDisabled={isAddingPhotos}
             onPress={() => void submit()}
           />
@@ -125,14 +95,10 @@ export function NoteForm({ input, original }: Omit<NoteDraft, 'ownerId'>): React
       <PositionSection point={input.point} accuracyMetres={input.accuracyMetres}>
         {input.record && <ValueRow label="About" value={input.record.label} />}
       </PositionSection>
-      {isConfirmingClose && (
-        <KeepDraftSheet
-          message="A draft waits in the Saved tab, on this phone only, until you save it."
-          onKeep={closeEditor}
-          onDiscard={closeWithoutDraft}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
+      <KeepDraftSheet
+        editor={editor}
+        message="A draft waits in the Saved tab, on this phone only, until you save it."
+      />
     </Screen>
   );
 }

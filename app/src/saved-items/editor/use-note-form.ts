@@ -10,7 +10,7 @@ import { importPhotos } from '../photos/import-photos';
 import { useDraftWriter, type DraftWriter } from './use-draft-writer';
 
 const formSchema = noteSchema.pick({ title: true, body: true, photoIds: true });
-export type NoteFormValues = z.infer<typeof formSchema>;
+type NoteFormValues = z.infer<typeof formSchema>;
 
 interface NoteFormState extends DraftWriter {
   form: UseFormReturn<NoteFormValues>;

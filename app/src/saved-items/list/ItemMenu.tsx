@@ -24,7 +24,7 @@ export function ItemMenu({ item, onShowOnMap, onClose }: ItemMenuProps): ReactNo
     onClose();
     action();
   };
-  // The form takes the place of the menu in one sheet: iOS cannot present a modal while another closes.
+  // The form replaces the menu in one sheet: iOS cannot present a modal while another closes.
   if (isRenaming && item.kind === 'favourite') {
     return (
       <ModalSheet title="Rename" onClose={onClose}>
@@ -49,6 +49,7 @@ export function ItemMenu({ item, onShowOnMap, onClose }: ItemMenuProps): ReactNo
         <ListRow
           icon={Trash2}
           tone="danger"
+          trailing={false}
           title={item.kind === 'note' ? 'Delete' : 'Remove'}
           onPress={closeAndRun(() => deleteItem(item))}
         />

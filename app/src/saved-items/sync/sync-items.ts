@@ -121,7 +121,7 @@ async function pushBatch(
       await itemStore.update((state) => ({
         outcomes: batch.flatMap((record) => toOutcomes(state, record, 'server_error')),
       }));
-      // The other batches still get their turn.
+      // The other batches are still sent.
       return { results: [] };
     });
 
@@ -155,7 +155,7 @@ async function pushRevisions(context: SyncContext, userId: string): Promise<Phot
         failure === null && !uploads.has(id) ? (records.get(id) ?? []) : [],
       )
       .filter((record) => record.ownerId === userId)
-      // Deletions go first, since they make room under the free limit.
+      // Deletions go first, since they lower the count for the free limit.
       .sort((a, b) => Number(a.item !== null) - Number(b.item !== null));
     if (pendingRecords.length === 0) break;
     for (let start = 0; start < pendingRecords.length; start += PUSH_BATCH_SIZE) {

@@ -1,7 +1,5 @@
 import type { WorkEntry } from '@mining-claims/core/saved-items/saved-item';
-import type { EntryFields } from '@mining-claims/core/work-tracker/entry-form';
 import { WORK_RULES } from '@mining-claims/core/work-tracker/provinces/work-rules-by-province';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -9,20 +7,16 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeepDraftSheet } from '../../saved-items/editor/KeepDraftSheet';
+import { useEditor } from '../../saved-items/editor/use-editor';
 import { PhotoField } from '../../saved-items/photos/PhotoField';
 import { ItemSyncNotices } from '../../saved-items/SyncBadge';
-import {
-  STORAGE_ERROR_MESSAGE,
-  useItemActions,
-  useSaveGate,
-} from '../../saved-items/use-item-actions';
+import { STORAGE_ERROR_MESSAGE, useItemActions } from '../../saved-items/use-item-actions';
 import { useToday } from '../../state/use-today';
 import { Button, IconButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { FormTextField } from '../../ui/TextField';
-import { useShowToast } from '../../ui/Toast';
 import { DateField } from '../DateField';
 import { deleteEntryDraft, entryDraftsAtom, type EntryDraft } from '../work-state';
 import { CategoryField, QuantityField } from './CategoryFields';
@@ -87,54 +81,31 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }): React
   const identity = { kind: 'work-entry', id, province, tenureId } as const;
   const rules = WORK_RULES[province];
   const store = useStore();
-  const navigation = useNavigation();
   const today = useToday(province);
-  const showToast = useShowToast();
-  const { saveItem, deleteItem } = useItemActions();
-  const runIfAllowed = useSaveGate();
+  const { deleteItem } = useItemActions();
   const { form, writeDraft, hasDraftFailed } = useEntryForm(initialDraft);
   const [date, photoIds] = useWatch({ control: form.control, name: ['date', 'photoIds'] });
-  const [saveState, setSaveState] = useState<'idle' | 'saving' | 'failed'>('idle');
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
 
-  function closeWithoutDraft(): void {
-    deleteEntryDraft(store, id).catch(console.error);
-    navigation.goBack();
-  }
-
-  async function saveEntry(fields: EntryFields): Promise<void> {
-    setSaveState('saving');
-    try {
-      await saveItem({ ...identity, ...fields }, original);
-    } catch {
-      return setSaveState('failed');
-    }
-    closeWithoutDraft();
-    showToast({ message: 'Entry saved' });
-  }
+  const editor = useEditor({
+    original,
+    savedMessage: 'Entry saved',
+    hasDraft: () => store.get(entryDraftsAtom).some((draft) => draft.id === id),
+    deleteDraft: () => deleteEntryDraft(store, id),
+  });
+  const submit = form.handleSubmit((fields) => editor.saveInput({ ...identity, ...fields }));
 
   function deleteEntry(entry: WorkEntry): void {
-    closeWithoutDraft();
+    editor.closeWithoutDraft();
     void deleteItem(entry);
   }
-
-  function requestClose(): void {
-    const hasDraft = store.get(entryDraftsAtom).some((draft) => draft.id === id);
-    if (hasDraft) setIsConfirmingClose(true);
-    else navigation.goBack();
-  }
-
-  const submit = form.handleSubmit((fields) =>
-    runIfAllowed({ ...identity, ...fields }, () => void saveEntry(fields)),
-  );
 
   return (
     <Screen
       variant="modal"
       title={original ? 'Edit entry' : 'New entry'}
-      onBack={requestClose}
+      onBack={editor.requestClose}
       headerAction={
         original && (
           <IconButton
@@ -150,12 +121,12 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }): React
           {hasFieldErrors && (
             <Notice tone="danger" message="Not saved yet. Check the fields in red." />
           )}
-          {(saveState === 'failed' || hasDraftFailed) && (
+          {(editor.saveState === 'failed' || hasDraftFailed) && (
             <Notice tone="danger" message={STORAGE_ERROR_MESSAGE} />
           )}
           <Button
             label="Save entry"
-            isBusy={saveState === 'saving'}
+            isBusy={editor.saveState === 'saving'}
             isDisabled={isAddingPhotos}
             onPress={() => void submit()}
           />
@@ -189,14 +160,10 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }): React
         onBusyChange={setIsAddingPhotos}
       />
       <ReportFields form={form} />
-      {isConfirmingClose && (
-        <KeepDraftSheet
-          message="A draft waits in this work record, on this phone only. It doesn’t count until you save it."
-          onKeep={navigation.goBack}
-          onDiscard={closeWithoutDraft}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
+      <KeepDraftSheet
+        editor={editor}
+        message="A draft waits in this work record, on this phone only. It doesn’t count until you save it."
+      />
     </Screen>
   );
 }

@@ -119,8 +119,8 @@ export function DraftRows({ drafts }: { drafts: EntryDraft[] }): ReactNode {
           key={entryId}
           icon={PencilLine}
           tone="warning"
-          title={`${getCategory(WORK_RULES[province], values.category).label}, ${formatDate(values.date)}`}
-          subtitle={original ? 'Draft · changes not saved yet' : 'Draft · not saved yet'}
+          title={getCategory(WORK_RULES[province], values.category).label}
+          subtitle={`${original ? 'Draft of changes' : 'Draft'} · ${formatDate(values.date)}`}
           onPress={() => navigation.navigate('WorkEntryEditor', { province, tenureId, entryId })}
         />
       ))}
