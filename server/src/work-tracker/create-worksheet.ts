@@ -23,8 +23,11 @@ const RECEIPT_SIZE = {
   withoutEnlargement: true,
 } as const;
 const RECEIPT_JPEG_QUALITY = 65;
-/** Leaves one of Node's four I/O threads to other requests. */
+/** Leaves one of the four threads of Node's pool to other requests. */
 const RECEIPT_CONCURRENCY = 3;
+
+/** Shared by all requests of the process. Each queues only a few receipts at once, so none starves. */
+const limitReceiptTask = pLimit(RECEIPT_CONCURRENCY);
 
 export type WorksheetDependencies = Pick<Dependencies, 'database' | 'settings' | 'clock'>;
 
@@ -63,7 +66,10 @@ async function loadReceipts(
   }
 
   const entriesWithReceipts = entries.filter(({ photoIds }) => photoIds.length > 0);
-  return new Map(await pLimit(RECEIPT_CONCURRENCY).map(entriesWithReceipts, loadReceipt));
+  const receipts = await pLimit(RECEIPT_CONCURRENCY).map(entriesWithReceipts, (entry) =>
+    limitReceiptTask(loadReceipt, entry),
+  );
+  return new Map(receipts);
 }
 
 /** Returns the PDF. Throws an `ApiError` rather than leave out an entry or a receipt. */
@@ -95,10 +101,10 @@ export async function createWorksheet(
     earlierEntryCount: claimEntries.length - entries.length,
     totals: computeTotals(rules, entries),
   };
-  const receipts = await loadReceipts(
+  const pendingReceipts = loadReceipts(
     dependencies,
     userId,
     worksheet.includesReceipts ? entries : [],
   );
-  return renderWorksheet(worksheet, input, receipts, clock.getNow());
+  return renderWorksheet(worksheet, input, pendingReceipts, clock.getNow());
 }

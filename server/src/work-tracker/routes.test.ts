@@ -92,6 +92,19 @@ describe('Ontario’s cost summary', () => {
     expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(1);
   });
 
+  test('counts the receipts in the page numbers', async () => {
+    const { requestWorksheet } = await setUpEntries('ON', [
+      { photoIds: [randomUUID()] },
+      { photoIds: [randomUUID()] },
+    ]);
+    const pages = await readPdfPages((await requestWorksheet('cost-summary')).rawPayload);
+    expect(pages.map((page) => page.match(/Page \d+ of \d+/)[0])).toEqual([
+      'Page 1 of 3',
+      'Page 2 of 3',
+      'Page 3 of 3',
+    ]);
+  });
+
   test('is refused while a receipt is not uploaded', async () => {
     const { backend, userId, requestWorksheet } = await setUpEntries('ON', []);
     const item = buildWorkEntry({ photoIds: [randomUUID()] });

@@ -36,8 +36,12 @@ export function getLineHeight({ size }: TextStyle): number {
   return size * 1.3;
 }
 
-/** Inter's contextual alternates would print `3x4` as `3×4` and `->` as an arrow. */
-function getTextOptions({ isNumeric = false }: TextStyle): PDFKit.Mixins.TextOptions {
+/** Text that Inter's contextual alternates could change: `3x4` to `3×4`, or `->` to an arrow. */
+const CONTEXTUAL_ALTERNATE_PATTERN = /[<>]|\d[x*]/;
+
+/** Sets font features only where `text` needs them, because PDFKit then does not cache its layout. */
+function getTextOptions(text: string, { isNumeric = false }: TextStyle): PDFKit.Mixins.TextOptions {
+  if (!isNumeric && !CONTEXTUAL_ALTERNATE_PATTERN.test(text)) return { lineBreak: false };
   // fontkit takes an object to turn a feature off; @types/pdfkit declares only the array form.
   const features = { calt: false, tnum: isNumeric } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
   return { features, lineBreak: false };
@@ -89,7 +93,7 @@ export class PageWriter {
     if (line === '') return;
     const left = style.isNumeric ? x + width - this.measureText(line, style) : x;
     this.document.font(style.font, style.size).fillColor(style.color);
-    this.document.text(line, left, y, getTextOptions(style));
+    this.document.text(line, left, y, getTextOptions(line, style));
   }
 
   /** Draws `text` across the page at the cursor, and moves the cursor below it. */
@@ -118,7 +122,7 @@ export class PageWriter {
     const key = `${style.font} ${style.size} ${style.isNumeric} ${text}`;
     const width =
       this.widthsByKey.get(key) ??
-      this.document.font(style.font, style.size).widthOfString(text, getTextOptions(style));
+      this.document.font(style.font, style.size).widthOfString(text, getTextOptions(text, style));
     this.widthsByKey.set(key, width);
     return width;
   }

@@ -22,7 +22,12 @@ function renderForm11(entryFields, holderName = 'Sample Minerals Ltd.') {
     totals: computeTotals(rules, entries),
   };
   const form11 = rules.worksheets.find(({ id }) => id === 'form-11');
-  return renderWorksheet(form11, input, new Map(), new Date('2027-01-10T17:00:00Z'));
+  return renderWorksheet(
+    form11,
+    input,
+    Promise.resolve(new Map()),
+    new Date('2027-01-10T17:00:00Z'),
+  );
 }
 
 async function readForm11(entryFields) {
@@ -45,6 +50,7 @@ describe('renderWorksheet', () => {
     ],
     ['PDF syntax', 'Au & Ag <2 g/t> (a\\b) %%EOF', 'Au & Ag <2 g/t> (a\\b) %%EOF'],
     ['a combining comma as an apostrophe', 'Secwepemct\u0313sín', 'Secwepemct’sín'],
+    ['dimensions and arrows as typed', '3x4 m, 2 x 5, A->B <= C', '3x4 m, 2 x 5, A->B <= C'],
     ['a decomposed accent', 'Dore\u0301e', 'Dorée'],
     ['tabs and Windows line ends', 'R-1\t2 ppb\r\nR-2\u200b', 'R-1 2 ppb R-2'],
   ])('prints %s', async (_title, samples, expectedText) => {

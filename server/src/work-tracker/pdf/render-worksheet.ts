@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { getProvinceDate, PROVINCES } from '@mining-claims/core/provinces/provinces';
 import type { WorkEntry } from '@mining-claims/core/saved-items/saved-item';
 import { formatDate } from '@mining-claims/core/time/calendar-date';
@@ -48,42 +49,67 @@ function drawReceipt(
   });
 }
 
-function drawFooters(writer: PageWriter, footerLines: string[]): void {
+function drawFooter(
+  writer: PageWriter,
+  lines: string[],
+  pageIndex: number,
+  pageCount: number,
+): void {
   const style = TEXT_STYLES.label;
-  const lines = footerLines.flatMap((line) => writer.wrapText(line, PAGE.width - 70, style));
-  const pageCount = writer.document.bufferedPageRange().count;
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    writer.document.switchToPage(pageIndex);
-    writer.drawRule(FOOTER_TOP - 5);
-    lines.forEach((line, index) =>
+  writer.drawRule(FOOTER_TOP - 5);
+  lines
+    .flatMap((line) => writer.wrapText(line, PAGE.width - 70, style))
+    .forEach((line, index) =>
       writer.drawLine(line, PAGE.left, FOOTER_TOP + 10 * index, PAGE.width, style),
     );
-    const pageNumber = `Page ${pageIndex + 1} of ${pageCount}`;
-    writer.drawLine(pageNumber, PAGE.left, FOOTER_TOP, PAGE.width, { ...style, isNumeric: true });
-  }
+  const pageNumber = `Page ${pageIndex + 1} of ${pageCount}`;
+  writer.drawLine(pageNumber, PAGE.left, FOOTER_TOP, PAGE.width, { ...style, isNumeric: true });
 }
 
+async function drawBody(
+  writer: PageWriter,
+  worksheet: Worksheet,
+  input: WorksheetInput,
+): Promise<void> {
+  drawTitle(writer, worksheet, input);
+  for (const block of worksheet.buildBlocks(input)) await drawBlock(writer, block);
+}
+
+/** Draws the body while `pendingReceipts` load. Yields to the event loop after each row and page. */
 export async function renderWorksheet(
   worksheet: Worksheet,
   input: WorksheetInput,
-  receipts: Receipts,
+  pendingReceipts: Promise<Receipts>,
   now: Date,
 ): Promise<Buffer> {
   const { province, rules, tenureId, entries } = input;
   const title = `${worksheet.title} · ${rules.titleLabel} ${tenureId}`;
   const writer = new PageWriter(title, now);
-  drawTitle(writer, worksheet, input);
-  for (const block of worksheet.buildBlocks(input)) await drawBlock(writer, block);
-  entries.forEach((entry, index) => {
-    const jpeg = receipts.get(entry.id);
-    if (jpeg) drawReceipt(writer, input, entry, index, jpeg);
-  });
-  drawFooters(writer, [
+  const [receipts] = await Promise.all([pendingReceipts, drawBody(writer, worksheet, input)]);
+
+  const footerLines = [
     `${title} · Prepared ${formatDate(getProvinceDate(province, now))}`,
     `Not the official form. File through ${PROVINCES[province].registry.name}. Amounts are in Canadian dollars.`,
     ...(writer.hasSubstitutes
       ? [`${SUBSTITUTE_CHARACTER} stands for a character that could not be printed.`]
       : []),
-  ]);
+  ];
+  const bodyPageCount = writer.document.bufferedPageRange().count;
+  const pageCount = bodyPageCount + receipts.size;
+  let pageIndex = 0;
+  while (pageIndex < bodyPageCount) {
+    writer.document.switchToPage(pageIndex);
+    drawFooter(writer, footerLines, pageIndex++, pageCount);
+    await setImmediate();
+  }
+  for (const [entryIndex, entry] of entries.entries()) {
+    const jpeg = receipts.get(entry.id);
+    if (!jpeg) continue;
+    // Otherwise `finish` compresses every page in one synchronous call.
+    writer.document.flushPages();
+    drawReceipt(writer, input, entry, entryIndex, jpeg);
+    drawFooter(writer, footerLines, pageIndex++, pageCount);
+    await setImmediate();
+  }
   return writer.finish();
 }
