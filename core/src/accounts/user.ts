@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { subscriptionSchema } from '../billing/subscription';
 import { provinceCodeSchema } from '../provinces/province-config';
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   isPro: z.boolean(),

@@ -20,7 +20,7 @@ export const pushRequestSchema = z.object({
     ),
 });
 
-export const pushResultSchema = z.discriminatedUnion('status', [
+const pushResultSchema = z.discriminatedUnion('status', [
   z.object({
     /** The server holds the pushed revision. */
     status: z.literal('stored'),

@@ -41,14 +41,16 @@ async function drawSamplePhoto(hue: number): Promise<string> {
   return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
 }
 
-/** Each pick returns one drawing of a quartz vein in rock. */
+/** Each pick returns one drawing of a quartz vein in rock. Set `localStorage.isCameraDenied` to refuse the camera. */
 export function createBrowserPhotoPicker(): PhotoPicker {
   let pickCount = 0;
   return {
-    pickPhotos: async () => ({
-      status: 'picked',
-      uris: [await drawSamplePhoto(ROCK_HUES[pickCount++ % ROCK_HUES.length] ?? 0)],
-    }),
+    async pickPhotos(source) {
+      if (source === 'camera' && localStorage.getItem('isCameraDenied'))
+        return { status: 'denied' };
+      const hue = ROCK_HUES[pickCount++ % ROCK_HUES.length] ?? 0;
+      return { status: 'picked', uris: [await drawSamplePhoto(hue)] };
+    },
     recoverPhotos: async () => [],
   };
 }

@@ -147,9 +147,7 @@ export const scenes: Scene[] = [
       await press(/Second version/);
       await capture('saved-second-version-panel');
       await press('Edit');
-      await page.evaluate(
-        `window.standIns.photoPicker.pickPhotos = async () => ({ status: 'denied' })`,
-      );
+      await page.evaluate(`localStorage.isCameraDenied = true`);
       await press('Camera');
       await capture('note-editor-camera-denied');
     },

@@ -9,7 +9,7 @@ import { findRevisions, withUserLock } from '../saved-items/saved-item-repositor
 import { hasMediaFile, storeMediaFile, sumMediaBytes } from './media-repository';
 
 export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
-export const MEDIA_QUOTA_BYTES = 10 * 1024 ** 3;
+const MEDIA_QUOTA_BYTES = 10 * 1024 ** 3;
 const MAX_PHOTO_PIXELS = 4096 * 4096;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 

@@ -13,7 +13,7 @@ import {
 } from './saved-item-repository';
 
 /** The most rows that one account may have, deleted items included. */
-export const MAX_ROW_COUNT = 100_000;
+const MAX_ROW_COUNT = 100_000;
 
 /** Stores each of `revisions` that was made from the server's revision and that the user's plan allows. */
 export function pushRevisions(

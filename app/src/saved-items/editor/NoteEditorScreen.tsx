@@ -1,7 +1,8 @@
 import { MAX_TITLE_LENGTH } from '@mining-claims/core/saved-items/saved-item';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { servicesAtom, type AppStore } from '../../state/services';
 import { Screen } from '../../ui/Screen';
 import { StateView } from '../../ui/StateView';
@@ -44,10 +45,10 @@ function findContent(
   store: AppStore,
   { noteId, subject, accuracyMetres = null }: NoteEditorParams,
 ): EditorContent | null {
-  if (subject)
-    return createNote(store.get(servicesAtom).system.createUuid(), subject, accuracyMetres);
   const draft = store.get(draftsAtom).find(({ input }) => input.id === noteId);
   if (draft) return draft;
+  if (subject)
+    return createNote(store.get(servicesAtom).system.createUuid(), subject, accuracyMetres);
   const note = store.get(savedItemsAtom).find(({ id }) => id === noteId);
   return note?.kind === 'note' ? { input: note, original: note } : null;
 }
@@ -58,8 +59,14 @@ export function NoteEditorScreen({
   route: { params: NoteEditorParams };
 }): ReactNode {
   const store = useStore();
+  const navigation = useNavigation<NavigationProp<{ NoteEditor: NoteEditorParams }>>();
   // Read once: a sync must not replace text that is being edited.
   const [content] = useState(() => findContent(store, params));
+  const noteId = content?.input.id;
+
+  // After a crash, the error boundary mounts this screen again, and it must find the draft.
+  useEffect(() => navigation.setParams({ noteId }), [navigation, noteId]);
+
   if (content) return <NoteForm {...content} />;
   return (
     <Screen variant="modal" title="Edit note">
