@@ -1,5 +1,4 @@
-import { availableParallelism } from 'node:os';
-
+/** Prefixes of the packages that are published as ES modules, Flow or TypeScript. */
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -8,8 +7,8 @@ const ESM_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@rnmapbox',
-
   '@shopify/flash-list',
+  'lucide-react-native',
   'react-error-boundary',
 ];
 
@@ -19,15 +18,14 @@ function createProject(platform) {
     roots: ['<rootDir>/app', '<rootDir>/core', '<rootDir>/dev/stand-ins', '<rootDir>/test'],
     testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}', '<rootDir>/test/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
+    // Lucide's icons, which the preset's pattern does not match.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+      '/node_modules/.*/lib/commonjs/.*\\.js$',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    moduleNameMapper: {
-      '^lucide-react-native/icons/(.*)$':
-        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    },
   };
 }
 
@@ -36,6 +34,6 @@ export default {
   globalSetup: '<rootDir>/test/support/jest-global-setup.cjs',
   globalTeardown: '<rootDir>/test/support/jest-global-teardown.cjs',
   testTimeout: 120_000,
-  // Jest would otherwise leave one core idle.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // Vitest runs two workers at the same time. More would exhaust PostgreSQL's default connections.
+  maxWorkers: 2,
 };

@@ -60,7 +60,6 @@ export async function createPhone(backend, { user = null, province = 'ON' } = {}
   const services = {
     ...standIns,
     MapView: map.MapView,
-    hasMapboxStyles: true,
     system: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

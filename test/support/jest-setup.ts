@@ -1,5 +1,9 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import './clear-timeouts';
+
+// React's development build records a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
