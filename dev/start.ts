@@ -15,7 +15,7 @@ import {
   getLocalDatabaseUrl,
   withDatabaseName,
 } from './server/local-database';
-import { startDevServer } from './server/start-dev-server';
+import { startDevServer, type DevServer } from './server/start-dev-server';
 
 const API_PORT = Number(process.env.PORT || 3000);
 const METRO_PORT = Number(process.env.METRO_PORT || 8081);
@@ -29,6 +29,8 @@ const lanAddress = Object.values(networkInterfaces())
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;
 const localApiUrl = `http://localhost:${API_PORT}`;
 const phoneApiUrl = `http://${lanAddress ?? 'localhost'}:${API_PORT}`;
+
+let server: DevServer | undefined;
 
 /** Starts a Metro server that ends with this process, and ends this process if it fails. */
 function startMetro(projectDirectory: string, args: string[], apiUrl: string): void {
@@ -56,7 +58,9 @@ async function buildPreviewBundle(): Promise<void> {
     factor: 1,
   });
   const bundlePath = /<script src="(.*?)"/.exec(html)?.[1]?.replaceAll('&amp;', '&');
-  await (await fetch(`${previewUrl}${bundlePath}`)).arrayBuffer();
+  const response = await fetch(`${previewUrl}${bundlePath}`);
+  const body = await response.text();
+  if (!response.ok) throw new Error(`Metro answered ${response.status} for the preview: ${body}`);
 }
 
 function printInstructions(): void {
@@ -74,6 +78,24 @@ Ready in ${Math.round(process.uptime())} s. Ctrl-C stops everything.
 
 Mail, with its sign-in codes, and pushes are printed here.${isLive ? '' : ' `npm run dev:night` advances the sample registries by a night.'}
 `);
+}
+
+/** Exits on SIGINT and SIGTERM, which ends the Metro servers too. */
+function exitOnSignals(): void {
+  function exit(): void {
+    // An import that is cut short leaves the previous data, so it is not waited for.
+    setTimeout(() => process.exit(0), SHUTDOWN_TIMEOUT_MS);
+    void Promise.resolve(server?.stop()).finally(() => process.exit(0));
+  }
+  // Under npm, Ctrl-C arrives twice: from the terminal, and forwarded by npm.
+  process.on('SIGINT', exit).on('SIGTERM', exit);
+}
+
+function describeStartupError(error: unknown): unknown {
+  if (error instanceof DatabaseSetupError) return error.message;
+  if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE')
+    return `Port ${API_PORT} is in use. Stop the program that has it, or set PORT.`;
+  return error;
 }
 
 async function start(): Promise<void> {
@@ -96,19 +118,13 @@ async function start(): Promise<void> {
   const previewBundle = buildPreviewBundle();
 
   const dataDirectory = path.join(ROOT_DIRECTORY, '.data', isLive ? 'live' : 'sample');
-  const server = await startDevServer({
+  server = await startDevServer({
     databaseUrl,
     dataDirectory,
     port: API_PORT,
     lanAddress,
     isLive,
   });
-  function stop(): void {
-    // An import that is cut short leaves the previous data, so it is not waited for.
-    setTimeout(() => process.exit(0), SHUTDOWN_TIMEOUT_MS);
-    void server.stop().finally(() => process.exit(0));
-  }
-  process.once('SIGINT', stop).once('SIGTERM', stop);
 
   const data = server.loadData();
   // A live import takes hours, and the map fills in as it goes.
@@ -123,9 +139,10 @@ async function start(): Promise<void> {
   await data;
 }
 
+exitOnSignals();
 try {
   await start();
 } catch (error) {
-  console.error(error instanceof DatabaseSetupError ? error.message : error);
+  console.error(describeStartupError(error));
   process.exit(1);
 }
