@@ -1,12 +1,19 @@
-import { availableParallelism } from 'node:os';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 // Tests that render the app (app/**, and *.test.tsx under test/) run in Jest: see jest.config.js.
 export default defineConfig({
   test: {
-    // The default leaves one core idle. More than four would exhaust PostgreSQL's default connections.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // Jest runs two workers at the same time. More would exhaust PostgreSQL's default connections.
+    maxWorkers: 2,
+    // Projects start in alphabetical order, so the slowest file, in `bundles`, starts first.
     projects: [
+      {
+        test: {
+          name: 'bundles',
+          include: ['test/phone/**/*.test.ts'],
+          hookTimeout: 900_000,
+        },
+      },
       {
         test: {
           name: 'core',
@@ -19,6 +26,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server/src,dev,test}/**/*.test.ts'],
+          exclude: [...defaultExclude, 'test/phone/**'],
           globalSetup: 'test/support/vitest-global-setup.ts',
           isolate: false,
           testTimeout: 120_000,

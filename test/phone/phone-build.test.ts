@@ -14,16 +14,22 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ROOT_DIRECTORY, runExpo } from '../../dev/expo-cli';
 
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'app');
-const EXPORT_TIMEOUT_MS = 900_000;
+const PLATFORMS = ['ios', 'android'];
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'mining-claims-build-'));
 
 afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
 
-describe.each(['ios', 'android'])('the %s bundle', (platform) => {
-  let sourcePaths;
+describe('the exported bundles', () => {
+  const exportDirectory = path.join(outputDirectory, 'export');
+
+  function listSourcePaths(platform) {
+    const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
+    const mapName = readdirSync(bundleDirectory).find((fileName) => fileName.endsWith('.map'));
+    return JSON.parse(readFileSync(path.join(bundleDirectory, mapName), 'utf8')).sources;
+  }
 
   beforeAll(async () => {
-    const exportDirectory = path.join(outputDirectory, platform);
+    const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
     // The Hermes compiler is not published for Linux on Arm.
     const bytecodeFlags =
       process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
@@ -31,32 +37,32 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
       APP_DIRECTORY,
       [
         'export',
-        '--platform',
-        platform,
         '--source-maps',
         '--output-dir',
         exportDirectory,
+        ...platformFlags,
         ...bytecodeFlags,
       ],
       { EXPO_PUBLIC_API_URL: 'https://api.example.com' },
     );
-    const mapPath = readdirSync(exportDirectory, { recursive: true }).find((filePath) =>
-      filePath.endsWith('.map'),
+  });
+
+  test.each(PLATFORMS)('contain the native map adapter on %s', (platform) => {
+    expect(listSourcePaths(platform)).toContain(
+      '/app/src/platform/native/mapbox/MapboxMapView.tsx',
     );
-    sourcePaths = JSON.parse(readFileSync(path.join(exportDirectory, mapPath), 'utf8')).sources;
-  }, EXPORT_TIMEOUT_MS);
-
-  test('contains the native map adapter', () => {
-    expect(sourcePaths).toContain('/app/src/platform/native/mapbox/MapboxMapView.tsx');
   });
 
-  test('contains nothing from dev/, test/, server/ or the preview', () => {
-    expect(
-      sourcePaths.filter((sourcePath) =>
-        /^\/(dev|test|server)\/|maplibre|react-native-web/.test(sourcePath),
-      ),
-    ).toEqual([]);
-  });
+  test.each(PLATFORMS)(
+    'contain nothing from dev/, test/, server/ or the preview on %s',
+    (platform) => {
+      expect(
+        listSourcePaths(platform).filter((sourcePath) =>
+          /^\/(dev|test|server)\/|maplibre|react-native-web/.test(sourcePath),
+        ),
+      ).toEqual([]);
+    },
+  );
 });
 
 describe('the generated native projects', () => {
