@@ -1,31 +1,37 @@
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { atom, useAtomValue } from 'jotai';
 import { z } from 'zod';
 import { apiAtom } from '../api/use-api';
-import { currentProvinceAtom } from '../state/province';
-import type { AppStore } from '../state/services';
-import { readablePacksAtom } from './pack-state';
+import { connectionAtom, type AppStore } from '../state/services';
+import { packDateAtom } from './pack-state';
 
-/** A reply that takes longer than this is not waited for when a pack can answer. */
-export const SLOW_REPLY_MS = 2000;
+/** A server whose `/health` takes longer than this is not waited for when a pack can answer. */
+const PROBE_TIMEOUT_MS = 2000;
 
-/** Set by a slow or failed request. While it is set, a pack answers without asking the server. */
+/** Set by a failed request or a slow probe. While it is set, a pack answers and the server is not asked. */
 export const hasSlowReplyAtom = atom(false);
 
-const isServerSlowAtom = atom((get) => {
-  const province = get(currentProvinceAtom);
-  return get(hasSlowReplyAtom) && province !== null && province in get(readablePacksAtom);
-});
+const isServerSlowAtom = atom((get) => get(hasSlowReplyAtom) && get(packDateAtom) !== undefined);
 
 /** True while the current province's pack is answering for a slow or failing server. */
 export function useIsServerSlow(): boolean {
   return useAtomValue(isServerSlowAtom);
 }
 
+const answeringPackDateAtom = atom((get) =>
+  get(hasSlowReplyAtom) || !get(connectionAtom).isOnline ? get(packDateAtom) : undefined,
+);
+
+/** Returns the date of the pack's claims while the pack answers for the current province. */
+export function useAnsweringPackDate(): CalendarDate | undefined {
+  return useAtomValue(answeringPackDateAtom);
+}
+
 /** Clears `hasSlowReplyAtom` if the server answers in time, and says whether it did. */
 export async function probeServer(store: AppStore): Promise<boolean> {
   const isFast = await store
     .get(apiAtom)
-    .request('/health', z.unknown(), { timeoutMs: SLOW_REPLY_MS, isAnonymous: true })
+    .request('/health', z.unknown(), { timeoutMs: PROBE_TIMEOUT_MS, isAnonymous: true })
     .then(
       () => true,
       () => false,

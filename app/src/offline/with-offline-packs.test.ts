@@ -5,8 +5,8 @@ import { NetworkError } from '../api/api-client';
 import { apiAtom } from '../api/use-api';
 import { connectionAtom, servicesAtom } from '../state/services';
 import { openPacksAtom } from './pack-state';
-import { probeServer, SLOW_REPLY_MS } from './server-speed';
-import { withOfflinePacks } from './with-offline-packs';
+import { hasSlowReplyAtom, probeServer } from './server-speed';
+import { OVERDUE_REPLY_MS, withOfflinePacks } from './with-offline-packs';
 
 const NOW = new Date('2027-01-10T17:00:00Z');
 const PRO_SESSION = {
@@ -23,7 +23,13 @@ function createRepository(askServer, session = PRO_SESSION) {
   store.set(sessionAtom, session);
   store.set(openPacksAtom, { ON: { pack: { province: 'ON', tenure: file, geology: file } } });
   const geodata = withOfflinePacks({ getFeeTable: askServer, getFeature: askServer }, store);
-  return { store, geodata };
+  const requestHealth = jest.fn(() => Promise.reject(new NetworkError('timeout')));
+  store.set(apiAtom, { request: requestHealth });
+  return { store, geodata, requestHealth };
+}
+
+function replyLate() {
+  return new Promise((resolve) => setTimeout(() => resolve('server'), 5 * OVERDUE_REPLY_MS));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -42,13 +48,36 @@ test('does not ask the server while offline', async () => {
   expect(await geodata.getFeeTable('ON')).toBe('pack');
 });
 
-test('answers from the pack when the reply is overdue', async () => {
+test('answers from the pack when the reply is overdue and the probe fails', async () => {
   const { geodata } = createRepository(() => new Promise(() => {}));
 
   const answer = geodata.getFeeTable('ON');
-  await jest.advanceTimersByTimeAsync(SLOW_REPLY_MS);
+  await jest.advanceTimersByTimeAsync(OVERDUE_REPLY_MS);
 
   expect(await answer).toBe('pack');
+});
+
+test('waits for an overdue reply of a server that answers the probe', async () => {
+  const { store, geodata, requestHealth } = createRepository(replyLate);
+  requestHealth.mockResolvedValue(null);
+
+  const answer = geodata.getFeeTable('ON');
+  await jest.advanceTimersByTimeAsync(4 * OVERDUE_REPLY_MS);
+  const hasSlowReply = store.get(hasSlowReplyAtom);
+  await jest.advanceTimersByTimeAsync(OVERDUE_REPLY_MS);
+
+  expect({ hasSlowReply, answer: await answer }).toEqual({ hasSlowReply: false, answer: 'server' });
+});
+
+test('returns to the server when a late reply is followed by a prompt probe', async () => {
+  const { store, geodata, requestHealth } = createRepository(replyLate);
+  void geodata.getFeeTable('ON');
+  await jest.advanceTimersByTimeAsync(OVERDUE_REPLY_MS);
+
+  requestHealth.mockResolvedValue(null);
+  await jest.advanceTimersByTimeAsync(4 * OVERDUE_REPLY_MS);
+
+  expect(store.get(hasSlowReplyAtom)).toBe(false);
 });
 
 test.each([
@@ -69,8 +98,8 @@ test('passes on a 404 of the server', async () => {
 
 test('skips the server after a failure, until a probe succeeds', async () => {
   const askServer = jest.fn(async () => 'server').mockRejectedValueOnce(new NetworkError('reset'));
-  const { store, geodata } = createRepository(askServer);
-  store.set(apiAtom, { request: async () => null });
+  const { store, geodata, requestHealth } = createRepository(askServer);
+  requestHealth.mockResolvedValue(null);
   await geodata.getFeeTable('ON');
 
   const answerBeforeProbe = await geodata.getFeeTable('ON');
@@ -80,12 +109,10 @@ test('skips the server after a failure, until a probe succeeds', async () => {
 });
 
 test('waits for a slow server when the pack lacks the record', async () => {
-  const { geodata } = createRepository(
-    () => new Promise((resolve) => setTimeout(() => resolve('server'), 2 * SLOW_REPLY_MS)),
-  );
+  const { geodata } = createRepository(replyLate);
 
   const answer = geodata.getFeature('ON', 'occurrences', 'new');
-  await jest.advanceTimersByTimeAsync(2 * SLOW_REPLY_MS);
+  await jest.advanceTimersByTimeAsync(5 * OVERDUE_REPLY_MS);
 
   expect(await answer).toBe('server');
 });

@@ -5,36 +5,36 @@ import type { GeodataRepository } from '../api/geodata-repository';
 import { connectionAtom, servicesAtom, type AppStore } from '../state/services';
 import { createPackQueries } from './pack-queries';
 import { readablePacksAtom } from './pack-state';
-import { hasSlowReplyAtom, SLOW_REPLY_MS } from './server-speed';
+import { hasSlowReplyAtom, probeServer } from './server-speed';
 
 type Query = (province: ProvinceCode, ...parameters: unknown[]) => Promise<unknown>;
 
-function isServerFailure(error: unknown): boolean {
-  return (
-    error instanceof NetworkError ||
-    (error instanceof ApiError && (error.statusCode >= 500 || error.statusCode === 429))
-  );
+type Outcome = 'answered' | 'unavailable' | 'signed-out';
+
+/** When a reply takes longer than this, the server is probed. */
+export const OVERDUE_REPLY_MS = 1000;
+
+function classifyError(error: unknown): Outcome {
+  if (error instanceof NetworkError) return 'unavailable';
+  if (!(error instanceof ApiError)) return 'answered';
+  if (error.statusCode === 401) return 'signed-out';
+  return error.statusCode >= 500 || error.statusCode === 429 ? 'unavailable' : 'answered';
 }
 
-/** Resolves when `reply` has settled or is overdue. */
-function classifyReply(
-  reply: Promise<unknown>,
-): Promise<'answered' | 'unavailable' | 'signed-out'> {
+/** One slow query says little of the server, so `reply` is given up only if a probe is slow too. */
+function classifyReply(store: AppStore, reply: Promise<unknown>): Promise<Outcome> {
   return new Promise((resolve) => {
-    const timeout = setTimeout(() => resolve('unavailable'), SLOW_REPLY_MS);
-    reply
-      .then(
-        () => resolve('answered'),
-        (error: unknown) => {
-          if (error instanceof ApiError && error.statusCode === 401) resolve('signed-out');
-          else resolve(isServerFailure(error) ? 'unavailable' : 'answered');
-        },
-      )
+    const timeout = setTimeout(async () => {
+      if (!(await probeServer(store))) resolve('unavailable');
+    }, OVERDUE_REPLY_MS);
+    void reply
+      .then((): Outcome => 'answered', classifyError)
+      .then(resolve)
       .finally(() => clearTimeout(timeout));
   });
 }
 
-/** A record that the pack lacks may be newer than the pack, so the server then has the last word. */
+/** A record that the pack lacks may be newer than the pack, so the server is then asked. */
 async function askEither(
   store: AppStore,
   askServer: () => Promise<unknown>,
@@ -43,9 +43,13 @@ async function askEither(
   if (!store.get(connectionAtom).isOnline || store.get(hasSlowReplyAtom))
     return askPack().catch(askServer);
   const reply = askServer();
-  const outcome = await classifyReply(reply);
+  const outcome = await classifyReply(store, reply);
   if (outcome === 'answered') return reply;
-  if (outcome === 'unavailable') store.set(hasSlowReplyAtom, true);
+  if (outcome === 'unavailable') {
+    store.set(hasSlowReplyAtom, true);
+    // A late reply suggests that the delay has passed.
+    reply.then(() => probeServer(store)).catch(() => {});
+  }
   return askPack().catch(() => reply);
 }
 
