@@ -9,7 +9,7 @@ import {
   type TitleSummary,
 } from '../ground/cell-conditions';
 
-/** In order of precedence. Only `unheld` says that nothing on record stands in the way. */
+/** In order of precedence. Only `unheld` says that no record prevents staking. */
 const cellVerdictSchema = z.enum([
   'held',
   'closed',

@@ -34,7 +34,7 @@ export function encodePath(points: number[][], originX: number, originY: number)
 
 /** `west` and `south` are the origin, in units. Equal shapes then have equal text, and compress. */
 export function encodeGeometry(geometry: Geometry, west: number, south: number): EncodedGeometry {
-  const encode = (positions: number[][]): EncodedPath =>
+  const encodePositions = (positions: number[][]): EncodedPath =>
     encodePath(
       positions.map((position) => position.map(toUnits)),
       west,
@@ -43,47 +43,55 @@ export function encodeGeometry(geometry: Geometry, west: number, south: number):
   const typeIndex = GEOMETRY_TYPES.indexOf(geometry.type);
   switch (geometry.type) {
     case 'Point':
-      return [typeIndex, encode([geometry.coordinates])];
+      return [typeIndex, encodePositions([geometry.coordinates])];
     case 'MultiPoint':
     case 'LineString':
-      return [typeIndex, encode(geometry.coordinates)];
+      return [typeIndex, encodePositions(geometry.coordinates)];
     case 'MultiLineString':
     case 'Polygon':
-      return [typeIndex, geometry.coordinates.map(encode)];
+      return [typeIndex, geometry.coordinates.map(encodePositions)];
     case 'MultiPolygon':
-      return [typeIndex, geometry.coordinates.map((rings) => rings.map(encode))];
+      return [typeIndex, geometry.coordinates.map((rings) => rings.map(encodePositions))];
   }
 }
 
 function decodePath(path: EncodedPath, west: number, south: number): Position[] {
-  const positions: Position[] = [];
+  const positions = new Array<Position>(path.length / 2);
   let x = west;
   let y = south;
   for (let index = 0; index < path.length; index += 2) {
     x += path[index] as number;
     y += path[index + 1] as number;
-    positions.push([x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE]);
+    positions[index / 2] = [x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE];
   }
   return positions;
+}
+
+function decodePaths(paths: EncodedPath[], west: number, south: number): Position[][] {
+  return paths.map((path) => decodePath(path, west, south));
 }
 
 export function decodeGeometry(encoded: EncodedGeometry, west: number, south: number): Geometry {
   const type = GEOMETRY_TYPES[encoded[0]];
   const coordinates = encoded[1];
-  const decode = (path: EncodedPath): Position[] => decodePath(path, west, south);
   switch (type) {
     case 'Point':
-      return { type, coordinates: decode(coordinates as EncodedPath)[0] as Position };
+      return {
+        type,
+        coordinates: decodePath(coordinates as EncodedPath, west, south)[0] as Position,
+      };
     case 'MultiPoint':
     case 'LineString':
-      return { type, coordinates: decode(coordinates as EncodedPath) };
+      return { type, coordinates: decodePath(coordinates as EncodedPath, west, south) };
     case 'MultiLineString':
     case 'Polygon':
-      return { type, coordinates: (coordinates as EncodedPath[]).map(decode) };
+      return { type, coordinates: decodePaths(coordinates as EncodedPath[], west, south) };
     case 'MultiPolygon':
       return {
         type,
-        coordinates: (coordinates as EncodedPath[][]).map((rings) => rings.map(decode)),
+        coordinates: (coordinates as EncodedPath[][]).map((rings) =>
+          decodePaths(rings, west, south),
+        ),
       };
     default:
       throw new RangeError(`typeIndex must name a geometry type, received ${encoded[0]}`);

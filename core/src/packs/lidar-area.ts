@@ -1,6 +1,7 @@
+import type { Polygon } from 'geojson';
 import { z } from 'zod';
 import { measureAreaHectares } from '../geometry/geodesy';
-import type { AreaGeometry, Bounds } from '../geometry/types';
+import type { Bounds } from '../geometry/types';
 import { findLayer } from '../layers/catalog';
 import type { ProvinceCode } from '../provinces/province-config';
 import { listTiles, type Tile } from '../tiles/tile-coordinates';
@@ -23,7 +24,7 @@ export const lidarEstimateSchema = z.object({
 });
 export type LidarEstimate = z.infer<typeof lidarEstimateSchema>;
 
-export function toBoundsPolygon([west, south, east, north]: Bounds): AreaGeometry {
+export function toBoundsPolygon([west, south, east, north]: Bounds): Polygon {
   const ring = [
     [west, south],
     [east, south],

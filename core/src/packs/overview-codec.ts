@@ -53,16 +53,15 @@ export function decodeOverview<Properties>(
   };
   const [left, top] = toPixel([west, north]);
   const [right, bottom] = toPixel([east, south]);
-  // Entry `n` has the longitude of pixel column `n` and the latitude of pixel row `n`.
-  const edges = Array.from({ length: pixelsPerSide + 1 }, (_, pixel) =>
-    unprojectPoint([
-      (tile.x + pixel / pixelsPerSide) / tileCount,
-      (tile.y + pixel / pixelsPerSide) / tileCount,
-    ]),
-  );
-
-  const lons = edges.map(([lon]) => lon);
-  const lats = edges.map(([, lat]) => lat);
+  // Entry `n` is the longitude of pixel column `n`, or the latitude of pixel row `n`.
+  const lons: number[] = [];
+  const lats: number[] = [];
+  for (let pixel = 0; pixel <= pixelsPerSide; pixel++) {
+    const share = pixel / pixelsPerSide;
+    const position = unprojectPoint([(tile.x + share) / tileCount, (tile.y + share) / tileCount]);
+    lons.push(position[0]);
+    lats.push(position[1]);
+  }
 
   function mayIntersect(polygon: EncodedPolygon): boolean {
     const span = polygon[0];
@@ -73,13 +72,13 @@ export function decodeOverview<Properties>(
   }
 
   function decodeRing(path: EncodedPath): Position[] {
-    const ring: Position[] = [];
+    const ring = new Array<Position>(path.length / 2);
     let x = 0;
     let y = 0;
     for (let index = 0; index < path.length; index += 2) {
       x += path[index] as number;
       y += path[index + 1] as number;
-      ring.push([lons[x] as number, lats[y] as number]);
+      ring[index / 2] = [lons[x] as number, lats[y] as number];
     }
     return ring;
   }

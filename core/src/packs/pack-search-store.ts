@@ -1,5 +1,5 @@
 import { compareText } from '../search/rank-candidates';
-import type { RecordSelection, SearchStore } from '../search/search-store';
+import { PREFIX_END, type RecordSelection, type SearchStore } from '../search/search-store';
 import { filterLayers, getLayerId, listPackFiles, type Pack, type PackFile } from './pack';
 import type { PackLayer } from './pack-format';
 import {
@@ -14,7 +14,7 @@ import {
 } from './record-rows';
 import { joinBounds, matchBounds, RECORD_EDGES, selectDistance } from './spatial-sql';
 import { matchAll, sql, toSqlList, type SqlFragment } from './sql';
-import { countTerms, listTermRows, PREFIX_END } from './term-queries';
+import { countTerms, listTermRows } from './term-queries';
 
 interface RecordQuery {
   table: SqlFragment;

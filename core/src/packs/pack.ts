@@ -6,6 +6,7 @@ import {
   type PackLayer,
   type PackMetadata,
 } from './pack-format';
+import { LAYER_FACTOR } from './spatial-key';
 import type { SqlFragment, SqlParameter } from './sql';
 
 export interface SqliteReader {
@@ -13,6 +14,8 @@ export interface SqliteReader {
 }
 
 export interface PackFile extends PackMetadata {
+  /** The layers that have points or lines. */
+  rankedLayerIndexes: number[];
   selectRows<Row>(query: SqlFragment): Promise<Row[]>;
 }
 
@@ -21,6 +24,9 @@ export interface Pack extends Record<PackFileKind, PackFile> {
   province: ProvinceCode;
 }
 
+/** A wide viewport reads one row from each of thousands of pages, and the next reads most again. */
+const PAGE_CACHE_KIB = 16 * 1024;
+
 async function openPackFile(reader: SqliteReader): Promise<PackFile> {
   const [header] = await reader.selectRows<{ formatVersion: number }>(
     'select user_version as formatVersion from pragma_user_version',
@@ -28,14 +34,19 @@ async function openPackFile(reader: SqliteReader): Promise<PackFile> {
   const formatVersion = header?.formatVersion ?? 0;
   if (formatVersion !== PACK_FORMAT_VERSION)
     throw new RangeError(`formatVersion must be ${PACK_FORMAT_VERSION}, received ${formatVersion}`);
+  await reader.selectRows(`pragma cache_size = -${PAGE_CACHE_KIB}`);
   const [metadata] = await reader.selectRows<{ json: string }>('select json from metadata');
+  const rankedLayers = await reader.selectRows<{ layerIndex: number }>(
+    `select distinct key / ${LAYER_FACTOR} as layerIndex from thinned_features where zoom = 0`,
+  );
   return {
+    rankedLayerIndexes: rankedLayers.map(({ layerIndex }) => layerIndex),
     ...packMetadataSchema.parse(JSON.parse(metadata?.json ?? 'null')),
     selectRows: ({ text, parameters }) => reader.selectRows(text, parameters),
   };
 }
 
-/** Reads only the metadata. Throws for a file of another format version. */
+/** Reads the metadata, and no record. Throws for a file of another format version. */
 export async function openPack(readers: Record<PackFileKind, SqliteReader>): Promise<Pack> {
   const tenure = await openPackFile(readers.tenure);
   const geology = await openPackFile(readers.geology);

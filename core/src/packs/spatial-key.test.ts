@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { intersectsBounds } from '../geometry/bounds';
-import { getFirstCellKey, getLevel, listKeyRanges, ROWS_PER_CELL } from './spatial-key';
+import { getFirstCellKey, getLevel, listKeyBlocks, ROW_FACTOR, ROWS_PER_CELL } from './spatial-key';
 
 const OPTIONS = { seed: 1, numRuns: 2000 };
 
@@ -14,8 +14,14 @@ const bounds = fc
 
 function countContainingRanges(layerIndex, rowBounds, queryBounds, key) {
   const layer = { index: layerIndex, levels: [getLevel(rowBounds)], bounds: [-180, -90, 180, 90] };
-  return listKeyRanges(layer, queryBounds).filter(([first, last]) => first <= key && key <= last)
-    .length;
+  return listKeyBlocks(layer, queryBounds)
+    .flatMap(([firstKey, lastKey, rowCount]) =>
+      Array.from({ length: rowCount }, (_, row) => [
+        firstKey + row * ROW_FACTOR,
+        lastKey + row * ROW_FACTOR,
+      ]),
+    )
+    .filter(([firstKey, lastKey]) => firstKey <= key && key <= lastKey).length;
 }
 
 test('exactly one range contains the key of a row that intersects the query', () => {

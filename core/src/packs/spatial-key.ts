@@ -9,11 +9,13 @@ import type { PackLayer } from './pack-format';
 const CELL_DEGREES = [1 / 32, 1 / 8, 1 / 2, 2, 8, 32, 360];
 
 export const ROWS_PER_CELL = 2 ** 17;
-const ROW_FACTOR = 2 ** 31;
+/** The difference between the keys of two cells of which one is north of the other. */
+export const ROW_FACTOR = 2 ** 31;
 const LEVEL_FACTOR = 2 ** 44;
-const LAYER_FACTOR = 2 ** 47;
+export const LAYER_FACTOR = 2 ** 47;
 
-export type KeyRange = [firstKey: number, lastKey: number];
+/** A rectangle of cells: the key range of its southernmost row, and its number of rows. */
+export type KeyBlock = [firstKey: number, lastKey: number, rowCount: number];
 
 export function getLevel([west, south, east, north]: Bounds): number {
   const extent = Math.max(east - west, north - south);
@@ -40,27 +42,25 @@ export function getFirstCellKey(layerIndex: number, bounds: Bounds): number {
   return toKey(layerIndex, level, getRow(level, bounds[1]), getColumn(level, bounds[0]));
 }
 
-/** Returns disjoint ranges that contain the key of every row of `layer` that intersects `bounds`. */
-export function listKeyRanges(
+/** Returns disjoint blocks that contain the key of every row of `layer` that intersects `bounds`. */
+export function listKeyBlocks(
   layer: Pick<PackLayer, 'index' | 'levels' | 'bounds'>,
   bounds: Bounds,
-): KeyRange[] {
+): KeyBlock[] {
   if (!layer.bounds) return [];
   const west = Math.max(bounds[0], layer.bounds[0]);
   const south = Math.max(bounds[1], layer.bounds[1]);
   const east = Math.min(bounds[2], layer.bounds[2]);
   const north = Math.min(bounds[3], layer.bounds[3]);
   if (west > east || south > north) return [];
-  const ranges: KeyRange[] = [];
-  for (const level of layer.levels) {
+  return layer.levels.map((level) => {
     // A row reaches at most one cell east and north of its own.
     const firstColumn = Math.max(0, getColumn(level, west) - 1);
-    const keyCount = (getColumn(level, east) - firstColumn + 1) * ROWS_PER_CELL;
-    const lastRow = getRow(level, north);
-    for (let row = Math.max(0, getRow(level, south) - 1); row <= lastRow; row++) {
-      const firstKey = toKey(layer.index, level, row, firstColumn);
-      ranges.push([firstKey, firstKey + keyCount - 1]);
-    }
-  }
-  return ranges;
+    const firstRow = Math.max(0, getRow(level, south) - 1);
+    return [
+      toKey(layer.index, level, firstRow, firstColumn),
+      toKey(layer.index, level, firstRow, getColumn(level, east)) + ROWS_PER_CELL - 1,
+      getRow(level, north) - firstRow + 1,
+    ];
+  });
 }

@@ -2,13 +2,22 @@ import type { Bounds } from '../geometry/types';
 import type { SearchArea } from '../search/search-store';
 import { UNITS_PER_DEGREE } from './geometry-codec';
 import type { PackLayer } from './pack-format';
-import { listKeyRanges } from './spatial-key';
+import { listKeyBlocks, ROW_FACTOR } from './spatial-key';
 import { sql, type SqlFragment } from './sql';
 
 /** A table of `first_key` and `last_key`. Cross join it first, so that it drives the query. */
 export function selectKeyRanges(layers: PackLayer[], bounds: Bounds): SqlFragment {
-  const ranges = JSON.stringify(layers.flatMap((layer) => listKeyRanges(layer, bounds)));
-  return sql`(select value ->> 0 as first_key, value ->> 1 as last_key from json_each(${ranges}))`;
+  const blocks = JSON.stringify(layers.flatMap((layer) => listKeyBlocks(layer, bounds)));
+  // A wide viewport has hundreds of ranges. SQLite generates only those that the query reaches.
+  return sql`(
+    with recursive ranges (first_key, last_key, row_count) as (
+      select value ->> 0, value ->> 1, value ->> 2 from json_each(${blocks})
+      union all
+      select first_key + ${ROW_FACTOR}, last_key + ${ROW_FACTOR}, row_count - 1
+      from ranges where row_count > 1
+    )
+    select cast(first_key as integer) as first_key, cast(last_key as integer) as last_key from ranges
+  )`;
 }
 
 /** A condition on a row of `claims` or `features`. */
@@ -21,7 +30,8 @@ export function matchBounds([west, south, east, north]: Bounds): SqlFragment {
 
 /** A `from` clause with the rows of `table` that are in `layers` and intersect `bounds`. */
 export function joinBounds(table: SqlFragment, layers: PackLayer[], bounds: Bounds): SqlFragment {
-  return sql`${selectKeyRanges(layers, bounds)} cross join ${table}
+  // `not indexed` leaves only the primary key. SQLite would otherwise index the whole table first.
+  return sql`${selectKeyRanges(layers, bounds)} cross join ${table} not indexed
     on key between first_key and last_key and ${matchBounds(bounds)}`;
 }
 

@@ -1,14 +1,11 @@
 import { compareText } from '../search/rank-candidates';
 import { TIERS, type TermRow } from '../search/search-entry';
-import type { SearchArea, TermSelection } from '../search/search-store';
+import { PREFIX_END, type SearchArea, type TermSelection } from '../search/search-store';
 import { getLayerId, listPackFiles, type Pack, type PackFile } from './pack';
 import { TERM_CELLS_PER_DEGREE } from './pack-format';
 import { matchCommodity } from './record-rows';
 import { selectDistance } from './spatial-sql';
 import { joinSql, matchAll, sql, toSqlList, type SqlFragment } from './sql';
-
-/** Sorts after every character of a term or a tenure number. */
-export const PREFIX_END = '~';
 
 interface StoredTermRow extends Omit<TermRow, 'layerId' | 'commodities' | 'bounds'> {
   layer: number;
@@ -28,8 +25,7 @@ const TERM_COLUMNS = sql`tier, term, layer, commodities, id, weight, west, south
 /** Returns the layer indexes and tiers in which a selection can have rows. */
 function getTermScope(
   file: PackFile,
-  layerIds: string[],
-  commodity?: string,
+  { layerIds, commodity, tiers }: Pick<TermSelection, 'layerIds' | 'commodity' | 'tiers'>,
 ): { layerIndexes: SqlFragment; tiers: number[] } {
   const layers = file.termLayers.filter(
     ({ id, commodities }) =>
@@ -37,7 +33,7 @@ function getTermScope(
   );
   return {
     layerIndexes: toSqlList(layers.map(({ index }) => index)),
-    tiers: TIERS.filter((tier) => layers.some(({ tiers }) => tiers.includes(tier))),
+    tiers: tiers.filter((tier) => layers.some((layer) => layer.tiers.includes(tier))),
   };
 }
 
@@ -47,7 +43,7 @@ async function countFileTerms(
   layerIds: string[],
   maxCount: number,
 ): Promise<number[]> {
-  const { layerIndexes, tiers } = getTermScope(file, layerIds);
+  const { layerIndexes, tiers } = getTermScope(file, { layerIds, tiers: TIERS });
   if (tiers.length === 0) return [];
   const [row] = await file.selectRows<{ json: string }>(sql`
     select json_group_array((
@@ -87,9 +83,10 @@ function matchArea({ bounds: [west, south, east, north] }: SearchArea): SqlFragm
 
 async function listFileTermRows(
   file: PackFile,
-  { prefix, requiredPrefixes, layerIds, commodity, area, limit }: TermSelection,
+  selection: TermSelection,
 ): Promise<LayeredTermRow[]> {
-  const { layerIndexes, tiers } = getTermScope(file, layerIds, commodity);
+  const { prefix, requiredPrefixes, commodity, area, limit } = selection;
+  const { layerIndexes, tiers } = getTermScope(file, selection);
   if (tiers.length === 0) return [];
   const source = sql`search_terms cross join search_entries using (entry) where ${matchAll([
     sql`term >= ${prefix} and term < ${prefix + PREFIX_END}`,

@@ -1,14 +1,14 @@
 import type { Feature } from 'geojson';
 import type { TenureKind, TenureRight } from '../claims/claim';
 import type { Bounds, Geometry } from '../geometry/types';
-import { getTileBounds, listTiles, type Tile } from '../tiles/tile-coordinates';
+import { getTileAt, getTileBounds, listTiles, type Tile } from '../tiles/tile-coordinates';
 import type { FeatureTileProperties, TenureTileProperties } from '../tiles/tile-properties';
 import { decodeGeometry, type EncodedGeometry } from './geometry-codec';
 import { decodeOverview, type DecodedRegion } from './overview-codec';
 import type { PackFile } from './pack';
 import type { PackLayer } from './pack-format';
 import { joinBounds, matchBounds, selectKeyRanges } from './spatial-sql';
-import { sql, toSqlList, type SqlFragment } from './sql';
+import { sql, type SqlFragment } from './sql';
 import { FEATURE_RANK_SQL, getBinSql, MAX_THINNED_ZOOM } from './thinning';
 
 /** One layer of a viewport. `zoom` is an integer. */
@@ -30,7 +30,7 @@ export interface RowTotals {
 /** A tilted or very wide viewport takes the overview of a lower zoom, to stay within this. */
 const MAX_OVERVIEW_TILE_COUNT = 16;
 
-const CHARACTERS_PER_VERTEX = 6;
+const BYTES_PER_VERTEX = 6;
 
 const FEATURE_RANK: SqlFragment = { text: FEATURE_RANK_SQL, parameters: [] };
 
@@ -125,21 +125,38 @@ export function listThinnedFeatures(view: LayerView, limit: number): Promise<Map
   );
 }
 
-type OverviewRow = Tile & { json: string };
-
-function selectOverviewRows({ file, layer }: LayerView, tiles: Tile[]): Promise<OverviewRow[]> {
-  return file.selectRows(sql`
-    select z, x, y, json from overviews
-    where layer = ${layer.index} and z = ${tiles[0]?.z ?? 0}
-      and x in ${toSqlList(tiles.map(({ x }) => x))} and y in ${toSqlList(tiles.map(({ y }) => y))}`);
+/** A `from` clause with the overview tiles of zoom `z` that are in view. */
+function filterOverviews({ layer, bounds }: LayerView, z: number): SqlFragment {
+  const northWest = getTileAt([bounds[0], bounds[3]], z);
+  const southEast = getTileAt([bounds[2], bounds[1]], z);
+  return sql`overviews where layer = ${layer.index} and z = ${z}
+    and x between ${northWest.x} and ${southEast.x} and y between ${northWest.y} and ${southEast.y}`;
 }
 
-/** Assumes that the tile's polygons are spread evenly. */
-function estimateVerticesWithin(bounds: Bounds, row: OverviewRow): number {
-  const [west, south, east, north] = getTileBounds(row);
+function getVisibleShare(tile: Tile, bounds: Bounds): number {
+  const [west, south, east, north] = getTileBounds(tile);
   const widthShare = (Math.min(east, bounds[2]) - Math.max(west, bounds[0])) / (east - west);
   const heightShare = (Math.min(north, bounds[3]) - Math.max(south, bounds[1])) / (north - south);
-  return (widthShare * heightShare * row.json.length) / CHARACTERS_PER_VERTEX;
+  return widthShare * heightShare;
+}
+
+/** Assumes that a tile's polygons are spread evenly. `octet_length` does not read the text. */
+async function estimateOverviewVertices(view: LayerView, z: number): Promise<number> {
+  const tiles = await view.file.selectRows<Tile & { byteCount: number }>(
+    sql`select z, x, y, octet_length(json) as byteCount from ${filterOverviews(view, z)}`,
+  );
+  return tiles.reduce(
+    (sum, tile) => sum + (getVisibleShare(tile, view.bounds) * tile.byteCount) / BYTES_PER_VERTEX,
+    0,
+  );
+}
+
+async function findOverviewZoom(view: LayerView, maxVertexCount: number): Promise<number> {
+  for (let z = Math.min(view.zoom, view.layer.maxOverviewZoom ?? 0); z > 0; z--) {
+    if (listTiles(view.bounds, z).length > MAX_OVERVIEW_TILE_COUNT) continue;
+    if ((await estimateOverviewVertices(view, z)) <= maxVertexCount) return z;
+  }
+  return 0;
 }
 
 /** Reads the finest overview that has about `maxVertexCount` vertices or fewer in the viewport. */
@@ -147,14 +164,9 @@ export async function listOverviewRegions<Properties>(
   view: LayerView,
   maxVertexCount: number,
 ): Promise<DecodedRegion<Properties>[]> {
-  const { layer, bounds, zoom } = view;
-  let rows: OverviewRow[] = [];
-  for (let z = Math.min(zoom, layer.maxOverviewZoom ?? 0); z >= 0; z--) {
-    const tiles = listTiles(bounds, z);
-    if (tiles.length > MAX_OVERVIEW_TILE_COUNT) continue;
-    rows = await selectOverviewRows(view, tiles);
-    const vertexCount = rows.reduce((sum, row) => sum + estimateVerticesWithin(bounds, row), 0);
-    if (vertexCount <= maxVertexCount) break;
-  }
-  return rows.flatMap((row) => decodeOverview<Properties>(JSON.parse(row.json), row, bounds));
+  const z = await findOverviewZoom(view, maxVertexCount);
+  const rows = await view.file.selectRows<Tile & { json: string }>(
+    sql`select z, x, y, json from ${filterOverviews(view, z)}`,
+  );
+  return rows.flatMap((row) => decodeOverview<Properties>(JSON.parse(row.json), row, view.bounds));
 }

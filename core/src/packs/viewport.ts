@@ -39,6 +39,8 @@ export const MAX_VIEWPORT_FEATURE_COUNT = 5000;
 const FEATURE_BUDGET = 4500;
 const MAX_TITLE_COUNT = 2500;
 const MAX_LAYER_FEATURE_COUNT = 800;
+/** A layer whose share is smaller is thinned as at the next lower zoom, to a quarter of the bins. */
+const MIN_FINE_THINNING_COUNT = 600;
 /** A layer with more vertices in view is drawn from an overview, or from a coarser one. */
 const MAX_TITLE_VERTEX_COUNT = 30_000;
 const MAX_AREA_VERTEX_COUNT = 20_000;
@@ -63,9 +65,12 @@ export function isDrawnAsArea(layer: LayerDefinition, { type }: Geometry): boole
   return !isPointLayer(layer) && (type === 'Polygon' || type === 'MultiPolygon');
 }
 
-function listRowSets(definition: LayerDefinition, { layer }: LayerView): RowSet[] {
+function listRowSets(definition: LayerDefinition, { file, layer }: LayerView): RowSet[] {
   if (definition.symbol.kind === 'tenure') return ['titles'];
-  return layer.maxOverviewZoom === null ? ['ranked'] : ['areas', 'ranked'];
+  const rowSets: RowSet[] = [];
+  if (layer.maxOverviewZoom !== null) rowSets.push('areas');
+  if (file.rankedLayerIndexes.includes(layer.index)) rowSets.push('ranked');
+  return rowSets;
 }
 
 function mergeRegions<Properties>(
@@ -127,9 +132,10 @@ async function listSelectionFeatures(
       return mergeRegions(regions, ({ category }) => category);
     }
     case 'ranked': {
+      const zoom = limit < MIN_FINE_THINNING_COUNT ? Math.max(0, view.zoom - 1) : view.zoom;
       const features = await (isWithinLimit
         ? listAllFeatures(view, rowSet)
-        : listThinnedFeatures(view, limit));
+        : listThinnedFeatures({ ...view, zoom }, limit));
       return isPointLayer(definition) ? features.map(toPointFeature) : features;
     }
   }

@@ -31,11 +31,13 @@ export interface Candidate {
 const MAX_COMMODITY_COUNT = 3;
 
 export function createResult(
-  values: Pick<SearchResult, 'kind' | 'id' | 'name' | 'detail'> & Partial<SearchResult>,
+  values: Pick<SearchResult, 'kind' | 'id' | 'name' | 'detail'> &
+    Partial<Pick<SearchResult, 'layerId' | 'category' | 'title'>>,
   bounds: Bounds,
 ): SearchResult {
-  const defaults = { layerId: null, category: null, title: null, course: null };
-  return { ...defaults, ...getBoundsCentre(bounds), bounds, ...values };
+  const { kind, id, name, detail, layerId = null, category = null, title = null } = values;
+  const { lat, lon } = getBoundsCentre(bounds);
+  return { kind, id, name, detail, layerId, category, title, course: null, lat, lon, bounds };
 }
 
 export function toEntryCandidate(

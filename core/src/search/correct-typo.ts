@@ -7,7 +7,7 @@ const MAX_POSITION_COUNT = 6;
 const MAX_CORRECTION_COUNT = 6;
 
 /**
- * Returns the texts one edit away from `term` at `index`, the likeliest slip first. Digits are
+ * Returns the texts one edit away from `term` at `index`, the likeliest edit first. Digits are
  * never changed: a number that differs by one digit is another claim.
  */
 function listEdits(term: string, index: number): string[] {

@@ -53,11 +53,11 @@ async function toCandidates(
 
 function listTermRows(
   store: SearchStore,
-  { indexLayerIds, commodity, area, candidateLimit }: SearchScope,
+  { indexLayerIds, commodity, area, candidateLimit, tiers }: SearchScope,
   prefix: string,
   requiredPrefixes: string[] = [],
 ): Promise<TermRow[]> {
-  const selection = { layerIds: indexLayerIds, commodity, area, limit: candidateLimit };
+  const selection = { layerIds: indexLayerIds, commodity, area, tiers, limit: candidateLimit };
   return store.listTermRows({ ...selection, prefix, requiredPrefixes });
 }
 

@@ -9,6 +9,20 @@ import type { SearchRequest, SearchResponse } from './search-request';
 import { createSearchScope, type SearchScope } from './search-scope';
 import type { SearchStore } from './search-store';
 
+/** Without text, results rank by tier alone, so no tier is read after a page is full. */
+async function listNamedCandidates(
+  store: SearchStore,
+  scope: SearchScope,
+  resultLimit: number,
+): Promise<Candidate[]> {
+  const candidates: Candidate[] = [];
+  for (const tier of scope.tiers) {
+    candidates.push(...(await matchPrefix(store, { ...scope, tiers: [tier] }, '')));
+    if (rankCandidates(store.province, candidates).length > resultLimit) break;
+  }
+  return candidates;
+}
+
 /** Lists what the filters select when there is no text. */
 async function listFilteredCandidates(
   store: SearchStore,
@@ -18,7 +32,7 @@ async function listFilteredCandidates(
   if (near) return listNearestCandidates(store, scope, near, near.radiusKm * 1000, limit);
   if (layerId === undefined && commodity === undefined) return [];
   const namedCandidates =
-    scope.tenureLayerIds.length > 0 ? [] : await matchPrefix(store, scope, '');
+    scope.tenureLayerIds.length > 0 ? [] : await listNamedCandidates(store, scope, limit);
   return namedCandidates.length > 0 ? namedCandidates : listRecordCandidates(store, scope);
 }
 

@@ -21,7 +21,7 @@ export interface SearchRequest {
   includesProLayers: boolean;
 }
 
-export const searchResultSchema = latLonSchema.extend({
+const searchResultSchema = latLonSchema.extend({
   /** A `settlement` is from the bundled gazetteer and has no record. */
   kind: z.enum(['claim', 'feature', 'holder', 'settlement', 'cell', 'coordinate']),
   /** The catalog layer of a claim or a feature. */

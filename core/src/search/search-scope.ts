@@ -1,4 +1,5 @@
 import type { ProvinceCode } from '../provinces/province-config';
+import { TIERS } from './search-entry';
 import {
   EXPIRED_CLAIMS_LAYER_ID,
   HOLDERS_LAYER_ID,
@@ -16,6 +17,7 @@ export interface SearchScope {
   featureLayerIds: string[];
   /** The tenure and feature layers, with the holders and the bundled settlements where they apply. */
   indexLayerIds: string[];
+  tiers: number[];
   includesExpiredClaims: boolean;
   commodity: string | undefined;
   area: SearchArea | undefined;
@@ -47,6 +49,7 @@ export function createSearchScope(
       ...(tenureLayerIds.length > 0 && !near ? [HOLDERS_LAYER_ID] : []),
       ...(layerIds.includes(PLACE_NAMES_LAYER_ID) ? [SETTLEMENTS_LAYER_ID] : []),
     ],
+    tiers: TIERS,
     includesExpiredClaims: layerIds.includes(EXPIRED_CLAIMS_LAYER_ID) && commodity === undefined,
     commodity,
     area: near && createSearchArea(near, near.radiusKm * 1000),

@@ -23,6 +23,9 @@ export function createSearchArea({ lat, lon }: LatLon, radiusMetres: number): Se
   };
 }
 
+/** Sorts after every character of a term or a tenure number. */
+export const PREFIX_END = '~';
+
 interface Selection {
   layerIds: string[];
   area?: SearchArea;
@@ -35,6 +38,7 @@ export interface TermSelection extends Selection {
   /** Each must follow a space in `allTerms`. */
   requiredPrefixes: string[];
   commodity?: string;
+  tiers: number[];
 }
 
 export interface RecordSelection extends Selection {

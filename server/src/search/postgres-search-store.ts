@@ -3,11 +3,12 @@ import { listLayers } from '@mining-claims/core/layers/catalog';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { isSampleLayer } from '@mining-claims/core/search/search-layers';
 import { SAMPLE_TIERS, TIERS, type TermRow } from '@mining-claims/core/search/search-entry';
-import type {
-  RecordSelection,
-  SearchArea,
-  SearchStore,
-  TermSelection,
+import {
+  PREFIX_END,
+  type RecordSelection,
+  type SearchArea,
+  type SearchStore,
+  type TermSelection,
 } from '@mining-claims/core/search/search-store';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectClaimRecords } from '../claims/claim-repository';
@@ -21,9 +22,6 @@ import {
 import { TERM_ROW_COLUMNS } from './search-index-repository';
 
 type Condition = RawBuilder<SqlBool>;
-
-/** Sorts after every character of a term or a tenure number. */
-const PREFIX_END = '~';
 
 const TERM_EDGES = ['west', 'south', 'east', 'north'].map((edge) => sql.ref(edge));
 const GEOMETRY_EDGES = ['XMin', 'YMin', 'XMax', 'YMax'].map((edge) =>
@@ -73,11 +71,11 @@ function matchTermLayers(layerIds: string[]): Condition {
     and array_position(${layerIds}::text[], layer_id) is not null`;
 }
 
-function listTiers(province: ProvinceCode, layerIds: string[]): number[] {
+function filterTiers(tiers: number[], province: ProvinceCode, layerIds: string[]): number[] {
   const hasSamples = listLayers(province).some(
     (layer) => isSampleLayer(layer) && layerIds.includes(layer.id),
   );
-  return hasSamples ? TIERS : TIERS.filter((tier) => !SAMPLE_TIERS.includes(tier));
+  return hasSamples ? tiers : tiers.filter((tier) => !SAMPLE_TIERS.includes(tier));
 }
 
 function matchTermBounds([west, south, east, north]: Bounds): Condition {
@@ -87,7 +85,7 @@ function matchTermBounds([west, south, east, north]: Bounds): Condition {
 async function listTermRows(
   database: Database,
   province: ProvinceCode,
-  { prefix, requiredPrefixes, layerIds, commodity, area, limit }: TermSelection,
+  { prefix, requiredPrefixes, layerIds, commodity, area, tiers, limit }: TermSelection,
 ): Promise<TermRow[]> {
   const condition = matchAll([
     matchPrefix('term', prefix),
@@ -101,7 +99,7 @@ async function listTermRows(
     : sql`term, weight desc, layer_id, id`;
   const { rows } = await sql<TermRow>`
     select ${TERM_ROW_COLUMNS}
-    from unnest(${listTiers(province, layerIds)}::smallint[]) as tiers (number), lateral (
+    from unnest(${filterTiers(tiers, province, layerIds)}::smallint[]) as tiers (number), lateral (
       select * from search_terms
       where province = ${province} and tier = tiers.number and ${condition}
       order by ${order} limit ${limit}
@@ -120,7 +118,7 @@ export function createPostgresSearchStore(database: Database, province: Province
         select (
           select count(*) from (
             select from search_terms
-            where province = ${province} and tier = any(${listTiers(province, layerIds)}::smallint[])
+            where province = ${province} and tier = any(${filterTiers(TIERS, province, layerIds)}::smallint[])
               and term >= prefix and term < prefix || ${PREFIX_END}
               and ${matchTermLayers(layerIds)}
             limit ${maxCount}

@@ -218,6 +218,10 @@ describe('filters', () => {
     expect(await listNames({ layerId: 'patents-leases' })).toEqual(['PAT-4410']);
   });
 
+  test('list drill holes last without text', async () => {
+    expect((await listNames({ commodity: 'Gold' })).at(-1)).toBe('Hole XQ-87-12');
+  });
+
   test('list a commodity without text', async () => {
     expect(await listNames({ commodity: 'Silver' })).toEqual(['Vein at 2 km']);
   });
