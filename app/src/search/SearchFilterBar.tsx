@@ -37,8 +37,8 @@ function LocationNotice({ nearMe }: { nearMe: NearMe }): ReactNode {
       return (
         <Notice
           icon={MapPinOff}
-          title="Location is off for this app"
-          message="Near me uses your position to find what is around you. Allow location in Settings."
+          title="Location is off"
+          message="Near me uses your position to find what’s around you."
           action={{ label: 'Open settings', onPress: () => void system.openAppSettings() }}
         />
       );

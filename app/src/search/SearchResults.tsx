@@ -15,16 +15,16 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useProGate } from '../account/use-pro-gate';
 import { ErrorState } from '../api/QueryView';
-import { useIsServerSlow } from '../offline/server-speed';
 import { useProvince } from '../state/province';
 import { useIsOnline } from '../state/services';
 import { Button, IconButton } from '../ui/Button';
 import { ListItemFrame, SectionTitle } from '../ui/Card';
-import { Footnote, Notice } from '../ui/Notice';
+import { Footnote } from '../ui/Notice';
 import { SkeletonList } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { StateView } from '../ui/StateView';
 import { SPACING, TOUCH_TARGET } from '../ui/theme';
+import { OfflineNotice } from './OfflineNotice';
 import { SearchResultRow } from './SearchResultRow';
 import { useSearch } from './use-search';
 
@@ -92,7 +92,6 @@ export function SearchResults({
 }: SearchResultsProps): ReactNode {
   const { name: provinceName } = useProvince();
   const isOnline = useIsOnline();
-  const isServerSlow = useIsServerSlow();
   const [expandedRequest, setExpandedRequest] = useState<object>();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const limit = expandedRequest === request ? MAX_RESULT_LIMIT : DEFAULT_RESULT_LIMIT;
@@ -154,13 +153,7 @@ export function SearchResults({
     : formatCount(results.length, 'result');
   const header = (
     <Column gap="xs">
-      {(!isOnline || isServerSlow) && (
-        <Notice
-          tone="info"
-          icon={CloudOff}
-          message={`${isOnline ? 'Weak connection' : 'Offline'}. These results are from data on this phone.`}
-        />
-      )}
+      <OfflineNotice />
       <Row justify="space-between" aria-live="polite" style={styles.heading}>
         <Column isFlexible>
           <SectionTitle>{isTypoMatch ? 'No exact match. Did you mean…' : countText}</SectionTitle>

@@ -3,7 +3,9 @@ import type { Restriction } from '@mining-claims/core/ground/restrictions';
 import { findLayer } from '@mining-claims/core/layers/catalog';
 import type { CellStatus } from '@mining-claims/core/nearby/cell-status';
 import type { PointReport } from '@mining-claims/core/nearby/what-is-here';
+import { getProvinceDate } from '@mining-claims/core/provinces/provinces';
 import { joinDetails } from '@mining-claims/core/search/create-entries';
+import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ban from 'lucide-react-native/icons/ban';
@@ -11,7 +13,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { TENURE_RIGHT_NAMES } from '../../claims/describe-claim';
 import { LayerSymbol } from '../../layers/LayerSymbol';
+import { useLayerList } from '../../layers/use-layer-list';
 import { useMapPanels } from '../../map/map-panels';
+import { useAnsweringPackDate } from '../../offline/server-speed';
 import { useProvince } from '../../state/province';
 import { Section } from '../../ui/Card';
 import type { IconComponent } from '../../ui/Icon';
@@ -32,9 +36,17 @@ function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => string): 
   return [...new Map(items.map((item) => [getKey(item), item])).values()];
 }
 
+/** The date of the claims that answer: a pack may be weeks older than the server's. */
+function useClaimsDate(): CalendarDate | undefined {
+  const { code } = useProvince();
+  const packDate = useAnsweringPackDate();
+  const updatedAt = useLayerList(code).data?.layers.find(({ id }) => id === 'claims')?.updatedAt;
+  return packDate ?? (updatedAt ? getProvinceDate(code, new Date(updatedAt)) : undefined);
+}
+
 function VerdictNotice({ status }: { status: CellStatus }): ReactNode {
   const province = useProvince();
-  const { title, message, tone } = describeCell(status, province);
+  const { title, message, tone } = describeCell(status, province, useClaimsDate());
   const prefix =
     province.tenureRights.length > 1 ? `${TENURE_RIGHT_NAMES[status.tenureRight]}: ` : '';
   return <Notice title={prefix + title} message={message} tone={tone} icon={ICONS_BY_TONE[tone]} />;

@@ -40,6 +40,8 @@ function FeatureRow({ feature, isUnit }: { feature: NearbyFeature; isUnit?: bool
   const updateLayer = useUpdateLayer();
   const layer = findLayer(code, feature.layerId);
   if (!layer) return null;
+  const title = getFeatureTitle(layer, feature);
+  const subtitle = getFeatureSubtitle(layer, feature);
   const isRanked = layer.role === 'geochemistry' && feature.value !== null;
 
   function openFeature(): void {
@@ -49,9 +51,10 @@ function FeatureRow({ feature, isUnit }: { feature: NearbyFeature; isUnit?: bool
 
   return (
     <ListRow
-      title={getFeatureTitle(layer, feature)}
+      title={title}
       subtitle={joinDetails([
-        getFeatureSubtitle(layer, feature),
+        // A rock unit is often named after its legend class.
+        subtitle.endsWith(title) ? layer.featureLabel : subtitle,
         isRanked ? `gold percentile ${formatNumber(feature.value ?? 0)}` : null,
       ])}
       leading={<LayerSymbol layer={layer} category={feature.category} />}

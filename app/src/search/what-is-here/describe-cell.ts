@@ -1,7 +1,7 @@
 import { formatReopening } from '@mining-claims/core/ground/reopening';
 import type { CellStatus } from '@mining-claims/core/nearby/cell-status';
 import type { ProvinceConfig } from '@mining-claims/core/provinces/province-config';
-import { formatDate } from '@mining-claims/core/time/calendar-date';
+import { formatDate, type CalendarDate } from '@mining-claims/core/time/calendar-date';
 import type { Tone } from '../../ui/theme';
 
 export interface CellDescription {
@@ -23,6 +23,7 @@ function describeLapse({ recentLapse }: CellStatus): string {
 export function describeCell(
   status: CellStatus,
   { name, registry }: ProvinceConfig,
+  claimsDate: CalendarDate | undefined,
 ): CellDescription {
   switch (status.verdict) {
     case 'held':
@@ -62,7 +63,7 @@ export function describeCell(
     case 'unheld':
       return {
         title: 'Not held',
-        message: 'No title or restriction was on record at the last update.',
+        message: `No title or restriction was on record ${claimsDate ? `on ${formatDate(claimsDate)}` : 'at the last update'}.`,
         tone: 'primary',
       };
   }
