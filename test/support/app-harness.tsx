@@ -66,6 +66,7 @@ export async function createPhone(backend, { user = null, province = 'ON' } = {}
       copyText: jest.fn(async () => {}),
       openUrl: jest.fn(async () => {}),
       openAppSettings: jest.fn(async () => {}),
+      setScreenKeptOn: jest.fn(async () => {}),
       playSelectionHaptic: jest.fn(),
       createUuid: randomUUID,
     },

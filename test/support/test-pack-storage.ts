@@ -1,5 +1,5 @@
 import { loadNodeModule } from './load-node-module.cjs';
 
-export function createTestPackStorage(_standIns, directory) {
-  return loadNodeModule('dev/node/node-pack-storage.ts').createNodePackStorage(directory);
+export function createTestPackStorage({ fetch }, directory) {
+  return loadNodeModule('dev/node/node-pack-storage.ts').createNodePackStorage(directory, fetch);
 }

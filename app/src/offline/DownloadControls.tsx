@@ -4,14 +4,14 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsOnline } from '../state/services';
+import { connectionAtom } from '../state/services';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { describeStop, formatByteCount } from './describe-download';
-import { pauseDownload, progressAtom, runningDownloadsAtom } from './downloads';
+import { INITIAL_PROGRESS, pauseDownload, progressAtom, runningDownloadsAtom } from './downloads';
 import { useDownloadGate } from './use-download-gate';
 
 interface DownloadControlsProps {
@@ -24,9 +24,17 @@ interface DownloadControlsProps {
   onCancel?(): void;
 }
 
-function getStateLabel(isRunning: boolean, isFailure: boolean, fraction: number): string {
-  if (isRunning) return fraction < 1 ? 'Downloading' : 'Checking';
-  return isFailure ? 'Failed' : 'Paused';
+function getRunningLabel(isInstalling: boolean, isOnline: boolean): string {
+  if (isInstalling) return 'Installing';
+  // iOS holds a transfer until there is a connection.
+  return isOnline ? 'Downloading' : 'Waiting for a signal';
+}
+
+function getHint(isInstalling: boolean, isMetered: boolean): string {
+  if (isInstalling) return 'Keep the app open to finish. This step needs no signal.';
+  const hint = 'If you leave the app, it carries on or resumes when you’re back.';
+  // A transfer that iOS continues for a suspended app cannot be kept off mobile data.
+  return isMetered ? hint : `${hint} Stay on Wi-Fi to save mobile data.`;
 }
 
 /** The progress of an unfinished download, why it stopped, and its buttons. */
@@ -38,24 +46,26 @@ export function DownloadControls({
   onCancel,
 }: DownloadControlsProps): ReactNode {
   const store = useStore();
-  const isOnline = useIsOnline();
+  const { isOnline, isMetered } = useAtomValue(connectionAtom);
   const { requestDownload, mobileDataSheet } = useDownloadGate();
   const isRunning = downloadId in useAtomValue(runningDownloadsAtom);
-  const progress = useAtomValue(progressAtom)[downloadId] ?? { fraction: 0, stopReason: null };
-  const { fraction } = progress;
+  const progress = useAtomValue(progressAtom)[downloadId] ?? INITIAL_PROGRESS;
+  const { fraction, phase } = progress;
+  const isInstalling = isRunning && phase === 'installing';
   const stop = describeStop(progress);
   const isFailure = stop?.isFailure ?? false;
-  const remainingText =
-    totalByteCount === undefined ? 'some' : formatByteCount((1 - fraction) * totalByteCount);
+  const activityLabel = isRunning ? getRunningLabel(isInstalling, isOnline) : 'Paused';
+  const hasByteCounts = totalByteCount !== undefined && phase === 'downloading';
+  const remainingText = hasByteCounts ? formatByteCount((1 - fraction) * totalByteCount) : 'some';
 
   return (
     <Column gap="md">
       <Column gap="sm">
         <Row justify="space-between" gap="sm" isWrapping>
           <Text variant="caption" weight="semibold" isTabular>
-            {getStateLabel(isRunning, isFailure, fraction)} · {Math.floor(100 * fraction)}%
+            {isFailure ? 'Failed' : `${activityLabel} · ${Math.floor(100 * fraction)}%`}
           </Text>
-          {totalByteCount !== undefined && (
+          {hasByteCounts && (
             <Text variant="caption" color="textSecondary" isTabular>
               {formatByteCount(fraction * totalByteCount)} of {formatByteCount(totalByteCount)}
             </Text>
@@ -68,7 +78,7 @@ export function DownloadControls({
         />
         {isRunning && (
           <Text variant="caption" color="textSecondary">
-            Keep the app open until it finishes.
+            {getHint(isInstalling, isMetered)}
           </Text>
         )}
       </Column>
@@ -81,6 +91,7 @@ export function DownloadControls({
             variant="secondary"
             icon={Pause}
             label="Pause"
+            isDisabled={isInstalling}
             style={styles.mainButton}
             onPress={() => void pauseDownload(store, downloadId)}
           />

@@ -1,5 +1,4 @@
 import { LIDAR_LAYER_ID, measureSquareKm } from '@mining-claims/core/packs/lidar-area';
-import { formatDate } from '@mining-claims/core/time/calendar-date';
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -52,13 +51,12 @@ export function LidarAreaCard({ area }: { area: LidarArea }): ReactNode {
             {area.name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {describeContents(area)} · {formatSquareKm(measureSquareKm(area.bounds), units)}
+            {describeContents(area)}
           </Text>
-          {area.isReady && (
-            <Text variant="caption" color="textSecondary">
-              {formatByteCount(byteCount)} · saved {formatDate(area.createdDate)}
-            </Text>
-          )}
+          <Text variant="caption" color="textSecondary">
+            {formatSquareKm(measureSquareKm(area.bounds), units)}
+            {area.isReady && ` · ${formatByteCount(byteCount)}`}
+          </Text>
         </Column>
         <DeleteButton subject={area.name} onDelete={() => deleteArea(store, area)} />
       </Row>

@@ -18,7 +18,6 @@ import { MapToolBar, MapToolSheet, ToolTotals } from '../map/MapTool';
 import { unitsAtom } from '../settings/preferences';
 import { useProvince } from '../state/province';
 import { useServices } from '../state/services';
-import { useToday } from '../state/use-today';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -52,9 +51,9 @@ function listTotals(
     { value: bounds ? formatSquareKm(measureSquareKm(bounds), units) : '–', label: 'area' },
     {
       value: coverage === null ? '–' : `${Math.round(100 * coverage)}%`,
-      label: estimate && coverage === null ? 'coverage unknown' : 'has LiDAR',
+      label: estimate && coverage === null ? 'coverage unknown' : 'LiDAR',
     },
-    { value: hasImages ? formatByteCount(estimate.byteCount) : '–', label: 'estimated' },
+    { value: hasImages ? formatByteCount(estimate.byteCount) : '–', label: 'est. size' },
   ];
 }
 
@@ -63,7 +62,6 @@ export function LidarAreaPanel(): ReactNode {
   const navigation = useNavigation();
   const { system } = useServices();
   const { code: province } = useProvince();
-  const today = useToday(province);
   const units = useAtomValue(unitsAtom);
   const areas = useAtomValue(lidarAreasAtom);
   const showToast = useShowToast();
@@ -86,7 +84,6 @@ export function LidarAreaPanel(): ReactNode {
       province,
       name: estimate.name,
       bounds,
-      createdDate: today,
       tilePath: hasLidar ? estimate.tilePath : null,
       includesBaseMaps,
     };
@@ -115,7 +112,7 @@ export function LidarAreaPanel(): ReactNode {
         <ToolTotals totals={listTotals(frameBounds, estimate, units)} />
         {frameBounds && !bounds && (
           <Notice
-            message={`Zoom in. One area can be up to ${formatSquareKm(MAX_LIDAR_AREA_SQUARE_KM, units)}.`}
+            message={`Zoom in. The limit is ${formatSquareKm(MAX_LIDAR_AREA_SQUARE_KM, units)}.`}
           />
         )}
         {!hasLidar && <Notice message="No LiDAR has been flown here." />}
@@ -125,24 +122,26 @@ export function LidarAreaPanel(): ReactNode {
             action={{ label: 'Retry', onPress: () => void mutate() }}
           />
         )}
-        <Section>
-          <ListRow
-            title="Roads, contours and satellite"
-            subtitle={
-              hasMapboxRoom
-                ? 'From Mapbox. Adds to the size.'
-                : 'Mapbox’s limit is reached. Delete an area first.'
-            }
-            trailing={
-              <Switch
-                label="Include roads, contours and satellite"
-                isOn={includesBaseMaps}
-                isDisabled={!hasMapboxRoom}
-                onChange={setIsBaseMapSwitchOn}
-              />
-            }
-          />
-        </Section>
+        {bounds && !error && (
+          <Section>
+            <ListRow
+              title="Roads, contours and satellite"
+              subtitle={
+                hasMapboxRoom
+                  ? 'From Mapbox. Adds to the size.'
+                  : 'Mapbox’s limit is reached. Delete an area first.'
+              }
+              trailing={
+                <Switch
+                  label="Include roads, contours and satellite"
+                  isOn={includesBaseMaps}
+                  isDisabled={!hasMapboxRoom}
+                  onChange={setIsBaseMapSwitchOn}
+                />
+              }
+            />
+          </Section>
+        )}
       </MapToolSheet>
       {mobileDataSheet}
     </>

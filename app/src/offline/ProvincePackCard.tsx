@@ -70,7 +70,6 @@ function PackFacts({ files, today }: { files: PackFiles; today: CalendarDate }):
       <Row gap="md" align="flex-start" isWrapping>
         <Fact label="Claims" value={formatDate(files.tenure.dataDate)} />
         <Fact label="Geology" value={formatDate(files.geology.dataDate)} />
-        <Fact label="On phone" value={formatByteCount(countInstalledBytes(Object.values(files)))} />
       </Row>
       {ageDays >= STALE_AFTER_DAYS && (
         <Notice
@@ -125,8 +124,12 @@ export function ProvincePackCard({
           <Text role="heading" variant="headline">
             {name}
           </Text>
-          <Text variant="caption" color={isReady ? 'primary' : 'textSecondary'}>
-            {describeState()}
+          <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color={isReady ? 'primary' : 'textSecondary'}>
+              {describeState()}
+            </Text>
+            {usableFiles &&
+              ` · ${formatByteCount(countInstalledBytes(Object.values(usableFiles)))}`}
           </Text>
         </Column>
         {(installedFiles ?? pendingFiles) && (

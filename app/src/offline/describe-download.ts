@@ -2,17 +2,19 @@ import { METRES_PER_MILE, type UnitSystem } from '@mining-claims/core/text/forma
 import { formatNumber } from '@mining-claims/core/text/format-number';
 import type { DownloadProgress, StopReason } from './downloads';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Decimal units, as the phone's storage settings use. */
 export function formatByteCount(byteCount: number): string {
   const megabytes = byteCount / 1e6;
-  if (megabytes >= 999.5) return `${formatNumber(megabytes / 1000, 1)} GB`;
-  if (megabytes >= 9.95 || byteCount === 0) return `${formatNumber(megabytes)} MB`;
-  return `${formatNumber(Math.max(megabytes, 0.1), 1)} MB`;
+  if (megabytes >= 999.5) return `${formatNumber(megabytes / 1000, 1)}${NO_BREAK_SPACE}GB`;
+  if (megabytes >= 9.95 || byteCount === 0) return `${formatNumber(megabytes)}${NO_BREAK_SPACE}MB`;
+  return `${formatNumber(Math.max(megabytes, 0.1), 1)}${NO_BREAK_SPACE}MB`;
 }
 
 export function formatSquareKm(squareKm: number, units: UnitSystem): string {
   const value = units === 'imperial' ? squareKm / (METRES_PER_MILE / 1000) ** 2 : squareKm;
-  return `${formatNumber(value, value < 9.95 ? 1 : 0)} ${units === 'imperial' ? 'mi²' : 'km²'}`;
+  return `${formatNumber(value, value < 9.95 ? 1 : 0)}${NO_BREAK_SPACE}${units === 'imperial' ? 'mi²' : 'km²'}`;
 }
 
 interface StopDescription {
@@ -22,15 +24,15 @@ interface StopDescription {
   isFailure: boolean;
 }
 
-const STOP_DESCRIPTIONS: Record<StopReason, StopDescription> = {
+const STOP_DESCRIPTIONS: Record<Exclude<StopReason, 'paused'>, StopDescription> = {
   'mobile-data': {
     title: 'Paused on mobile data',
-    message: 'You left Wi-Fi. Resume when you’re ready.',
+    message: 'It resumes by itself when you’re back on Wi-Fi.',
     isFailure: false,
   },
   network: {
     title: 'Connection lost',
-    message: 'What has arrived is kept. Resume when you have a signal.',
+    message: 'What has arrived is kept. It resumes by itself when you have a signal.',
     isFailure: false,
   },
   superseded: {
@@ -75,7 +77,7 @@ export function describeStop({
   stopReason,
   missingByteCount,
 }: DownloadProgress): StopDescription | null {
-  if (stopReason === null) return null;
+  if (stopReason === null || stopReason === 'paused') return null;
   const description = STOP_DESCRIPTIONS[stopReason];
   if (missingByteCount === undefined) return description;
   const message = `Free up ${formatByteCount(missingByteCount)} on this phone, then try again.`;

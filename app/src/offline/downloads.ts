@@ -8,6 +8,7 @@ import { connectionAtom, servicesAtom, type AppStore } from '../state/services';
 import { omitKey } from './pack-state';
 
 const stopReasonSchema = z.enum([
+  'paused',
   'mobile-data',
   'network',
   'server',
@@ -21,14 +22,24 @@ const stopReasonSchema = z.enum([
 export type StopReason = z.infer<typeof stopReasonSchema>;
 
 const progressSchema = z.object({
-  /** From 0 to 1. */
+  /** `installing` needs no connection. */
+  phase: z.enum(['downloading', 'installing']).default('downloading'),
+  /** Of `phase`, from 0 to 1. */
   fraction: z.number(),
-  /** Null while the download runs, and after a pause or a restart. */
+  allowsMobileData: z.boolean().default(false),
+  /** Null while the download runs, and after the app was closed during it. */
   stopReason: stopReasonSchema.nullable(),
   /** For `disk-full`: how much more space is needed, where that is known. */
   missingByteCount: z.number().optional(),
 });
 export type DownloadProgress = z.infer<typeof progressSchema>;
+
+export const INITIAL_PROGRESS: DownloadProgress = {
+  phase: 'downloading',
+  fraction: 0,
+  allowsMobileData: false,
+  stopReason: null,
+};
 
 /** Every unfinished download, by its ID: a province code or the ID of a LiDAR area. */
 export const progressAtom = createPersistedAtom(
@@ -39,7 +50,6 @@ export const progressAtom = createPersistedAtom(
 
 interface RunningDownload {
   controller: AbortController;
-  allowsMobileData: boolean;
   /** Resolves when the download has stopped writing. */
   stopped: Promise<void>;
 }
@@ -58,14 +68,16 @@ export class DownloadError extends Error {
 
 export interface DownloadTask {
   signal: AbortSignal;
-  reportProgress(fraction: number): void;
+  reportProgress(fraction: number, phase?: DownloadProgress['phase']): void;
 }
 
 /** A download leaves this much free, so that notes and photos can still be saved. */
 const RESERVED_BYTE_COUNT = 100_000_000;
 /** For about 400 KB on one bar of signal. */
 const REQUEST_TIMEOUT_MS = 90_000;
-const MAX_ATTEMPT_COUNT = 3;
+export const MAX_ATTEMPT_COUNT = 3;
+/** A smaller change is not stored or rendered: transfers report many times a second. */
+const MIN_FRACTION_CHANGE = 0.002;
 
 export async function assertFreeSpace(store: AppStore, byteCount: number): Promise<void> {
   const freeByteCount = await store.get(servicesAtom).packStorage.getFreeByteCount();
@@ -105,12 +117,16 @@ async function getStopReason(store: AppStore, error: unknown): Promise<StopReaso
   return freeByteCount < RESERVED_BYTE_COUNT ? 'disk-full' : 'storage';
 }
 
-/** The files decide where a download resumes. This record is only shown, so its loss is harmless. */
+function getProgress(store: AppStore, id: string): DownloadProgress {
+  return store.get(progressAtom)[id] ?? INITIAL_PROGRESS;
+}
+
+/** The files decide where a download resumes. Without this record it only waits for the user. */
 function updateProgress(store: AppStore, id: string, change: Partial<DownloadProgress>): void {
   store
     .set(progressAtom, (progress) => ({
       ...progress,
-      [id]: { fraction: 0, stopReason: null, ...progress[id], ...change },
+      [id]: { ...INITIAL_PROGRESS, ...progress[id], ...change },
     }))
     .catch(console.warn);
 }
@@ -129,13 +145,18 @@ export function startDownload(
   const controller = new AbortController();
   const { signal } = controller;
 
+  const reportProgress: DownloadTask['reportProgress'] = (fraction, phase = 'downloading') => {
+    const previous = getProgress(store, id);
+    if (phase !== previous.phase || Math.abs(fraction - previous.fraction) >= MIN_FRACTION_CHANGE)
+      updateProgress(store, id, { phase, fraction });
+  };
+
   async function runDownload(): Promise<void> {
-    updateProgress(store, id, { stopReason: null, missingByteCount: undefined });
+    const allowsMobileData =
+      store.get(connectionAtom).isMetered || getProgress(store, id).allowsMobileData;
+    updateProgress(store, id, { allowsMobileData, stopReason: null, missingByteCount: undefined });
     try {
-      await download({
-        signal,
-        reportProgress: (fraction) => updateProgress(store, id, { fraction }),
-      });
+      await download({ signal, reportProgress });
       await clearProgress(store, id);
     } catch (error) {
       if (signal.aborted) return;
@@ -149,24 +170,28 @@ export function startDownload(
   const stopped = runDownload().finally(() =>
     store.set(runningDownloadsAtom, (downloads) => omitKey(downloads, id)),
   );
-  const allowsMobileData = store.get(connectionAtom).isMetered;
-  store.set(runningDownloadsAtom, (downloads) => ({
-    ...downloads,
-    [id]: { controller, allowsMobileData, stopped },
-  }));
+  store.set(runningDownloadsAtom, (downloads) => ({ ...downloads, [id]: { controller, stopped } }));
 }
 
+/** The download then waits for the user. */
 export async function pauseDownload(store: AppStore, id: string): Promise<void> {
   const download = store.get(runningDownloadsAtom)[id];
+  updateProgress(store, id, { stopReason: 'paused', allowsMobileData: false });
   download?.controller.abort();
   await download?.stopped;
 }
 
-/** Pauses the downloads that were started on Wi-Fi. */
+/** Stops the downloads that were started on Wi-Fi and have more to receive. */
 export function pauseForMobileData(store: AppStore): void {
-  for (const [id, download] of Object.entries(store.get(runningDownloadsAtom))) {
-    if (download.allowsMobileData) continue;
+  for (const [id, { controller }] of Object.entries(store.get(runningDownloadsAtom))) {
+    const { allowsMobileData, phase } = getProgress(store, id);
+    if (allowsMobileData || phase === 'installing' || controller.signal.aborted) continue;
     updateProgress(store, id, { stopReason: 'mobile-data' });
-    download.controller.abort();
+    controller.abort();
   }
+}
+
+/** Records no reason, so the downloads resume at the next start. */
+export function abortDownloads(store: AppStore): void {
+  for (const { controller } of Object.values(store.get(runningDownloadsAtom))) controller.abort();
 }

@@ -3,6 +3,7 @@ import { openPack } from '@mining-claims/core/packs/pack';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import type { SqliteDatabase } from '../platform/sqlite';
 import { servicesAtom, type AppStore } from '../state/services';
+import { listParts } from './pack-parts';
 import {
   getPackFileName,
   installedPacksAtom,
@@ -56,14 +57,26 @@ export async function replaceOpenPack(
   await openPacks[province]?.close();
 }
 
-/** Deletes the SQLite files that belong to no installed pack and to no unfinished download. */
-export async function deleteUnusedPackFiles(store: AppStore): Promise<void> {
+function listFiles(filesByProvince: Partial<Record<ProvinceCode, PackFiles>>): PackFileInfo[] {
+  return Object.values(filesByProvince).flatMap(({ tenure, geology }) => [tenure, geology]);
+}
+
+/**
+ * Deletes the SQLite files and parts that belong to no installed pack and no unfinished download.
+ * The download of `cancelledProvince` does not count.
+ */
+export async function deleteUnusedPackFiles(
+  store: AppStore,
+  cancelledProvince?: ProvinceCode,
+): Promise<void> {
   const { packStorage } = store.get(servicesAtom);
   const fileNames = await packStorage.listFileNames();
-  const usedNames = [store.get(installedPacksAtom), store.get(pendingPacksAtom)]
-    .flatMap((filesByProvince) => Object.values(filesByProvince))
-    .flatMap(({ tenure, geology }) => [tenure, geology].map(getPackFileName));
+  const pendingFiles = listFiles(omitKey(store.get(pendingPacksAtom), cancelledProvince ?? ''));
+  const usedNames = [
+    ...[...listFiles(store.get(installedPacksAtom)), ...pendingFiles].map(getPackFileName),
+    ...pendingFiles.flatMap(listParts).map(({ fileName }) => fileName),
+  ];
   for (const fileName of fileNames)
-    if (fileName.endsWith('.sqlite') && !usedNames.includes(fileName))
+    if (/\.(sqlite|part)$/.test(fileName) && !usedNames.includes(fileName))
       await packStorage.deleteFile(fileName);
 }

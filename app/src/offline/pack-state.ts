@@ -5,11 +5,11 @@ import {
   provinceCodeSchema,
   type ProvinceCode,
 } from '@mining-claims/core/provinces/province-config';
-import { calendarDateSchema } from '@mining-claims/core/time/calendar-date';
 import { atom } from 'jotai';
 import { z } from 'zod';
 import { entitlementAtom } from '../account/entitlement';
 import { createPersistedAtom } from '../state/persisted-atom';
+import { currentProvinceAtom } from '../state/province';
 
 const packFilesSchema = z.object({ tenure: packFileSchema, geology: packFileSchema });
 const filesByProvinceSchema = z.partialRecord(provinceCodeSchema, packFilesSchema);
@@ -33,12 +33,17 @@ export const canReadPacksAtom = atom((get) => get(entitlementAtom) !== 'free');
 
 export const readablePacksAtom = atom((get) => (get(canReadPacksAtom) ? get(openPacksAtom) : {}));
 
+/** The date of the claims in the current province's readable pack. */
+export const packDateAtom = atom((get) => {
+  const province = get(currentProvinceAtom);
+  return province === null ? undefined : get(readablePacksAtom)[province]?.pack.tenure.dataDate;
+});
+
 const lidarAreaSchema = z.object({
   id: z.string(),
   province: provinceCodeSchema,
   name: z.string(),
   bounds: boundsSchema,
-  createdDate: calendarDateSchema,
   /** The template of the server's images. Null when only Mapbox's maps are taken. */
   tilePath: z.string().nullable(),
   /** How many of the area's images, in the order of `listLidarTiles`, are on the phone. */

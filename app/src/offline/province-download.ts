@@ -1,31 +1,11 @@
-import { inflateChunk } from '@mining-claims/core/packs/inflate-chunk';
-import {
-  CHUNK_BYTE_COUNT,
-  countDownloadBytes,
-  countInstalledBytes,
-  sumByteCounts,
-  type PackFileInfo,
-  type PackFiles,
-} from '@mining-claims/core/packs/manifest';
+import type { PackFileInfo, PackFiles } from '@mining-claims/core/packs/manifest';
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { servicesAtom, type AppStore } from '../state/services';
-import {
-  assertFreeSpace,
-  clearProgress,
-  DownloadError,
-  pauseDownload,
-  requestWithRetries,
-  startDownload,
-  type DownloadTask,
-} from './downloads';
+import { clearProgress, pauseDownload, startDownload, type DownloadTask } from './downloads';
+import { inflatePack } from './inflate-pack';
 import { deleteUnusedPackFiles, openPackFiles, replaceOpenPack } from './pack-files';
-import {
-  getPackFileName,
-  installedPacksAtom,
-  omitKey,
-  openPacksAtom,
-  pendingPacksAtom,
-} from './pack-state';
+import { installedPacksAtom, omitKey, openPacksAtom, pendingPacksAtom } from './pack-state';
+import { transferPack } from './transfer-pack';
 
 /** Returns those of `files` that are not part of `usableFiles`, the pack that is open. */
 export function listMissingFiles(
@@ -33,56 +13,6 @@ export function listMissingFiles(
   usableFiles: PackFiles | undefined,
 ): PackFileInfo[] {
   return [files.tenure, files.geology].filter(({ kind, id }) => usableFiles?.[kind].id !== id);
-}
-
-/** Continues from the last whole chunk on the disk. Holds two chunks in memory at most. */
-async function downloadFile(
-  store: AppStore,
-  province: ProvinceCode,
-  file: PackFileInfo,
-  signal: AbortSignal,
-  onProgress: (downloadedByteCount: number) => void,
-): Promise<void> {
-  const { packStorage } = store.get(servicesAtom);
-  const fileName = getPackFileName(file);
-  const chunkCount = file.chunkByteCounts.length;
-  const getOffset = (index: number): number => sumByteCounts(file.chunkByteCounts.slice(0, index));
-
-  async function requestChunk(index: number): Promise<Uint8Array> {
-    if (index === chunkCount) return new Uint8Array();
-    const headers = { range: `bytes=${getOffset(index)}-${getOffset(index + 1) - 1}` };
-    const path = `/provinces/${province}/pack/files/${file.id}`;
-    return requestWithRetries(store, path, { headers, signal });
-  }
-
-  async function writeChunk(index: number, bytes: Uint8Array): Promise<void> {
-    const chunk = inflateChunk(file, index, bytes);
-    if (!chunk) throw new DownloadError('corrupt', `Chunk ${index} of ${fileName} is damaged`);
-    await packStorage.writeBytes(fileName, index * CHUNK_BYTE_COUNT, chunk);
-    onProgress(getOffset(index + 1));
-  }
-
-  const savedByteCount = await packStorage.getByteCount(fileName);
-  const firstIndex =
-    savedByteCount >= file.byteCount ? chunkCount : Math.floor(savedByteCount / CHUNK_BYTE_COUNT);
-  onProgress(getOffset(firstIndex));
-  let bytes = await requestChunk(firstIndex);
-  for (let index = firstIndex; index < chunkCount; index++) {
-    // The next chunk arrives while this one is inflated. A failure of its request is thrown below.
-    const nextRequest = requestChunk(index + 1);
-    nextRequest.catch(() => {});
-    await writeChunk(index, bytes);
-    bytes = await nextRequest;
-  }
-
-  const md5 = await packStorage.computeMd5(fileName);
-  if (md5 !== file.md5) {
-    await packStorage.deleteFile(fileName);
-    throw new DownloadError(
-      'corrupt',
-      `The MD5 of ${fileName} must be ${file.md5}, received ${md5}`,
-    );
-  }
 }
 
 async function installPack(
@@ -105,7 +35,7 @@ async function downloadPack(
   store: AppStore,
   province: ProvinceCode,
   files: PackFiles,
-  { signal, reportProgress }: DownloadTask,
+  task: DownloadTask,
 ): Promise<void> {
   const { packStorage } = store.get(servicesAtom);
   await store.set(pendingPacksAtom, (packs) => ({ ...packs, [province]: files }));
@@ -113,18 +43,8 @@ async function downloadPack(
 
   const usableFiles = store.get(openPacksAtom)[province] && store.get(installedPacksAtom)[province];
   const missingFiles = listMissingFiles(files, usableFiles);
-  const savedByteCounts = await Promise.all(
-    missingFiles.map((file) => packStorage.getByteCount(getPackFileName(file))),
-  );
-  await assertFreeSpace(store, countInstalledBytes(missingFiles) - sumByteCounts(savedByteCounts));
-
-  const totalByteCount = countDownloadBytes(missingFiles);
-  for (const [index, file] of missingFiles.entries()) {
-    const earlierByteCount = countDownloadBytes(missingFiles.slice(0, index));
-    await downloadFile(store, province, file, signal, (byteCount) =>
-      reportProgress((earlierByteCount + byteCount) / totalByteCount),
-    );
-  }
+  await transferPack(store, province, missingFiles, task);
+  await inflatePack(packStorage, missingFiles, task);
   await installPack(store, province, files);
 }
 
@@ -136,9 +56,10 @@ export function startPackDownload(store: AppStore, province: ProvinceCode, files
 /** Discards the unfinished download, and keeps the installed pack. */
 export async function cancelPackDownload(store: AppStore, province: ProvinceCode): Promise<void> {
   await pauseDownload(store, province);
+  // The record goes last, so that a failure can be retried.
+  await deleteUnusedPackFiles(store, province);
   await store.set(pendingPacksAtom, (packs) => omitKey(packs, province));
   await clearProgress(store, province);
-  await deleteUnusedPackFiles(store);
 }
 
 export async function deletePack(store: AppStore, province: ProvinceCode): Promise<void> {

@@ -4,10 +4,10 @@ import { lidarEstimateSchema, type LidarEstimate } from '@mining-claims/core/pac
 import type { ProvinceCode } from '@mining-claims/core/provinces/province-config';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { PLACE_NAMES_LAYER_ID } from '@mining-claims/core/search/search-layers';
-import { useEffect, useState } from 'react';
 import useSWR, { type SWRResponse } from 'swr';
 import type { GeodataRepository } from '../api/geodata-repository';
 import { useApi, useGeodata } from '../api/use-api';
+import { useDebouncedValue } from '../search/use-debounced-value';
 
 /** The frame must rest this long before its estimate is requested. */
 const DEBOUNCE_MS = 500;
@@ -42,11 +42,7 @@ export function useAreaEstimate(
   const api = useApi();
   const geodata = useGeodata();
   const boundsKey = bounds?.join();
-  const [restingKey, setRestingKey] = useState(boundsKey);
-  useEffect(() => {
-    const timeout = setTimeout(() => setRestingKey(boundsKey), DEBOUNCE_MS);
-    return () => clearTimeout(timeout);
-  }, [boundsKey]);
+  const restingKey = useDebouncedValue(boundsKey, DEBOUNCE_MS);
 
   return useSWR(
     bounds && boundsKey === restingKey ? (['lidar-estimate', province, bounds] as const) : null,

@@ -1,23 +1,15 @@
-import type { Bounds, Position } from '@mining-claims/core/geometry/types';
+import type { Bounds } from '@mining-claims/core/geometry/types';
+import { toBoundsPolygon } from '@mining-claims/core/packs/lidar-area';
 import { useMemo } from 'react';
 import { useMapOverlay, type MapOverlay } from '../map/map-overlays';
 import { useTheme } from '../ui/theme';
 
 const WORLD: Bounds = [-180, -85, 180, 85];
 
-function toRing([west, south, east, north]: Bounds): Position[] {
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-}
-
 function buildOverlay(loadedBounds: Bounds, color: string): MapOverlay {
   const source = 'unloaded-ground';
-  const coordinates = [toRing(WORLD), toRing(loadedBounds).reverse()];
+  const holes = toBoundsPolygon(loadedBounds).coordinates.map((ring) => ring.reverse());
+  const coordinates = [...toBoundsPolygon(WORLD).coordinates, ...holes];
   return {
     sources: {
       [source]: {

@@ -2,6 +2,7 @@ import type { PackStorage } from '@mining-claims/app/src/platform/pack-storage';
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type * as MapLibre from 'maplibre-gl';
+import { downloadWithFetch } from '../../stand-ins/download-with-fetch';
 import {
   deleteBrowserFile,
   listBrowserFiles,
@@ -21,6 +22,15 @@ async function readFile(path: string): Promise<Blob> {
   return (await readBrowserFile(path)) ?? new Blob();
 }
 
+async function readBytes(fileName: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await readFile(getPath(fileName))).arrayBuffer());
+}
+
+async function writeBytes(fileName: string, offset: number, bytes: Uint8Array): Promise<void> {
+  const head = (await readFile(getPath(fileName))).slice(0, offset);
+  await writeBrowserFile(getPath(fileName), new Blob([head, bytes as Uint8Array<ArrayBuffer>]));
+}
+
 export function createBrowserPackStorage(maplibre: typeof MapLibre): PackStorage {
   // MapLibre draws an empty image as a transparent tile.
   maplibre.addProtocol(PROTOCOL, async ({ url }) => ({
@@ -35,14 +45,11 @@ export function createBrowserPackStorage(maplibre: typeof MapLibre): PackStorage
     listFileNames: async () =>
       (await listBrowserFiles(DIRECTORY_URI)).map((path) => path.slice(getPath('').length)),
     getByteCount: async (fileName) => (await readFile(getPath(fileName))).size,
-    async writeBytes(fileName, offset, bytes) {
-      const head = (await readFile(getPath(fileName))).slice(0, offset);
-      await writeBrowserFile(getPath(fileName), new Blob([head, bytes as Uint8Array<ArrayBuffer>]));
-    },
-    async computeMd5(fileName) {
-      const file = await readFile(getPath(fileName));
-      return bytesToHex(md5(new Uint8Array(await file.arrayBuffer())));
-    },
+    readBytes,
+    downloadFile: async (fileName, request) =>
+      writeBytes(fileName, 0, await downloadWithFetch(fetch, request)),
+    writeBytes,
+    computeMd5: async (fileName) => bytesToHex(md5(await readBytes(fileName))),
     deleteFile: (fileName) => deleteBrowserFile(getPath(fileName)),
   };
 }

@@ -6,6 +6,7 @@ import type { Scene, SceneContext } from '../scene';
 const TIMMINS = { lat: 48.51, lon: -81.33 };
 const FEATURED_CLAIM = { lat: 48.533, lon: -81.362 };
 const MANIFEST_PATTERN = '**/provinces/ON/pack';
+const ESTIMATE_PATTERN = '**/lidar-estimate';
 const FILE_PATTERN = '**/pack/files/*';
 
 async function openPacksScreen({ press }: SceneContext): Promise<void> {
@@ -19,16 +20,18 @@ async function moveOfflineMap(context: SceneContext, centre: LatLon, zoom: numbe
   await waitUntilSettled(context.page);
 }
 
-/** Lets `chunkCount` ranges through, and hands the later ones to `handle`. */
-async function limitChunks(
+/** Lets the one-byte access checks and `partCount` parts through, and hands the others to `handle`. */
+async function limitParts(
   { page }: SceneContext,
-  chunkCount: number,
+  partCount: number,
   handle: (route: Route) => unknown,
 ): Promise<void> {
   let requestCount = 0;
   await page.unroute(FILE_PATTERN);
   await page.route(FILE_PATTERN, (route) =>
-    requestCount++ < chunkCount ? route.fallback() : handle(route),
+    route.request().headers().range === 'bytes=0-0' || requestCount++ < partCount
+      ? route.fallback()
+      : handle(route),
   );
 }
 
@@ -44,13 +47,13 @@ export const scenes: Scene[] = [
       await page.evaluate('window.standIns.connectivity.update({ isMetered: true })');
       await press('Download Ontario');
       await capture('packs-mobile-data');
-      await limitChunks(context, 3, () => {});
+      await limitParts(context, 1, () => {});
       await press('Use mobile data');
       await page.getByText(/Downloading · [1-9]/).waitFor();
       await capture('packs-downloading');
       await press('Pause');
       await page.evaluate('window.standIns.connectivity.update({ isMetered: false })');
-      await limitChunks(context, 0, (route) =>
+      await limitParts(context, 0, (route) =>
         route.fulfill({ body: 'damaged', headers: { 'access-control-allow-origin': '*' } }),
       );
       await press('Resume');
@@ -67,6 +70,11 @@ export const scenes: Scene[] = [
       await pressMap(FEATURED_CLAIM);
       await capture('claim-offline');
       await press('Close');
+      await page.getByRole('tab', { name: 'Search' }).click();
+      await page.getByRole('textbox', { name: 'Search' }).fill('lake');
+      await page.getByText('These results are from').waitFor();
+      await capture('search-from-pack');
+      await page.getByRole('tab', { name: 'Map' }).click();
       await moveOfflineMap(context, TIMMINS, 7.5);
       await capture('map-offline-region');
       await moveOfflineMap(context, { lat: 49, lon: -84.5 }, 3.7);
@@ -83,12 +91,10 @@ export const scenes: Scene[] = [
       await page.getByText('Ready offline').waitFor();
       await press('Add a LiDAR area');
       await moveMap(TIMMINS, 9);
-      // The fake registries render the hillshade in the API's process, which can make the API look slow.
-      await page.getByText('No server').waitFor({ state: 'hidden' });
       await capture('lidar-too-large');
       await moveMap(TIMMINS, 13.5);
       await page
-        .getByText(/\d MB$/)
+        .getByText(/\d\sMB$/)
         .filter({ visible: true })
         .waitFor();
       await capture('lidar-frame');
@@ -104,6 +110,25 @@ export const scenes: Scene[] = [
       await setOnline(false);
       await press('Show on map');
       await capture('lidar-offline');
+    },
+  },
+  {
+    name: 'offline-failures',
+    user: 'pro',
+    async run(context) {
+      const { page, press, capture } = context;
+      const stalledRoutes: Route[] = [];
+      await page.route(MANIFEST_PATTERN, (route) => void stalledRoutes.push(route));
+      await openPacksScreen(context);
+      await capture('packs-loading');
+      await page.route(MANIFEST_PATTERN, (route) => route.abort());
+      for (const route of stalledRoutes) await route.abort();
+      await page.getByText('Couldn’t check for packs').waitFor();
+      await capture('packs-error');
+      await page.route(ESTIMATE_PATTERN, (route) => route.abort());
+      await press('Add a LiDAR area');
+      await page.getByText('Can’t reach the server').filter({ visible: true }).waitFor();
+      await capture('lidar-error');
     },
   },
   {

@@ -5,6 +5,7 @@ import { getShowcaseDistrict } from '../../sample-data/districts';
 import type { Scene, SceneContext } from '../scene';
 
 const SEARCH_URL = '**/search?*';
+const PANEL_URL = /\/(what-is-here|holder)\?/;
 const RESULT_COUNT = /\d+ results?$/;
 
 async function openSearch({ page }: SceneContext): Promise<void> {
@@ -123,6 +124,27 @@ export const scenes: Scene[] = [
       await page.mouse.up();
       await page.getByText(/^Occurrences/).scrollIntoViewIfNeeded();
       await capture('what-is-here-nearby');
+    },
+  },
+  {
+    name: 'search-panel-failures',
+    user: 'pro',
+    async run(context: SceneContext): Promise<void> {
+      const { page, press, capture, setOnline } = context;
+      const { centre } = getShowcaseDistrict('ON');
+      await page.route(PANEL_URL, () => {});
+      await openWhatIsHere(context, centre);
+      await capture('what-is-here-loading');
+      await press('Close');
+      await openSearch(context);
+      await typeQuery(page, 'sample');
+      await press(/Holder · /);
+      await capture('search-holder-loading');
+      await press('Close');
+      await setOnline(false);
+      await openWhatIsHere(context, { ...centre, lat: centre.lat + 0.01 });
+      await page.getByText('No connection').waitFor();
+      await capture('what-is-here-offline');
     },
   },
   {

@@ -3,6 +3,7 @@ import { createNativePackStorage } from './pack-storage';
 
 const mockFiles = new Map();
 let mockOpenHandleCount = 0;
+const mockCreateDownloadTask = jest.fn();
 
 // As in expo-file-system, opening or deleting a missing file and listing a missing directory throw.
 jest.mock('expo-file-system', () => {
@@ -21,6 +22,7 @@ jest.mock('expo-file-system', () => {
     }
   }
   class File {
+    static createDownloadTask = (...parameters) => mockCreateDownloadTask(...parameters);
     constructor(directory, name) {
       this.uri = directory.uri + name;
       this.exists = mockFiles.has(this.uri);
@@ -89,6 +91,31 @@ describe('pack storage', () => {
     await storage.writeBytes('a', 0, Uint8Array.of(1));
 
     expect(await storage.computeMd5('a')).toBe('md5 of a');
+  });
+
+  function downloadFile(downloadAsync, signal = new AbortController().signal) {
+    mockCreateDownloadTask.mockReturnValue({ downloadAsync });
+    const headers = { range: 'bytes=0-9' };
+    return storage.downloadFile('a', { url: 'https://example.com/a', headers, signal });
+  }
+
+  test('downloads in a background session', async () => {
+    await downloadFile(async () => ({}));
+
+    expect(mockCreateDownloadTask).toHaveBeenLastCalledWith(
+      'https://example.com/a',
+      expect.objectContaining({ uri: 'file:///documents/packs/a' }),
+      expect.objectContaining({ sessionType: 'background', headers: { range: 'bytes=0-9' } }),
+    );
+  });
+
+  test('rejects on an abort, even if the native task never settles', async () => {
+    const controller = new AbortController();
+    const download = downloadFile(() => new Promise(() => {}), controller.signal);
+
+    controller.abort();
+
+    await expect(download).rejects.toThrow('aborted');
   });
 });
 

@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { PackStorage } from '../pack-storage';
+import type { FileRequest, PackStorage } from '../pack-storage';
 
 function getDirectory(): Directory {
   return new Directory(Paths.document, 'packs');
@@ -7,6 +7,27 @@ function getDirectory(): Directory {
 
 function getFile(fileName: string): File {
   return new File(getDirectory(), fileName);
+}
+
+/** iOS runs the task in a background `URLSession`. Android runs it while the process runs. */
+function downloadFile(
+  fileName: string,
+  { url, headers, signal, onProgress }: FileRequest,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    // On Android, a task that is cancelled between two reads never settles.
+    signal.addEventListener('abort', () =>
+      reject(new Error(`The download of ${fileName} was aborted`)),
+    );
+    File.createDownloadTask(url, getFile(fileName), {
+      headers,
+      signal,
+      sessionType: 'background',
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    })
+      .downloadAsync()
+      .then(() => resolve(), reject);
+  });
 }
 
 export function createNativePackStorage(): PackStorage {
@@ -21,6 +42,8 @@ export function createNativePackStorage(): PackStorage {
       const file = getFile(fileName);
       return file.exists ? file.size : 0;
     },
+    readBytes: (fileName) => getFile(fileName).bytes(),
+    downloadFile,
     async writeBytes(fileName, offset, bytes) {
       const file = getFile(fileName);
       if (offset === 0) file.create({ intermediates: true, overwrite: true });
