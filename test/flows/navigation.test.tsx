@@ -74,9 +74,7 @@ describe('a screen that crashes', () => {
     await fill('Title', 'Half typed');
     await crashDuring(() => fill('Note', 'Strike 040'));
 
-    await press('Go back');
-    await press('Saved');
-    await press(/^Half typed/);
+    await press('Try again');
 
     expect(await screen.findByDisplayValue('Strike 040')).toBeOnTheScreen();
   });

@@ -9,6 +9,7 @@ import { coordinateFormatAtom, unitsAtom } from '../settings/preferences';
 import { useProvince } from '../state/province';
 import { useServices } from '../state/services';
 import { useToday } from '../state/use-today';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { createUseStyles, SPACING } from '../ui/theme';
 import { useShowToast } from '../ui/Toast';
@@ -56,16 +57,12 @@ export function MapInfo({ layers }: { layers: MapLayers }): ReactNode {
       onPress={() => void copyPosition()}
       style={styles.info}
     >
-      <View style={[styles.scaleBar, { width: scaleBar.width }]}>
-        <Text
-          variant="small"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={styles.scaleLabel}
-        >
+      <Row gap="sm">
+        <View style={[styles.scaleBar, { width: scaleBar.width }]} />
+        <Text variant="small" maxFontSizeMultiplier={1.4}>
           {scaleBar.label}
         </Text>
-      </View>
+      </Row>
       <Text variant="small" isTabular maxFontSizeMultiplier={1.4}>
         {gpsPosition ? 'You' : 'Centre'} {positionText}
       </Text>
@@ -84,6 +81,5 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: 10,
     backgroundColor: `${colors.surface}E0`,
   },
-  scaleBar: { marginBottom: 2, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
-  scaleLabel: { width: 80, paddingLeft: SPACING.xs },
+  scaleBar: { height: 7, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
 }));

@@ -36,7 +36,7 @@ export function DataNotice({ layers, tileState, onRetry }: DataNoticeProps): Rea
       <MapBanner
         icon={CloudOff}
         title={isOnline ? 'Weak connection' : 'Offline'}
-        detail={`Using ${province.name} pack from ${formatDayAndMonth(layers.packDate)}`}
+        detail={`Using the pack from ${formatDayAndMonth(layers.packDate)}`}
         action={isOnline ? { label: 'Retry', onPress: onRetry } : undefined}
       />
     );

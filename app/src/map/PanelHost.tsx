@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useCallback, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { PANELS } from '../navigation/panels';
 import { StateView } from '../ui/StateView';
 import { useMapPanels, type OpenPanel } from './map-panels';
@@ -27,6 +27,7 @@ export const PanelHost = memo(function PanelHost({ panel }: { panel: OpenPanel }
   const { closePanel } = useMapPanels();
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         closePanel();
         return true;

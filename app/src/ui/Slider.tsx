@@ -29,6 +29,7 @@ export function Slider({
   isDisabled,
 }: SliderProps): ReactNode {
   const { colors } = useTheme();
+  const tintColor = isDisabled ? colors.outline : colors.primary;
   return (
     <Row gap="md">
       <Text variant="caption" color="textSecondary">
@@ -49,9 +50,9 @@ export function Slider({
         step={step}
         disabled={isDisabled}
         onValueChange={onChange}
-        minimumTrackTintColor={colors.primary}
+        minimumTrackTintColor={tintColor}
         maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
+        thumbTintColor={tintColor}
         style={{ flex: 1, height: TOUCH_TARGET }}
       />
       <Text
