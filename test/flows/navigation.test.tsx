@@ -1,6 +1,6 @@
 import * as coordinateFormat from '@mining-claims/core/coordinates/format-coordinate';
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { fill, press } from '../support/app-harness';
 import { launchWithData } from '../support/map-flows';
 import { buildClaim, TEST_POINTS } from '../support/records';
@@ -30,6 +30,17 @@ test('opens the claim of a deep link in its own province', async () => {
 
   expect(await screen.findByText('Mining claim · British Columbia')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('closes the top sheet with the back button', async () => {
+    await launchWithData();
+    await press('Layers');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByRole('heading', { name: 'Layers' })).toBeNull();
+  });
+}
 
 describe('a screen that crashes', () => {
   /** Runs `action` while every screen that renders a coordinate throws. */
