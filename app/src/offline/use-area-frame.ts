@@ -1,5 +1,6 @@
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import type { Bounds } from '@mining-claims/core/geometry/types';
-import { isWithinLidarLimit, toBoundsPolygon } from '@mining-claims/core/packs/lidar-area';
+import { isWithinLidarLimit } from '@mining-claims/core/packs/lidar-area';
 import {
   projectPosition,
   TILE_SCREEN_PIXELS,

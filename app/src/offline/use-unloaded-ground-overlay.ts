@@ -1,5 +1,5 @@
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import type { Bounds } from '@mining-claims/core/geometry/types';
-import { toBoundsPolygon } from '@mining-claims/core/packs/lidar-area';
 import { useMemo } from 'react';
 import { useMapOverlay, type MapOverlay } from '../map/map-overlays';
 import { useTheme } from '../ui/theme';

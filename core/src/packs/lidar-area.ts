@@ -1,5 +1,5 @@
-import type { Polygon } from 'geojson';
 import { z } from 'zod';
+import { toBoundsPolygon } from '../geometry/bounds';
 import { measureAreaHectares } from '../geometry/geodesy';
 import type { Bounds } from '../geometry/types';
 import { findLayer } from '../layers/catalog';
@@ -23,17 +23,6 @@ export const lidarEstimateSchema = z.object({
   tilePath: z.string(),
 });
 export type LidarEstimate = z.infer<typeof lidarEstimateSchema>;
-
-export function toBoundsPolygon([west, south, east, north]: Bounds): Polygon {
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring] };
-}
 
 export function measureSquareKm(bounds: Bounds): number {
   return measureAreaHectares(toBoundsPolygon(bounds)) / 100;

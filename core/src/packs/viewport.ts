@@ -45,7 +45,7 @@ const MIN_FINE_THINNING_COUNT = 600;
 const MAX_TITLE_VERTEX_COUNT = 30_000;
 const MAX_AREA_VERTEX_COUNT = 20_000;
 /** The layers with many areas in view share this equally. */
-const AREA_VERTEX_BUDGET = 40_000;
+const AREA_VERTEX_BUDGET = 30_000;
 /** The grid is drawn this far from the middle of the viewport, which a tilted one exceeds. */
 const MAX_GRID_REACH_DEGREES = 0.5;
 

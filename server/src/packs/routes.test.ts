@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
-import { toBoundsPolygon } from '@mining-claims/core/packs/lidar-area';
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startFakeRegistries } from '../../../dev/registries/fake-registries';
 import { createTestServer, createTestUser } from '../../../test/support/backend';

@@ -1,5 +1,7 @@
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import { containsPoint } from '@mining-claims/core/geometry/nearest-point';
-import { toBoundsPolygon } from '@mining-claims/core/packs/lidar-area';
+import { joinBounds } from '@mining-claims/core/packs/spatial-sql';
+import { sql } from '@mining-claims/core/packs/sql';
 import { queryViewport } from '@mining-claims/core/packs/viewport';
 import { toEpochDay } from '@mining-claims/core/time/calendar-date';
 import { expect, test } from 'vitest';
@@ -19,24 +21,33 @@ function listPoints(sideCount) {
   }));
 }
 
-async function drawLayer(
-  { claims = [buildClaim()], features },
-  layerId,
-  zoom,
-  today = '2027-01-10',
-) {
+async function buildPack({ claims = [buildClaim()], features }) {
   const backend = await createTestBackend();
   await insertClaims(backend, claims);
   if (features) await insertFeatures(backend, features);
   await buildPacks(backend, 'ON');
-  const pack = await openPackInDirectory(await extractServerPack(backend, 'ON'));
+  return openPackInDirectory(await extractServerPack(backend, 'ON'));
+}
+
+async function drawLayer(records, layerId, zoom, today = '2027-01-10') {
   const request = { layerIds: [layerId], bounds: BOUNDS, zoom, today };
-  return (await queryViewport(pack, request))[layerId].features;
+  return (await queryViewport(await buildPack(records), request))[layerId].features;
 }
 
 function listUncoveredPoints(features, points) {
   return points.filter((point) => !features.some(({ geometry }) => containsPoint(geometry, point)));
 }
+
+test('finds the rows in bounds by ranges of the primary key', async () => {
+  const { geology } = await buildPack({ features: [buildFeature()] });
+  const source = joinBounds(sql`features`, geology.layers, BOUNDS);
+
+  const steps = await geology.selectRows(
+    sql`explain query plan select id from ${source} where is_area = 0`,
+  );
+
+  expect(steps.at(-1).detail).toMatch(/^SEARCH features USING INTEGER PRIMARY KEY/);
+});
 
 test('draws a title with the properties of a tile', async () => {
   const [feature] = await drawLayer({}, 'claims', 12);
