@@ -21,6 +21,9 @@ export interface SampleOptions {
   provinces?: readonly ProvinceCode[];
 }
 
+/** The import takes a future date for its own, so the sample data never goes stale between nights. */
+const ARCHIVE_DATE = '2099-01-01';
+
 /** Publishes, or replaces, the tenure and title history as they are after `nightIndex` nights. */
 export function publishSampleTenure(
   registries: FakeRegistries,
@@ -32,7 +35,7 @@ export function publishSampleTenure(
       tenure = advanceNight(province, tenure, addDays(startDate, night));
     const rowsBySourceId = toTenureRows(province, tenure);
     for (const source of [...listTenureSources(province), ...listTitleHistorySources(province)])
-      registries.publish(source, rowsBySourceId[source.id] ?? []);
+      registries.publish(source, rowsBySourceId[source.id] ?? [], { archiveDate: ARCHIVE_DATE });
   }
 }
 
