@@ -1,4 +1,5 @@
 import type { Polygon } from 'geojson';
+import { toBoundsPolygon } from '../geometry/bounds';
 import type { Bounds, LatLon } from '../geometry/types';
 
 // Rows are 1 km high. Each row has its own column width, so that every square is also 1 km wide.
@@ -39,15 +40,7 @@ export function getSquareBounds({ lat, lon }: LatLon): Bounds {
 }
 
 export function getSquarePolygon(centre: LatLon): Polygon {
-  const [west, south, east, north] = getSquareBounds(centre);
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring] };
+  return toBoundsPolygon(getSquareBounds(centre));
 }
 
 /** Returns the squares that `bounds` overlaps. */

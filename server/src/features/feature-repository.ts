@@ -76,5 +76,3 @@ export async function listFeatureRecords(
     .execute();
   return records.filter(hasCoordinates);
 }
-
-export { listLayerVersions } from '../import/layer-versions';

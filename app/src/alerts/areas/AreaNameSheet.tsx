@@ -12,7 +12,7 @@ import { describeWatchError } from '../watches/use-watch-actions';
 interface AreaNameSheetProps {
   title: string;
   submitLabel: string;
-  initialName?: string;
+  initialName: string;
   /** When it rejects, the sheet shows the error and keeps the name. */
   onSubmit(name: string): Promise<void>;
   onClose(): void;
@@ -23,7 +23,7 @@ interface AreaNameSheetProps {
 export function AreaNameSheet({
   title,
   submitLabel,
-  initialName = '',
+  initialName,
   onSubmit,
   onClose,
   children,
@@ -46,7 +46,7 @@ export function AreaNameSheet({
         control={control}
         name="name"
         label="Name"
-        placeholder="North Belt"
+        selectTextOnFocus
         autoFocus
         autoCapitalize="words"
         returnKeyType="done"

@@ -31,6 +31,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stack';
 import { formatLargeArea } from '../format-alert-text';
 import { useWatchActions } from '../watches/use-watch-actions';
+import { useWatches } from '../watches/use-watches';
 import { AreaNameSheet } from './AreaNameSheet';
 
 /** Given when a drawing is restored. */
@@ -75,6 +76,7 @@ function SaveAreaSheet({ points, onSaved, onClose }: SaveAreaSheetProps): ReactN
   const { system } = useServices();
   const { closePanel } = useMapPanels();
   const { sendChange, announceWatch } = useWatchActions();
+  const areaCount = useWatches().data?.areas.length ?? 0;
   // One ID for every attempt, so that a retry after a lost response makes no second area.
   const [id] = useState(() => system.createUuid());
   // It starts as the map's filter, so that the area watches the claims that the user drew around.
@@ -94,6 +96,7 @@ function SaveAreaSheet({ points, onSaved, onClose }: SaveAreaSheetProps): ReactN
     <AreaNameSheet
       title="Name this area"
       submitLabel="Watch this area"
+      initialName={`Area ${areaCount + 1}`}
       onSubmit={saveArea}
       onClose={onClose}
     >
