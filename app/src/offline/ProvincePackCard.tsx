@@ -124,13 +124,16 @@ export function ProvincePackCard({
           <Text role="heading" variant="headline">
             {name}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Row isWrapping>
             <Text variant="caption" color={isReady ? 'primary' : 'textSecondary'}>
               {describeState()}
             </Text>
-            {usableFiles &&
-              ` · ${formatByteCount(countInstalledBytes(Object.values(usableFiles)))}`}
-          </Text>
+            {usableFiles && (
+              <Text variant="caption" color="textSecondary">
+                {` · ${formatByteCount(countInstalledBytes(Object.values(usableFiles)))}`}
+              </Text>
+            )}
+          </Row>
         </Column>
         {(installedFiles ?? pendingFiles) && (
           <DeleteButton subject={`${name} pack`} onDelete={() => deletePack(store, code)} />

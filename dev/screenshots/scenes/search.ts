@@ -5,7 +5,6 @@ import { getShowcaseDistrict } from '../../sample-data/districts';
 import type { Scene, SceneContext } from '../scene';
 
 const SEARCH_URL = '**/search?*';
-const PANEL_URL = /\/(what-is-here|holder)\?/;
 const RESULT_COUNT = /\d+ results?$/;
 
 async function openSearch({ page }: SceneContext): Promise<void> {
@@ -14,6 +13,15 @@ async function openSearch({ page }: SceneContext): Promise<void> {
 
 function typeQuery(page: Page, text: string): Promise<void> {
   return page.getByRole('textbox', { name: 'Search' }).fill(text);
+}
+
+/** The requests ignore their timeout, which a capture of every variant can outlast. */
+async function stallRequests(page: Page, urlPart: string): Promise<void> {
+  await page.evaluate(`{
+    const sendRequest = window.fetch;
+    window.fetch = (url, init) =>
+      String(url).includes(${JSON.stringify(urlPart)}) ? new Promise(() => {}) : sendRequest(url, init);
+  }`);
 }
 
 async function captureSearch(
@@ -72,7 +80,7 @@ export const scenes: Scene[] = [
     async run(context: SceneContext): Promise<void> {
       const { page, capture, setOnline } = context;
       await openSearch(context);
-      await page.route(SEARCH_URL, () => {});
+      await stallRequests(page, 'q=lake');
       await typeQuery(page, 'lake');
       await capture('search-loading');
       await page.route(SEARCH_URL, (route) =>
@@ -132,7 +140,8 @@ export const scenes: Scene[] = [
     async run(context: SceneContext): Promise<void> {
       const { page, press, capture, setOnline } = context;
       const { centre } = getShowcaseDistrict('ON');
-      await page.route(PANEL_URL, () => {});
+      await stallRequests(page, '/what-is-here?');
+      await stallRequests(page, '/holder?');
       await openWhatIsHere(context, centre);
       await capture('what-is-here-loading');
       await press('Close');

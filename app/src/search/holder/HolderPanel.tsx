@@ -53,7 +53,7 @@ function HolderHeader({ holderName, summary }: HolderProps): ReactNode {
           </Text>
         )}
       </Column>
-      <WatchAllButton province={code} holderName={holderName} />
+      <WatchAllButton province={code} holderName={holderName} titleCount={summary.titleCount} />
       <SectionTitle>Next due first</SectionTitle>
     </Column>
   );

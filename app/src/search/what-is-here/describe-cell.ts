@@ -63,7 +63,7 @@ export function describeCell(
     case 'unheld':
       return {
         title: 'Not held',
-        message: `No title or restriction was on record ${claimsDate ? `on ${formatDate(claimsDate)}` : 'at the last update'}.`,
+        message: `No title or restriction as of ${claimsDate ? formatDate(claimsDate) : 'the last update'}.`,
         tone: 'primary',
       };
   }
