@@ -5,6 +5,12 @@ import { createRef } from 'react';
 import { NativeModules, Platform } from 'react-native';
 import { buildMapContent, getRemoteSource } from '../../../layers/style/build-map-content';
 
+// The native modules of both platforms have these events, and the library's mock lacks them.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'CameraChanged',
+  MapLoadingError: 'MapLoadingError',
+});
+
 jest.mock('./own-style', () => ({
   OWN_STYLE_FONT: 'NotoSans',
   prepareOwnStyle: async () => '{"version":8}',
