@@ -2,7 +2,14 @@ import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { FlashList } from '@shopify/flash-list';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createPhone, fill, loadNodeModule, press } from '../support/app-harness';
+import {
+  createPhone,
+  fill,
+  launchApp,
+  loadNodeModule,
+  press,
+  startBackend,
+} from '../support/app-harness';
 import {
   CLAIM_RECORD,
   launchWithItems,
@@ -108,6 +115,24 @@ test('acceptance 4: a note with 2 photos is pending offline, then synced, and it
 });
 
 describe('the Saved tab', () => {
+  test('shows a skeleton until a new phone’s first pull ends', async () => {
+    const phone = await createPhone(await startBackend(), { user: 'pro' });
+    const { fetch } = phone.services;
+    let resumePull;
+    const pullResumption = new Promise((resolve) => (resumePull = resolve));
+    phone.services.fetch = async (url, init) => {
+      if (url.includes('/saved-items')) await pullResumption;
+      return fetch(url, init);
+    };
+    await launchApp(phone);
+    await press('Saved');
+    await screen.findByRole('progressbar', { name: 'Loading' });
+
+    resumePull();
+
+    expect(await screen.findByText('Your field book starts here')).toBeOnTheScreen();
+  });
+
   test('brings back a deleted note on Undo', async () => {
     const { listServerItems } = await launchWithItems('free', [buildNote()]);
     await press('Saved');

@@ -8,17 +8,25 @@ import { syncItems } from './sync/sync-items';
 /** Why the last sync stopped early, or null. */
 export const syncErrorAtom = atom<unknown>(null);
 
+/** True while this phone first tries to pull the user's items. */
+export const isFirstSyncAtom = atom(false);
+
 const lastSyncAtom = atom({ completion: Promise.resolve(), hasStarted: true });
 
 async function syncCurrentUser(store: AppStore): Promise<void> {
   const user = store.get(userAtom);
   if (!user || !store.get(connectionAtom).isOnline) return;
+  const context = getSyncContext(store);
   try {
-    await syncItems(getSyncContext(store), user.id);
+    const { epoch } = await context.itemStore.readCursor(user.id);
+    // A retry after a failure must not replace that failure's notice with a skeleton.
+    store.set(isFirstSyncAtom, epoch === null && store.get(syncErrorAtom) === null);
+    await syncItems(context, user.id);
     store.set(syncErrorAtom, null);
   } catch (error) {
     store.set(syncErrorAtom, error);
   }
+  store.set(isFirstSyncAtom, false);
 }
 
 /**

@@ -133,6 +133,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'saved-loading',
+    user: 'pro',
+    async prepare({ page }: SceneContext): Promise<void> {
+      // A route that is never answered keeps the request pending.
+      await page.route('**/users/*/saved-items*', () => {});
+    },
+    async run({ press, capture }: SceneContext): Promise<void> {
+      await press('Saved');
+      await capture('saved-loading');
+    },
+  },
+  {
     name: 'saved-second-version',
     user: 'pro',
     prepare: ({ backend, userId }) =>

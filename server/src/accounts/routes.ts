@@ -113,6 +113,7 @@ export function registerAccountRoutes(server: ApiServer, dependencies: Dependenc
     async (request) => {
       const { id } = getRequestUser(request);
       await updateCurrentProvince(dependencies.database, id, request.body.currentProvince);
+      await recheckOverdueRenewals(dependencies, id);
       return getAccount(dependencies, id);
     },
   );
