@@ -13,7 +13,9 @@ import {
 } from '../support/app-harness';
 import { buildClaim } from '../support/records';
 
-const { buildWorkEntry, insertSavedItems } = loadNodeModule('test/support/saved-items.ts');
+const { buildTrackedClaim, buildWorkEntry, insertSavedItems } = loadNodeModule(
+  'test/support/saved-items.ts',
+);
 const { listWorkEntries } = loadNodeModule('server/src/saved-items/work-entries.ts');
 const { listItemsOfKind } = loadNodeModule('server/src/saved-items/saved-item-repository.ts');
 
@@ -186,6 +188,19 @@ describe('progress', () => {
     );
     await restartAtRecord(await createPhone(backend, { user: phone.session }));
     expect(await screen.findByText('$750 to go')).toBeOnTheScreen();
+  });
+
+  test('claims no progress while the work period cannot be loaded', async () => {
+    const { backend, phone } = await setUpPhone([{ date: '2024-06-01' }]);
+    await insertSavedItems(backend, phone.session.user.id, [
+      buildTrackedClaim({ requiredCents: 20_000 }),
+    ]);
+    const { fetch } = phone.services;
+    phone.services.fetch = (url, init) =>
+      url.includes('/claims/') ? Promise.reject(new Error('Connection reset')) : fetch(url, init);
+    await openRecord(phone);
+    expect(screen.getByText(/may include work that you have already filed/)).toBeOnTheScreen();
+    expect(screen.queryByText('Enough logged to file')).toBeNull();
   });
 
   test('asks for a review, and claims no progress, when the due date moves', async () => {

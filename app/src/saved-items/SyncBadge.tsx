@@ -43,7 +43,7 @@ export function SyncBadge({ item }: { item: SavedItem }): ReactNode {
   const syncState = useSyncState(item.id);
   const badge = BADGES[syncState];
   return (
-    <Row gap="xs" isWrapping>
+    <Row gap="sm" isWrapping>
       {badge.tone ? (
         <Badge {...badge} />
       ) : (

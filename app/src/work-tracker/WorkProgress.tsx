@@ -6,6 +6,7 @@ import { Badge } from '../ui/Badge';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { SPACING } from '../ui/theme';
 import type { WorkRecord } from './use-work-record';
 
 export function ClaimStatusBadge({ record: { facts, today } }: { record: WorkRecord }): ReactNode {
@@ -36,7 +37,7 @@ export function WorkProgress({ record, isLarge }: WorkProgressProps): ReactNode 
   return (
     <Column gap="sm">
       <Row gap="sm" align="baseline" justify="space-between" isWrapping>
-        <Row gap="xs" align="baseline" isWrapping>
+        <Row align="baseline" isWrapping style={{ columnGap: SPACING.sm }}>
           <Text variant={isLarge ? 'largeTitle' : 'headline'} isTabular>
             {formatMoney(creditedCents)}
           </Text>

@@ -1,3 +1,4 @@
+import { ApiError } from '@mining-claims/core/api/api-error';
 import type { WorkEntry } from '@mining-claims/core/saved-items/saved-item';
 import { estimateRequiredWork, type RequiredWork } from '@mining-claims/core/staking/required-work';
 import type { CalendarDate } from '@mining-claims/core/time/calendar-date';
@@ -47,8 +48,10 @@ export interface WorkRecord extends ClaimKey {
   /** Why the claim or the fee table could not be read. */
   loadError: unknown;
   isLoading: boolean;
+  /** True when a failed read may leave filed work in `periodEntries`. */
+  isPeriodUnknown: boolean;
   estimate: RequiredWork | null;
-  /** The user's amount, or else the estimate. */
+  /** The user's amount, or else the estimate. Null while `isPeriodUnknown`. */
   requiredCents: number | null;
   defaultPeriodStart: CalendarDate | null;
   periodStart: CalendarDate | null;
@@ -62,6 +65,10 @@ export interface WorkRecord extends ClaimKey {
 
 export function formatClaimTitle({ province, tenureId }: ClaimKey): string {
   return `${WORK_RULES[province].titleLabel} ${tenureId}`;
+}
+
+export function isClaimNotFound(loadError: unknown): boolean {
+  return loadError instanceof ApiError && loadError.statusCode === 404;
 }
 
 function compareNewestFirst(a: WorkEntry, b: WorkEntry): number {
@@ -114,6 +121,7 @@ export function useWorkRecord({ province, tenureId }: ClaimKey): WorkRecord {
   const periodEntries = entries.filter((entry) => isInPeriod(entry, periodStart));
   const loadError: unknown =
     (facts ? undefined : claimQuery.error) ?? (feeTable ? undefined : feeQuery.error);
+  const isPeriodUnknown = Boolean(loadError) && !isClaimNotFound(loadError);
   return {
     province,
     tenureId,
@@ -125,8 +133,11 @@ export function useWorkRecord({ province, tenureId }: ClaimKey): WorkRecord {
     facts,
     loadError,
     isLoading: !(facts && feeTable) && !loadError,
+    isPeriodUnknown,
     estimate,
-    requiredCents: settings.requiredCents ?? estimate?.amountCents ?? null,
+    requiredCents: isPeriodUnknown
+      ? null
+      : (settings.requiredCents ?? estimate?.amountCents ?? null),
     defaultPeriodStart,
     periodStart,
     periodEntries,

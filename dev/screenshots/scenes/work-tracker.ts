@@ -126,15 +126,17 @@ export const scenes: Scene[] = [
     user: 'pro',
     prepare: seedEntries,
     async run(context) {
-      const { page, press, capture, setOnline } = context;
+      const { page, press, capture } = context;
       // A route that is never answered keeps the request pending.
       await page.route('**/provinces/*/claims/*', () => {});
       await openTracker(context);
       await page.getByText(/^Licence/).waitFor();
       await capture('work-tracker-loading');
+      // The restart gives the requests a new timeout.
+      await page.reload();
+      await openTracker(context);
       await press(/^Licence/);
       await capture('work-record-loading');
-      await setOnline(false);
       await page.getByText('Couldn’t load what this claim needs').waitFor();
       await capture('work-record-failed');
     },

@@ -1,4 +1,3 @@
-import { ApiError } from '@mining-claims/core/api/api-error';
 import { PROVINCES } from '@mining-claims/core/provinces/provinces';
 import { formatMoney } from '@mining-claims/core/text/format-number';
 import { formatDate } from '@mining-claims/core/time/calendar-date';
@@ -11,11 +10,13 @@ import { Notice } from '../../ui/Notice';
 import { SkeletonBlock } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import type { WorkRecord } from '../use-work-record';
+import { isClaimNotFound, type WorkRecord } from '../use-work-record';
 import { ClaimStatusBadge, WorkProgress } from '../WorkProgress';
 import { RequirementSheet } from './RequirementSheet';
 
-function describeBasis({ settings, estimate, periodStart, totals }: WorkRecord): string {
+function describeBasis(record: WorkRecord): string {
+  const { settings, estimate, periodStart, totals } = record;
+  if (record.isPeriodUnknown) return 'This may include work that you have already filed.';
   const excessCents = totals.overheadCents - totals.creditedOverheadCents;
   const hasOverride = settings.requiredCents !== null;
   const estimateText = estimate
@@ -36,7 +37,7 @@ function LoadErrorNotice({
   record: WorkRecord;
 }): ReactNode {
   if (!loadError) return null;
-  if (loadError instanceof ApiError && loadError.statusCode === 404)
+  if (isClaimNotFound(loadError))
     return (
       <Notice
         message={`This number isn’t in the ${PROVINCES[province].name} data, so its due date is unknown. You can still log work.`}
@@ -93,7 +94,7 @@ export function ProgressCard({ record }: { record: WorkRecord }): ReactNode {
         />
       )}
       {periodEntries.some(({ isConflictCopy }) => isConflictCopy) && (
-        <Notice message="An entry was edited on two phones. Its second version doesn’t count until you open it and save or delete it." />
+        <Notice message="An entry was edited on two phones. Delete one version. The second counts only after you open and save it." />
       )}
       {isAdjusting && <RequirementSheet record={record} onClose={() => setIsAdjusting(false)} />}
     </Column>

@@ -24,12 +24,16 @@ import { describeWorksheetError, shareWorksheet } from './share-worksheet';
 export type WorksheetParams = ClaimKey & { worksheetId: string };
 
 /** Returns why no worksheet can be made now, in the user's words, or null. */
-function findBlockingProblem({ periodEntries }: WorkRecord, isOnline: boolean): string | null {
+function findBlockingProblem(
+  { periodEntries, isPeriodUnknown }: WorkRecord,
+  isOnline: boolean,
+): string | null {
   if (periodEntries.length === 0)
     return 'There is no work to report in this period. Add an entry first.';
   if (periodEntries.length > MAX_WORKSHEET_ENTRY_COUNT)
     return `A worksheet holds ${formatNumber(MAX_WORKSHEET_ENTRY_COUNT)} entries. Go back, press Adjust and count work from a later date.`;
-  return isOnline ? null : 'Making the PDF needs a signal. Your entries are saved on this phone.';
+  if (!isOnline) return 'Making the PDF needs a signal. Your entries are saved on this phone.';
+  return isPeriodUnknown ? 'This claim’s work period didn’t load. Go back and press Retry.' : null;
 }
 
 function ContentSummary({
