@@ -1,9 +1,13 @@
 import type { JobOutcome } from '@mining-claims/server/jobs/job-repository';
 
 const url = `http://localhost:${process.env.PORT || 3000}/dev/advance-night`;
+console.log('Running the nightly jobs…');
 const response = await fetch(url, { method: 'POST' }).catch(() => null);
 if (!response?.ok) {
-  console.error(`POST ${url} failed. Start \`npm run dev\` first.`);
+  const reason = response
+    ? `answered ${response.status}: ${await response.text()}`
+    : 'got no response. Start `npm run dev` first.';
+  console.error(`POST ${url} ${reason}`);
   process.exit(1);
 }
 

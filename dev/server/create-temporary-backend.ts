@@ -76,7 +76,7 @@ export async function createTemporaryBackend(templateUrl?: string): Promise<Temp
       await database.destroy();
       await Promise.all([
         dropDatabase(databaseUrl),
-        rm(dataDirectory, { recursive: true, force: true }),
+        rm(dataDirectory, { recursive: true, force: true, maxRetries: 3 }),
       ]);
     },
   };

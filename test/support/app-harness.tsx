@@ -9,16 +9,19 @@ import { createBaseStandIns } from '../../dev/stand-ins/create-base-stand-ins';
 import { createKeyValueStorage } from '../../dev/stand-ins/key-value-storage';
 import { createFakeMap } from './fake-map';
 import { loadNodeModule } from './load-node-module.cjs';
-import { createTestFileStorage } from './test-file-storage';
-import { createTestPackStorage } from './test-pack-storage';
 import { createTestPhotoPicker } from './test-photo-picker';
-import { createTestSqlite } from './test-sqlite';
 
 export { loadNodeModule };
 export const { insertClaims, insertFeatures, markLayerLoaded } = loadNodeModule(
   'test/support/insert-records.ts',
 );
 
+const { createNodeFileStorage } = loadNodeModule('dev/node/node-file-storage.ts');
+const { createNodePackStorage } = loadNodeModule('dev/node/node-pack-storage.ts');
+const { createNodeSqlite } = loadNodeModule('dev/node/node-sqlite.ts');
+const { createTemporaryBackend } = loadNodeModule('dev/server/create-temporary-backend.ts');
+const { createUserSession } = loadNodeModule('dev/server/create-user-session.ts');
+const { startLoopbackServer } = loadNodeModule('dev/server/start-loopback-server.ts');
 const nodeGlobals = loadNodeModule('test/support/node-globals.ts');
 const cleanups = [];
 
@@ -28,16 +31,12 @@ afterEach(async () => {
 
 /** Starts the real API on an empty database. Load other server modules with `loadNodeModule`. */
 export async function startBackend() {
-  const backend = await loadNodeModule(
-    'dev/server/create-temporary-backend.ts',
-  ).createTemporaryBackend(process.env.TEMPLATE_DATABASE_URL);
-  const server = await loadNodeModule('dev/server/start-loopback-server.ts').startLoopbackServer(
-    backend,
-  );
+  const backend = await createTemporaryBackend(process.env.TEMPLATE_DATABASE_URL);
+  cleanups.push(() => backend.dispose());
+  const server = await startLoopbackServer(backend);
   cleanups.push(async () => {
     server.server.closeAllConnections();
     await server.close();
-    await backend.dispose();
   });
   return backend;
 }
@@ -54,7 +53,8 @@ function sendRequest(url, init = {}) {
  */
 export async function createPhone(backend, { user = null, province = 'ON' } = {}) {
   const directory = mkdtempSync(path.join(tmpdir(), 'mining-claims-phone-'));
-  cleanups.push(() => rmSync(directory, { recursive: true, force: true }));
+  // The app may still be writing a file, which fails the first attempt.
+  cleanups.push(() => rmSync(directory, { recursive: true, force: true, maxRetries: 3 }));
   const standIns = createBaseStandIns(backend.settings.publicUrl, backend.clock, sendRequest);
   const map = createFakeMap();
   const services = {
@@ -72,17 +72,13 @@ export async function createPhone(backend, { user = null, province = 'ON' } = {}
     },
     settingsStorage: createKeyValueStorage({ 'current-province': JSON.stringify(province) }),
     secureStorage: createKeyValueStorage(),
-    sqlite: createTestSqlite(standIns, directory),
-    fileStorage: createTestFileStorage(standIns, directory),
-    photoPicker: createTestPhotoPicker(standIns, directory),
-    packStorage: createTestPackStorage(standIns, directory),
+    sqlite: createNodeSqlite(directory),
+    fileStorage: createNodeFileStorage(directory),
+    photoPicker: createTestPhotoPicker(directory),
+    packStorage: createNodePackStorage(directory, standIns.fetch),
   };
   const session =
-    typeof user === 'string'
-      ? await loadNodeModule('dev/server/create-user-session.ts').createUserSession(backend, {
-          isPro: user === 'pro',
-        })
-      : user;
+    typeof user === 'string' ? await createUserSession(backend, { isPro: user === 'pro' }) : user;
   if (session) await storeSession(services.secureStorage, session, backend.clock.getNow());
   return {
     services,

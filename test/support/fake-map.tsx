@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { useEffect, useImperativeHandle } from 'react';
+import { useImperativeHandle, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 const SCREEN_SIZE = { width: 390, height: 844 };
@@ -39,7 +39,8 @@ export function createFakeMap() {
             .filter((layer) => layerIds.includes(layer.id))
             .flatMap((layer) => drawnFeatures[layer.source] ?? []),
       }));
-      useEffect(() => setCamera(props.initialCamera, false), [props.initialCamera]);
+      // A passive effect could run after the test's first `panTo`, and undo it.
+      useLayoutEffect(() => setCamera(props.initialCamera, false), [props.initialCamera]);
       return <View testID="map" />;
     },
 

@@ -3,7 +3,7 @@ import { pathToFileURL } from 'node:url';
 import { loadNodeModule } from './load-node-module.cjs';
 
 /** Each pick returns one small JPEG of another width. Set `isCameraDenied` or `recoveredCount` to steer it. */
-export function createTestPhotoPicker(_standIns, directory) {
+export function createTestPhotoPicker(directory) {
   let photoCount = 0;
 
   async function createPhoto() {
