@@ -38,6 +38,8 @@ beforeAll(async () => {
   await importProvince(backend, 'ON', { file });
   server = await startLoopbackServer(backend);
   context = await openScene(site, backend, { name: 'end-to-end' }, async () => {});
+  // The map counts as loaded before the layer list arrives.
+  await context.page.waitForFunction(() => Boolean(window.map?.getSource('claims')));
 }, STARTUP_TIMEOUT_MS);
 
 afterAll(async () => {
