@@ -5,6 +5,8 @@ import {
   drawShape,
   openClaim,
   startAlertFlow,
+  startWatchingArea,
+  startWatchingClaim,
   tapPush,
   waitForRegistrations,
   watchClaim,
@@ -14,24 +16,6 @@ import { createPhone, fill, launchApp, press } from '../support/app-harness';
 async function restartApp(phone) {
   screen.unmount();
   await launchApp(phone);
-}
-
-async function startWatchingClaim() {
-  const flow = await startAlertFlow();
-  await watchClaim(flow.phone);
-  await waitForRegistrations(flow.backend, 1);
-  return flow;
-}
-
-async function startWatchingArea(rows?) {
-  const flow = await startAlertFlow(rows);
-  await drawShape(flow.phone, AREA_POINTS);
-  await press('Finish');
-  await fill('Name', 'North Belt');
-  await press('Watch this area');
-  await screen.findByText('Watching North Belt.');
-  await waitForRegistrations(flow.backend, 1);
-  return flow;
 }
 
 function waitForEventDates(phone, expectedDates) {

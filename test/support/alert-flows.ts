@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPhone, launchApp, loadNodeModule, press, startBackend } from './app-harness';
+import { createPhone, fill, launchApp, loadNodeModule, press, startBackend } from './app-harness';
 import { buildAreaPoints } from './area-points';
 import { buildClaim, TEST_POINTS } from './records';
 
@@ -95,4 +95,22 @@ export const AREA_POINTS = buildAreaPoints('ON');
 
 export function tapPush(phone, push) {
   return act(async () => phone.services.push.tapPush(JSON.parse(JSON.stringify(push.data))));
+}
+
+export async function startWatchingClaim() {
+  const flow = await startAlertFlow();
+  await watchClaim(flow.phone);
+  await waitForRegistrations(flow.backend, 1);
+  return flow;
+}
+
+export async function startWatchingArea(rows?) {
+  const flow = await startAlertFlow(rows);
+  await drawShape(flow.phone, AREA_POINTS);
+  await press('Finish');
+  await fill('Name', 'North Belt');
+  await press('Watch this area');
+  await screen.findByText('Watching North Belt.');
+  await waitForRegistrations(flow.backend, 1);
+  return flow;
 }

@@ -11,6 +11,7 @@ import { useApi } from '../api/use-api';
 import { ListItemFrame } from '../ui/Card';
 import { Footnote, Notice } from '../ui/Notice';
 import { SkeletonList } from '../ui/Skeleton';
+import { Column } from '../ui/Stack';
 import { SPACING } from '../ui/theme';
 
 interface PagedListProps<Item> {
@@ -68,15 +69,28 @@ export function PagedList<Item>({
     );
   }
 
+  function renderErrorNotice(): ReactElement {
+    return (
+      <Notice
+        message={`${describeError(error)} This list may be out of date.`}
+        action={{ label: 'Retry', onPress: () => void mutate() }}
+      />
+    );
+  }
+
+  function renderHeader(): ReactElement | null {
+    if (items.length === 0 || (!error && !header)) return null;
+    return (
+      <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
+        {error && renderErrorNotice()}
+        {header}
+      </Column>
+    );
+  }
+
   function renderFooter(): ReactElement | null {
     if (items.length === 0) return null;
-    if (error)
-      return (
-        <Notice
-          message={describeError(error)}
-          action={{ label: 'Retry', onPress: () => void mutate() }}
-        />
-      );
+    if (error && hasNextPage) return renderErrorNotice();
     if (hasNextPage) return <SkeletonList rowCount={2} />;
     return footnote ? <Footnote>{footnote}</Footnote> : null;
   }
@@ -99,8 +113,7 @@ export function PagedList<Item>({
       onEndReached={() => {
         if (data && hasNextPage && !isValidating) void setSize(data.length + 1);
       }}
-      ListHeaderComponent={items.length > 0 ? header : null}
-      ListHeaderComponentStyle={{ paddingBottom: SPACING.md }}
+      ListHeaderComponent={renderHeader()}
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={renderFooter()}
       ListFooterComponentStyle={{ paddingVertical: SPACING.lg }}

@@ -1,3 +1,4 @@
+import { formatCount } from '@mining-claims/core/text/format-number';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -28,24 +29,29 @@ interface GroundNoticesProps {
   onShowAll(): void;
 }
 
-/** The first warning, or else the state of the check. */
+/** One warning in full, or the number of cells that several affect. */
+function WarningNotice({ check: { warnings }, onShowAll }: GroundNoticesProps): ReactNode {
+  const [firstWarning] = warnings;
+  if (!firstWarning) return null;
+  const { headline, detail } = firstWarning;
+  if (warnings.length === 1) return <Notice title={headline} message={detail} />;
+  const warnedCellCount = new Set(warnings.flatMap(({ cellKeys }) => cellKeys)).size;
+  return (
+    <Notice
+      title={`${formatCount(warnedCellCount, 'cell has', 'cells have')} a warning`}
+      message={`${headline} ${detail}`}
+      action={{ label: `${warnings.length - 1} more`, onPress: onShowAll }}
+    />
+  );
+}
+
+/** The warnings, or else the state of the check. */
 export function GroundNotices({ check, onShowAll }: GroundNoticesProps): ReactNode {
   const { status, warnings, missingLayerNames } = check;
-  const [firstWarning, ...otherWarnings] = warnings;
-  const hasNoWarning = !firstWarning && missingLayerNames.length === 0;
+  const hasNoWarning = warnings.length === 0 && missingLayerNames.length === 0;
   return (
     <>
-      {firstWarning && (
-        <Notice
-          title={firstWarning.headline}
-          message={firstWarning.detail}
-          action={
-            otherWarnings.length > 0
-              ? { label: `${otherWarnings.length} more`, onPress: onShowAll }
-              : undefined
-          }
-        />
-      )}
+      <WarningNotice check={check} onShowAll={onShowAll} />
       <IncompleteCheckNotice check={check} />
       {hasNoWarning && status === 'checking' && (
         <Notice tone="neutral" icon={Search} message="Checking for claims and closures…" />

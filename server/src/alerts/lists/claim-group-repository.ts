@@ -14,7 +14,7 @@ import { selectGeoJson } from '../../database/geometry-sql';
 import { matchDistance, matchHolder, matchRadiusBounds, selectDistance } from './list-filters';
 
 /** Both lists start at today: `expiring` goes forward from it, and `overdue` goes back. */
-export const CLAIM_GROUP_LISTS = {
+const CLAIM_GROUP_LISTS = {
   expiring: { dateOperator: '>=', cursorOperator: '>', direction: 'asc' },
   overdue: { dateOperator: '<', cursorOperator: '<', direction: 'desc' },
 } as const;
