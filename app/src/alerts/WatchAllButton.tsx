@@ -12,14 +12,14 @@ interface WatchAllButtonProps {
   province: ProvinceCode;
   holderName: string;
   /** The titles that the holder has now. */
-  titleCount?: number;
+  titleCount: number;
 }
 
 /** On the list of a holder's claims. It is offered again when the holder has staked more. */
 export function WatchAllButton({
   province,
   holderName,
-  titleCount = Infinity,
+  titleCount,
 }: WatchAllButtonProps): ReactNode {
   const watchedCount =
     useWatches().data?.claims.filter(
