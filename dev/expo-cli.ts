@@ -23,11 +23,11 @@ const VENDOR_PATHS = ['maplibre-gl/dist', '@sqlite.org/sqlite-wasm/dist'];
 
 export async function copyPreviewVendorFiles(): Promise<void> {
   const vendorDirectory = path.join(PREVIEW_DIRECTORY, 'public/vendor');
-  const filter = (filePath: string): boolean => !/-dev\.|\.map$|\.d\.m?ts$/.test(filePath);
+  const isRuntimeFile = (filePath: string): boolean => !/-dev\.|\.map$|\.d\.m?ts$/.test(filePath);
   for (const vendorPath of VENDOR_PATHS)
     await cp(path.join(ROOT_DIRECTORY, 'node_modules', vendorPath), vendorDirectory, {
       recursive: true,
-      filter,
+      filter: isRuntimeFile,
     });
 }
 

@@ -82,13 +82,13 @@ Mail, with its sign-in codes, and pushes are printed here.${isLive ? '' : ' `npm
 
 /** Exits on SIGINT and SIGTERM, which ends the Metro servers too. */
 function exitOnSignals(): void {
-  function exit(): void {
+  function exitProcess(): void {
     // An import that is cut short leaves the previous data, so it is not waited for.
     setTimeout(() => process.exit(0), SHUTDOWN_TIMEOUT_MS);
     void Promise.resolve(server?.stop()).finally(() => process.exit(0));
   }
   // Under npm, Ctrl-C arrives twice: from the terminal, and forwarded by npm.
-  process.on('SIGINT', exit).on('SIGTERM', exit);
+  process.on('SIGINT', exitProcess).on('SIGTERM', exitProcess);
 }
 
 function describeStartupError(error: unknown): unknown {
@@ -98,7 +98,7 @@ function describeStartupError(error: unknown): unknown {
   return error;
 }
 
-async function start(): Promise<void> {
+async function startDevEnvironment(): Promise<void> {
   console.log('Preparing the database…');
   // Live data has a database of its own, so that sample claims never pass for real ones.
   const sampleDatabaseUrl = getLocalDatabaseUrl();
@@ -141,7 +141,7 @@ async function start(): Promise<void> {
 
 exitOnSignals();
 try {
-  await start();
+  await startDevEnvironment();
 } catch (error) {
   console.error(describeStartupError(error));
   process.exit(1);

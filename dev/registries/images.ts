@@ -38,9 +38,9 @@ interface Surface {
 function getPaletteColour(height: number): Colour {
   const position = Math.min(Math.max(0.5 + 0.85 * height, 0), 0.999) * (PALETTE.length - 1);
   const [low, high] = PALETTE.slice(Math.floor(position)) as [Colour, Colour];
-  const blend = (channel: 0 | 1 | 2): number =>
+  const blendChannel = (channel: 0 | 1 | 2): number =>
     low[channel] + (high[channel] - low[channel]) * (position % 1);
-  return [blend(0), blend(1), blend(2)];
+  return [blendChannel(0), blendChannel(1), blendChannel(2)];
 }
 
 /** Octaves finer than a pixel would only add speckle. */

@@ -36,7 +36,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function connect(databaseUrl: string): Promise<pg.Client> {
+async function connectClient(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({ connectionString: databaseUrl });
   try {
     await client.connect();
@@ -55,7 +55,7 @@ async function runQuery(
   text: string,
   values: unknown[] = [],
 ): Promise<unknown[]> {
-  const client = await connect(databaseUrl);
+  const client = await connectClient(databaseUrl);
   try {
     return (await client.query(text, values)).rows;
   } catch (error) {

@@ -1,3 +1,4 @@
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import { getSquareCentre, getSquareKeyAt } from '@mining-claims/core/targets/target-grid';
 import { buildFeature, TEST_POINTS } from './records';
 
@@ -36,18 +37,11 @@ export function buildFault(id, { lat, lon }, overrides = {}) {
   });
 }
 
-export function buildArea(id, [west, south, east, north], overrides) {
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+export function buildArea(id, bounds, overrides) {
   return buildFeature({
     id,
     commodities: [],
-    geometry: { type: 'Polygon', coordinates: [ring] },
+    geometry: toBoundsPolygon(bounds),
     ...overrides,
   });
 }

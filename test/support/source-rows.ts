@@ -1,3 +1,4 @@
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import type { SourceRow } from '@mining-claims/server/sources/source-definition';
 import type { Polygon } from 'geojson';
 
@@ -9,13 +10,5 @@ export async function collectRows(contents: { rows: AsyncIterable<SourceRow> }) 
 
 /** The ring is counter-clockwise. */
 export function createSquare(west: number, south: number, size: number): Polygon {
-  const [east, north] = [west + size, south + size];
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring] };
+  return toBoundsPolygon([west, south, west + size, south + size]);
 }

@@ -39,14 +39,3 @@ export async function fetchPropertiesAt(server, tileUrl, position, zoom) {
   const features = await fetchTileFeatures(server, tileUrl, getTileAt(position, zoom));
   return listPropertiesAt(features, position);
 }
-
-export function buildRectangle([west, south, east, north]) {
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring] };
-}

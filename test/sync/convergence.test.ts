@@ -41,7 +41,7 @@ async function appendWord(phone, log, note) {
     await saveAndLog(phone, log, { ...note, body: `${note.body} ${log.createWord()}` }, note);
 }
 
-async function restart(phone) {
+async function restartPhone(phone) {
   phone.restart();
   phone.deletedNote = undefined;
   await deleteUnusedPhotos(phone.services.fileStorage, phone.context.itemStore, []);
@@ -103,13 +103,13 @@ const ACTIONS = {
   },
   undo: (phone) => phone.deletedNote && restoreItem(phone.context, phone.userId, phone.deletedNote),
   deliverDelayedRequest: (phone) => phone.sendDelayedRequest?.(),
-  restart,
+  restart: restartPhone,
   async killBeforeQueueWrite(phone, log, note) {
     const { settingsStorage } = phone.services;
     const queueJson = (await settingsStorage.read('pending-queue')) ?? '[]';
     await appendWord(phone, log, note);
     await settingsStorage.write('pending-queue', queueJson);
-    await restart(phone);
+    await restartPhone(phone);
   },
   async sync(phone, log, _note, { fault, faultyRequestIndex }) {
     let requestIndex = 0;

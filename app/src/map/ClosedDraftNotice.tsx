@@ -9,7 +9,7 @@ export function ClosedDraftNotice({ draft }: { draft: ClosedDraft }): ReactNode 
       tone="info"
       icon={History}
       message={`Last time you had ${draft.summary}.`}
-      action={{ label: 'Restore', onPress: draft.restore }}
+      action={{ label: 'Restore', onPress: draft.restoreDraft }}
     />
   );
 }

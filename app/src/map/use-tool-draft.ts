@@ -16,7 +16,7 @@ interface ToolDraft<Name extends keyof PanelParams> {
 
 export interface ClosedDraft {
   summary: string;
-  restore(): void;
+  restoreDraft(): void;
 }
 
 export interface ToolDraftControl {
@@ -51,12 +51,15 @@ export function useToolDraft<Name extends keyof PanelParams>(
 
   function keepDraft(): void {
     if (!draft || isSavedRef.current) return;
-    const restore = (): void => {
+    const restoreDraft = (): void => {
       setClosedDraft(undefined);
       openPanel(name, draft.params, province);
     };
-    setClosedDraft({ summary: draft.summary, restore });
-    showToast({ message: `${draft.summary} cleared`, action: { label: 'Undo', onPress: restore } });
+    setClosedDraft({ summary: draft.summary, restoreDraft });
+    showToast({
+      message: `${draft.summary} cleared`,
+      action: { label: 'Undo', onPress: restoreDraft },
+    });
   }
 
   useEffect(() => {

@@ -77,7 +77,7 @@ export function LidarAreaPanel(): ReactNode {
   const includesBaseMaps = hasMapboxRoom && isBaseMapSwitchOn;
   const hasLidar = estimate?.coverageFraction !== 0;
 
-  function download(): void {
+  function downloadArea(): void {
     if (!bounds || !estimate) return;
     const area = {
       id: system.createUuid(),
@@ -105,7 +105,7 @@ export function LidarAreaPanel(): ReactNode {
             label="Download this area"
             isBusy={bounds !== null && !estimate && !error}
             isDisabled={!estimate || !(hasLidar || includesBaseMaps)}
-            onPress={download}
+            onPress={downloadArea}
           />
         }
       >

@@ -17,7 +17,7 @@ import {
 export async function openPackFiles(store: AppStore, files: PackFiles): Promise<OpenPack> {
   const { packStorage, sqlite } = store.get(servicesAtom);
   const databases: SqliteDatabase[] = [];
-  const close = async (): Promise<void> => {
+  const closeDatabases = async (): Promise<void> => {
     for (const database of databases) await database.close();
   };
 
@@ -36,9 +36,9 @@ export async function openPackFiles(store: AppStore, files: PackFiles): Promise<
       tenure: await openFile(files.tenure),
       geology: await openFile(files.geology),
     };
-    return { pack: await openPack(readers), close };
+    return { pack: await openPack(readers), close: closeDatabases };
   } catch (error) {
-    await close();
+    await closeDatabases();
     throw error;
   }
 }

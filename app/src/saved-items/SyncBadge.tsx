@@ -62,7 +62,7 @@ export function SyncBadge({ item }: { item: SavedItem }): ReactNode {
 export function SyncFailureNotice({ failure }: { failure: SyncFailure }): ReactNode {
   const { retrySync } = useItemActions();
   const runWithPro = useProGate();
-  const retry = (): void => void retrySync();
+  const startRetry = (): void => void retrySync();
   const needsPro = failure === 'limit_reached' || failure === 'pro_required';
   const feature = failure === 'limit_reached' ? 'unlimited-saves' : 'photos';
   return (
@@ -72,8 +72,8 @@ export function SyncFailureNotice({ failure }: { failure: SyncFailure }): ReactN
       message={FAILURE_MESSAGES[failure]}
       action={
         needsPro
-          ? { label: 'See Pro', onPress: () => runWithPro(feature, retry) }
-          : { label: 'Retry', onPress: retry }
+          ? { label: 'See Pro', onPress: () => runWithPro(feature, startRetry) }
+          : { label: 'Retry', onPress: startRetry }
       }
     />
   );

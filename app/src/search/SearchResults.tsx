@@ -104,10 +104,14 @@ export function SearchResults({
 
   // `data` may belong to the previous text, so an error comes first.
   if (error) {
-    const retry = (): void => void mutate();
+    const retrySearch = (): void => void mutate();
     return (
       <ScrollingState>
-        {isOnline ? <ErrorState error={error} onRetry={retry} /> : <OfflineState onRetry={retry} />}
+        {isOnline ? (
+          <ErrorState error={error} onRetry={retrySearch} />
+        ) : (
+          <OfflineState onRetry={retrySearch} />
+        )}
       </ScrollingState>
     );
   }

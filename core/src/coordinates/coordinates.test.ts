@@ -112,11 +112,11 @@ describe('parseCoordinate', () => {
   });
 
   test.each(COORDINATE_FORMATS)('reads %s back to within 2 m anywhere in Canada', (format) => {
-    const microdegrees = (min, max) =>
+    const generateMicrodegrees = (min, max) =>
       fc.integer({ min: min * 1e6, max: max * 1e6 }).map((value) => value / 1e6);
     fc.assert(
       fc.property(
-        fc.record({ lat: microdegrees(42, 83), lon: microdegrees(-141, -53) }),
+        fc.record({ lat: generateMicrodegrees(42, 83), lon: generateMicrodegrees(-141, -53) }),
         (point) => {
           const parsed = parseCoordinate(formatCoordinate(point, format));
           expect(measureCourse(point, parsed.point).distanceMetres).toBeLessThan(2);

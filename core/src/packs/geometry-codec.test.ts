@@ -8,15 +8,15 @@ const position = fc.tuple(
   fc.integer({ min: -1_400_000_000, max: -500_000_000 }).map(toDegrees),
   fc.integer({ min: 400_000_000, max: 620_000_000 }).map(toDegrees),
 );
-const nest = (item) => fc.array(item, { minLength: 1, maxLength: 4 });
+const generateArray = (item) => fc.array(item, { minLength: 1, maxLength: 4 });
 
 test.each([
   ['Point', position],
-  ['MultiPoint', nest(position)],
-  ['LineString', nest(position)],
-  ['MultiLineString', nest(nest(position))],
-  ['Polygon', nest(nest(position))],
-  ['MultiPolygon', nest(nest(nest(position)))],
+  ['MultiPoint', generateArray(position)],
+  ['LineString', generateArray(position)],
+  ['MultiLineString', generateArray(generateArray(position))],
+  ['Polygon', generateArray(generateArray(position))],
+  ['MultiPolygon', generateArray(generateArray(generateArray(position)))],
 ])('a %s decodes to exactly what was encoded', (type, arbitraryCoordinates) => {
   fc.assert(
     fc.property(arbitraryCoordinates, (coordinates) => {

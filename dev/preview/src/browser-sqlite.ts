@@ -22,16 +22,16 @@ async function openDatabaseFile(sqlite3: Sqlite3Static, path: string): Promise<S
       capi.sqlite3_deserialize(database, 'main', pointer, file.size, file.size, flags),
     );
   }
-  const persist = (): Promise<void> =>
+  const persistDatabase = (): Promise<void> =>
     writeBrowserFile(path, new Blob([capi.sqlite3_js_db_export(database)]));
   return {
     async runScript(sql) {
       database.exec(sql);
-      await persist();
+      await persistDatabase();
     },
     async runStatement(sql, parameters = []) {
       database.exec({ sql, bind: parameters });
-      await persist();
+      await persistDatabase();
     },
     selectRows: async <Row>(sql: string, parameters: (string | number | null)[] = []) =>
       database.exec({

@@ -28,7 +28,8 @@ export function drawDistricts(seed: string, draw: (canvas: DistrictCanvas) => vo
     const rows: SourceRow[] = [];
     let lastNumber = 0;
     for (const model of listDistrictModels(province)) {
-      const locate = (point: LocalPoint): Position => toDistrictPosition(model.district, ...point);
+      const locatePoint = (point: LocalPoint): Position =>
+        toDistrictPosition(model.district, ...point);
       const addRow = (positions: Position[], geometry: Geometry, attributes: Attributes): void => {
         if (positions.every((position) => isOnLand(province, position)))
           rows.push({ attributes, geometry });
@@ -38,16 +39,18 @@ export function drawDistricts(seed: string, draw: (canvas: DistrictCanvas) => vo
         random: createRandom(`${seed} ${model.district.name}`),
         getNextNumber: () => ++lastNumber,
         addPoint(point, attributes) {
-          const position = locate(point);
+          const position = locatePoint(point);
           addRow([position], { type: 'Point', coordinates: position }, attributes);
         },
         addLine(points, attributes) {
-          const positions = points.map(locate).filter((position) => isOnLand(province, position));
+          const positions = points
+            .map(locatePoint)
+            .filter((position) => isOnLand(province, position));
           if (positions.length > 1)
             rows.push({ attributes, geometry: { type: 'LineString', coordinates: positions } });
         },
         addArea(ring, attributes) {
-          const positions = [...ring, ...ring.slice(0, 1)].map(locate);
+          const positions = [...ring, ...ring.slice(0, 1)].map(locatePoint);
           addRow(positions, { type: 'Polygon', coordinates: [positions] }, attributes);
         },
       });

@@ -14,12 +14,20 @@ async function setUpAccount({ isPro = false, items = [] } = {}) {
   const { userId, headers } = await createTestUser(backend, { isPro });
   await insertSavedItems(backend, userId, items);
   const url = `/users/${userId}/saved-items`;
-  const push = (...revisions) =>
+  const pushRevisions = (...revisions) =>
     server.inject({ method: 'POST', url, headers, body: { revisions } });
-  const pull = async (after = 0) =>
+  const pullRevisions = async (after = 0) =>
     (await server.inject({ url: `${url}?after=${after}`, headers })).json();
-  const pushOne = async (revision) => (await push(revision)).json().results[0];
-  return { backend, server, url, push, pushOne, pull, revisions: (await pull()).revisions };
+  const pushOne = async (revision) => (await pushRevisions(revision)).json().results[0];
+  return {
+    backend,
+    server,
+    url,
+    pushRevisions,
+    pushOne,
+    pullRevisions,
+    revisions: (await pullRevisions()).revisions,
+  };
 }
 
 const createRevision = (item) => ({ id: item.id, item, changeIds: [randomUUID()] });
@@ -33,12 +41,12 @@ const reviseItem = ({ id, changeIds }, item) => ({
 const buildNotes = (count) => Array.from({ length: count }, () => buildNote());
 
 test('stores a repeated push once', async () => {
-  const { pushOne, pull } = await setUpAccount();
+  const { pushOne, pullRevisions } = await setUpAccount();
   const revision = createRevision(buildNote());
   await pushOne(revision);
 
   expect(await pushOne(revision)).toMatchObject({ status: 'stored' });
-  expect(await pull()).toEqual({
+  expect(await pullRevisions()).toEqual({
     revisions: [revision],
     cursor: 1,
     hasMore: false,
@@ -57,19 +65,21 @@ test('answers a push that was made from an older revision with the stored one', 
 });
 
 test('pulls only what changed after the cursor, deletions included', async () => {
-  const { pushOne, pull, revisions } = await setUpAccount({ items: buildNotes(2) });
+  const { pushOne, pullRevisions, revisions } = await setUpAccount({ items: buildNotes(2) });
   await pushOne(reviseItem(revisions[0], null));
 
-  expect((await pull(2)).revisions).toMatchObject([{ id: revisions[0].id, item: null }]);
+  expect((await pullRevisions(2)).revisions).toMatchObject([{ id: revisions[0].id, item: null }]);
 });
 
 test.each([
   ['note', buildNote],
   ['favourite', buildFavourite],
 ])('refuses the fourth %s of a free user', async (_kind, buildItem) => {
-  const { push } = await setUpAccount();
+  const { pushRevisions } = await setUpAccount();
 
-  const response = await push(...Array.from({ length: 4 }, () => createRevision(buildItem())));
+  const response = await pushRevisions(
+    ...Array.from({ length: 4 }, () => createRevision(buildItem())),
+  );
 
   expect(response.json().results.map(({ status, reason }) => reason ?? status)).toEqual([
     'stored',
@@ -80,11 +90,11 @@ test.each([
 });
 
 test('holds the free limit under concurrent requests', async () => {
-  const { pushOne, pull } = await setUpAccount();
+  const { pushOne, pullRevisions } = await setUpAccount();
 
   await Promise.all(buildNotes(12).map((note) => pushOne(createRevision(note))));
 
-  expect((await pull()).revisions).toHaveLength(3);
+  expect((await pullRevisions()).revisions).toHaveLength(3);
 });
 
 test('does not let a free user turn a favourite into a fourth note', async () => {
@@ -126,7 +136,7 @@ test('refuses the new notes of a lapsed user until the count is under the limit'
 });
 
 test('refuses an item past a limit of its schema, and names the field', async () => {
-  const { push } = await setUpAccount({ isPro: true });
+  const { pushRevisions } = await setUpAccount({ isPro: true });
   const changes = {
     title: 'a'.repeat(121),
     body: 'a'.repeat(5001),
@@ -134,7 +144,7 @@ test('refuses an item past a limit of its schema, and names the field', async ()
   };
 
   for (const [field, value] of Object.entries(changes)) {
-    const response = await push(createRevision({ ...buildNote(), [field]: value }));
+    const response = await pushRevisions(createRevision({ ...buildNote(), [field]: value }));
     expect(response.json()).toEqual({
       code: 'invalid_request',
       message: expect.stringContaining(field),
@@ -153,10 +163,10 @@ test.each(['GET', 'POST'])('refuses another user’s %s', async (method) => {
 
 test('leaves an item alone when another user pushes its ID', async () => {
   const note = buildNote();
-  const { backend, pull } = await setUpAccount({ items: [note] });
+  const { backend, pullRevisions } = await setUpAccount({ items: [note] });
   const otherUser = await createTestUser(backend);
 
   await insertSavedItems(backend, otherUser.userId, [{ ...note, body: 'Overwritten' }]);
 
-  expect((await pull()).revisions).toMatchObject([{ item: note }]);
+  expect((await pullRevisions()).revisions).toMatchObject([{ item: note }]);
 });

@@ -24,7 +24,7 @@ function findSource(sourceId: string) {
   return [...listSources('NS'), ...listSources('ON')].find(({ id }) => id === sourceId);
 }
 
-function publish(sourceId: string, attributes, geometry = null) {
+function publishRow(sourceId: string, attributes, geometry = null) {
   registries.publish(findSource(sourceId), [{ attributes, geometry }]);
 }
 
@@ -40,12 +40,12 @@ async function runCheck(sourceId: string) {
 }
 
 test('passes a source with the expected fields', async () => {
-  publish('ns-claims', { ...LICENCE, EXPIRY_DATE: null }, NOVA_SCOTIA_CELL);
+  publishRow('ns-claims', { ...LICENCE, EXPIRY_DATE: null }, NOVA_SCOTIA_CELL);
   expect(await runCheck('ns-claims')).toMatchObject({ status: 'ok', exitCode: 0 });
 });
 
 test('names a missing field', async () => {
-  publish('ns-claims', LICENCE, NOVA_SCOTIA_CELL);
+  publishRow('ns-claims', LICENCE, NOVA_SCOTIA_CELL);
   expect(await runCheck('ns-claims')).toMatchObject({
     status: 'mismatch',
     message: expect.stringContaining('lacks the fields EXPIRY_DATE'),
@@ -54,7 +54,7 @@ test('names a missing field', async () => {
 });
 
 test('reports rows that the import could not parse', async () => {
-  publish('on-claims', { RENAMED_ID: '1', ISSUE_DATE: null, HOLDER: null }, ONTARIO_CELL);
+  publishRow('on-claims', { RENAMED_ID: '1', ISSUE_DATE: null, HOLDER: null }, ONTARIO_CELL);
   expect(await runCheck('on-claims')).toMatchObject({ status: 'mismatch', exitCode: 1 });
 });
 
@@ -81,8 +81,8 @@ test.each([
   ['42A06K123', 'ok'],
   ['42A06K124', 'mismatch'],
 ])("compares Ontario's GRID_ID %s with the cell of its claim: %s", async (gridId, status) => {
-  publish('on-claims', { TENURE_NUM: '612847' }, ONTARIO_CELL);
-  publish('on-grid', { TENURE_NUM: '612847', GRID_ID: gridId });
+  publishRow('on-claims', { TENURE_NUM: '612847' }, ONTARIO_CELL);
+  publishRow('on-grid', { TENURE_NUM: '612847', GRID_ID: gridId });
   expect(await runCheck('on-grid')).toMatchObject({ status });
 });
 
@@ -92,6 +92,6 @@ test.each([
   ['ns-grid-claims', 'K', 'ok'],
   ['ns-grid-claims', 'L', 'mismatch'],
 ])('compares the label of %s with %s: %s', async (sourceId, label, status) => {
-  publish(sourceId, { MAP: '11E02A', LABEL: label }, NOVA_SCOTIA_CELL);
+  publishRow(sourceId, { MAP: '11E02A', LABEL: label }, NOVA_SCOTIA_CELL);
   expect(await runCheck(sourceId)).toMatchObject({ status });
 });

@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 afterEach(() => registries.close());
 
-function publish(location: SourceLocation, options = {}, rows = ROWS) {
+function publishRows(location: SourceLocation, options = {}, rows = ROWS) {
   registries.publish({ ...SOURCE, location }, rows, { maxPageSize: 3, ...options });
 }
 
@@ -73,29 +73,29 @@ describe.each([...SERVICES, ZIP])('$protocol', (location) => {
   const fromPage = location === ZIP ? 1 : 2;
 
   test('reads 7 rows from a service that returns at most 3 a page', async () => {
-    publish(location);
+    publishRows(location);
     expect(await collectRows(await openSource(location))).toMatchObject(ROWS);
   });
 
   test('reads an empty layer', async () => {
-    publish(location, {}, []);
+    publishRows(location, {}, []);
     expect(await readNumbers(location)).toEqual([]);
   });
 
   test.each(faultKinds)('yields each row once after two %s faults', async (kind) => {
-    publish(location);
+    publishRows(location);
     registries.injectFault(SOURCE, { kind, fromPage, times: 2 });
     expect(await readNumbers(location)).toEqual(NUMBERS);
   });
 
   test.each([...faultKinds, 'truncated-body'] as const)('fails on a lasting %s', async (kind) => {
-    publish(location);
+    publishRows(location);
     registries.injectFault(SOURCE, { kind, fromPage });
     await expect(readNumbers(location)).rejects.toThrow(SourceError);
   });
 
   test('names a missing required field', async () => {
-    publish(location);
+    publishRows(location);
     await expect(readNumbers(location, { requiredFields: ['NUMBER', 'DUE'] })).rejects.toThrow(
       'The source lacks the fields DUE.',
     );
@@ -104,18 +104,18 @@ describe.each([...SERVICES, ZIP])('$protocol', (location) => {
 
 describe('row counts', () => {
   test.each(SERVICES)('returns the count of a $protocol service', async (location) => {
-    publish(location);
+    publishRows(location);
     expect((await openSource(location)).rowCount).toBe(7);
   });
 
   test.each(SERVICES)('rejects a $protocol download below the count', async (location) => {
-    publish(location);
+    publishRows(location);
     registries.injectFault(SOURCE, { kind: 'wrong-count' });
     await expect(readNumbers(location)).rejects.toThrow(new RowCountMismatchError(7, 8));
   });
 
   test('rejects a download when the count has changed by its end', async () => {
-    publish(ARCGIS);
+    publishRows(ARCGIS);
     const contents = await openSource(ARCGIS);
     registries.injectFault(SOURCE, { kind: 'wrong-count' });
     await expect(collectRows(contents)).rejects.toThrow(RowCountMismatchError);
@@ -124,7 +124,7 @@ describe('row counts', () => {
 
 describe.each([ARCGIS, SOCRATA, ZIP])('$protocol fingerprint', (location) => {
   async function getFingerprint(rows: typeof ROWS) {
-    publish(location, {}, rows);
+    publishRows(location, {}, rows);
     return (await openSource(location)).fingerprint;
   }
 
@@ -140,7 +140,7 @@ describe.each([ARCGIS, SOCRATA, ZIP])('$protocol fingerprint', (location) => {
 describe('retries', () => {
   test('doubles the delay after each failure', async () => {
     const delays = recordDelays();
-    publish(WFS);
+    publishRows(WFS);
     registries.injectFault(SOURCE, { kind: 'http-error' });
     await expect(readNumbers(WFS)).rejects.toThrow('answered HTTP 503');
     expect(delays).toEqual([2000, 4000, 8000, 16_000, 32_000]);
@@ -148,7 +148,7 @@ describe('retries', () => {
 
   test('waits as long as Retry-After asks', async () => {
     const delays = recordDelays();
-    publish(WFS);
+    publishRows(WFS);
     registries.injectFault(SOURCE, { kind: 'rate-limit', times: 1 });
     await readNumbers(WFS);
     expect(delays).toEqual([30_000]);
@@ -160,13 +160,13 @@ describe('retries', () => {
   });
 
   test('does not retry an ArcGIS token refusal', async () => {
-    publish(ARCGIS);
+    publishRows(ARCGIS);
     registries.injectFault(SOURCE, { kind: 'token-required', times: 1 });
     await expect(readNumbers(ARCGIS)).rejects.toThrow('Token Required');
   });
 
   test('times out when a reply stalls', async () => {
-    publish(ZIP);
+    publishRows(ZIP);
     registries.injectFault(SOURCE, { kind: 'stall' });
     registries.sourceAccess.requestPolicy = { timeoutMilliseconds: 50, retryCount: 0 };
     await expect(readNumbers(ZIP)).rejects.toThrow('no data for 50 ms');
@@ -177,12 +177,12 @@ describe('retries', () => {
       ...ROWS[0],
       attributes: { NUMBER: index },
     }));
-    publish(location, { maxPageSize: 2000, maxRenderableRowCount: 250 }, rows);
+    publishRows(location, { maxPageSize: 2000, maxRenderableRowCount: 250 }, rows);
     expect(await readNumbers(location)).toHaveLength(300);
   });
 
   test('stops when the signal is aborted', async () => {
-    publish(ARCGIS);
+    publishRows(ARCGIS);
     await expect(openSource(ARCGIS, { signal: AbortSignal.abort() })).rejects.toThrow('aborted');
   });
 });
@@ -197,42 +197,45 @@ describe('ArcGIS', () => {
     ['count-fails'],
     ['count-fails', 'ids-fail', 'no-transfer-limit-flag'],
   ])('reads every row of a server with the quirks %s', async (...quirks) => {
-    publish(ARCGIS, { quirks });
+    publishRows(ARCGIS, { quirks });
     expect(await readNumbers(ARCGIS)).toEqual(NUMBERS);
   });
 
   test('fails when the server repeats the first page', async () => {
-    publish(ARCGIS, { quirks: ['repeats-first-page'] });
+    publishRows(ARCGIS, { quirks: ['repeats-first-page'] });
     await expect(readNumbers(ARCGIS)).rejects.toThrow('repeats a page');
   });
 
   test('refuses a group layer', async () => {
-    publish(ARCGIS, { quirks: ['group-layer'] });
+    publishRows(ARCGIS, { quirks: ['group-layer'] });
     await expect(openSource(ARCGIS)).rejects.toThrow('is the group layer');
   });
 
   test('finds a renumbered layer by its name', async () => {
     const location = { ...ARCGIS, layerName: 'Mineral Leases' };
-    publish(location, { layerId: 10 });
+    publishRows(location, { layerId: 10 });
     expect(await readNumbers(location)).toEqual(NUMBERS);
   });
 
   test('posts a query that is too long for a URL', async () => {
     const location = { ...ARCGIS, where: `NUMBER IN (${"'01',".repeat(400)}'02')` };
-    publish(location);
+    publishRows(location);
     expect(await readNumbers(location)).toEqual(NUMBERS);
   });
 
   test('lists the fields before reading any row', async () => {
-    publish(ARCGIS);
+    publishRows(ARCGIS);
     expect((await openSource(ARCGIS)).fields).toEqual(['OBJECTID', 'NUMBER', 'NAME']);
   });
 });
 
 test('fails when a WFS layer shifts between pages with its count unchanged', async () => {
-  publish(WFS);
+  publishRows(WFS);
   const { rows } = await openSource(WFS);
   await rows[Symbol.asyncIterator]().next();
-  publish(WFS, {}, [...ROWS.slice(1), { ...ROWS[0], attributes: { NUMBER: '08', NAME: 'New' } }]);
+  publishRows(WFS, {}, [
+    ...ROWS.slice(1),
+    { ...ROWS[0], attributes: { NUMBER: '08', NAME: 'New' } },
+  ]);
   await expect(collectRows({ rows })).rejects.toThrow('changed during the download');
 });

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import { getTileAt, getTileBounds } from '@mining-claims/core/tiles/tile-coordinates';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -6,7 +7,6 @@ import { createTestServer } from '../../../test/support/backend';
 import { insertFeatures, markLayerLoaded } from '../../../test/support/insert-records';
 import { buildFeature } from '../../../test/support/records';
 import {
-  buildRectangle,
   fetchTileFeatures,
   formatTilePath,
   getLayerStatus,
@@ -98,7 +98,7 @@ test('draws each point of a MultiPoint in its own tile', async () => {
 });
 
 test('draws an area of a point layer as a point', async () => {
-  const geometry = buildRectangle([-81.329, 48.501, -81.327, 48.503]);
+  const geometry = toBoundsPolygon([-81.329, 48.501, -81.327, 48.503]);
   const { readTile } = await serveFeatures([buildFeature({ geometry })]);
 
   expect(await readTile(12)).toMatchObject([{ geometry: { type: 'Point' } }]);
@@ -123,7 +123,7 @@ test('clips a long line to its tile', async () => {
 
 test('draws both the streams and the lakes of the water layer', async () => {
   const stream = { type: 'LineString', coordinates: [POSITION, [-81.32, 48.51]] };
-  const lake = buildRectangle([-81.33, 48.5, -81.32, 48.505]);
+  const lake = toBoundsPolygon([-81.33, 48.5, -81.32, 48.505]);
   const { readTile } = await serveFeatures([
     buildFeature({ layerId: 'water', id: 'stream', geometry: stream }),
     buildFeature({ layerId: 'water', id: 'lake', geometry: lake }),
@@ -133,7 +133,7 @@ test('draws both the streams and the lakes of the water layer', async () => {
 });
 
 test('fills a tile that lies inside one area', async () => {
-  const geometry = buildRectangle([-90, 45, -78, 52]);
+  const geometry = toBoundsPolygon([-90, 45, -78, 52]);
   const { readTile } = await serveFeatures([
     buildFeature({ layerId: 'bedrock', id: 'A', geometry }),
   ]);
@@ -142,7 +142,7 @@ test('fills a tile that lies inside one area', async () => {
 });
 
 test('draws a park of one hectare at zoom 0', async () => {
-  const geometry = buildRectangle([-81.3287, 48.5015, -81.3273, 48.5025]);
+  const geometry = toBoundsPolygon([-81.3287, 48.5015, -81.3273, 48.5025]);
   const park = buildFeature({ layerId: 'protected-areas', category: 'park', geometry });
   const { readTile } = await serveFeatures([park]);
 

@@ -1,4 +1,5 @@
 import { gunzipSync } from 'node:zlib';
+import { toBoundsPolygon } from '@mining-claims/core/geometry/bounds';
 import { listLayers } from '@mining-claims/core/layers/catalog';
 import { getTileAt } from '@mining-claims/core/tiles/tile-coordinates';
 import { expect, test } from 'vitest';
@@ -6,7 +7,6 @@ import { createTestServer, createTestUser } from '../../../test/support/backend'
 import { insertClaims, insertFeatures } from '../../../test/support/insert-records';
 import { buildClaim, buildFeature } from '../../../test/support/records';
 import {
-  buildRectangle,
   fetchTileFeatures,
   formatTilePath,
   getLayerStatus,
@@ -17,7 +17,7 @@ const TILE = getTileAt([-81.328, 48.502], 12);
 
 async function createFixture() {
   const { backend, server } = await createTestServer();
-  const geometry = buildRectangle([-81.33, 48.5, -81.32, 48.51]);
+  const geometry = toBoundsPolygon([-81.33, 48.5, -81.32, 48.51]);
   await insertClaims(backend, [buildClaim()]);
   await insertFeatures(backend, [buildFeature({ layerId: 'expired-claims', geometry })]);
   await buildTiles(backend, 'ON');

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { getBounds } from '@mining-claims/core/geometry/bounds';
+import { toBoundsPolygon, getBounds } from '@mining-claims/core/geometry/bounds';
 import { getTileAt, getTileBounds } from '@mining-claims/core/tiles/tile-coordinates';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -7,7 +7,6 @@ import { createTestServer } from '../../../test/support/backend';
 import { insertClaims } from '../../../test/support/insert-records';
 import { buildClaim } from '../../../test/support/records';
 import {
-  buildRectangle,
   fetchPropertiesAt,
   fetchTileFeatures,
   getLayerStatus,
@@ -47,7 +46,7 @@ test('names a title from zoom 9 and not in an overview', async () => {
 });
 
 test('continues a claim past a tile edge, so that no boundary is drawn there', async () => {
-  const geometry = buildRectangle([-81.2125, 48.5, -81.20625, 48.5041667]);
+  const geometry = toBoundsPolygon([-81.2125, 48.5, -81.20625, 48.5041667]);
   const { readTile } = await serveClaims([buildClaim({ geometry })]);
   const westTile = getTileAt([-81.212, 48.502], 12);
   const edgeLon = getTileBounds(westTile)[2];
@@ -61,7 +60,7 @@ test('continues a claim past a tile edge, so that no boundary is drawn there', a
 });
 
 test('gives one result for a tap on either side of a tile edge', async () => {
-  const geometry = buildRectangle([-81.2125, 48.5, -81.20625, 48.5041667]);
+  const geometry = toBoundsPolygon([-81.2125, 48.5, -81.20625, 48.5041667]);
   const { readAt } = await serveClaims([buildClaim({ tenureId: '612847', geometry })]);
 
   expect(await readAt([-81.211, 48.502], 12)).toMatchObject([{ id: '612847' }]);
@@ -99,8 +98,8 @@ test('keeps overlapping mineral and placer claims apart in an overview', async (
 });
 
 test.each([7, 12])('leaves the hole of a claim open at zoom %i', async (zoom) => {
-  const geometry = buildRectangle([-81.5, 48.4, -81.2, 48.6]);
-  geometry.coordinates.push(...buildRectangle([-81.4, 48.45, -81.3, 48.55]).coordinates);
+  const geometry = toBoundsPolygon([-81.5, 48.4, -81.2, 48.6]);
+  geometry.coordinates.push(...toBoundsPolygon([-81.4, 48.45, -81.3, 48.55]).coordinates);
   const { readAt } = await serveClaims([buildClaim({ geometry })]);
 
   expect(await readAt([-81.35, 48.5], zoom)).toEqual([]);
@@ -108,7 +107,7 @@ test.each([7, 12])('leaves the hole of a claim open at zoom %i', async (zoom) =>
 });
 
 test('draws a title of one metre in width along its whole length', async () => {
-  const geometry = buildRectangle([-81.34, 48.5, -81.3, 48.500009]);
+  const geometry = toBoundsPolygon([-81.34, 48.5, -81.3, 48.500009]);
   const { readAt } = await serveClaims([buildClaim({ geometry })]);
 
   for (const lon of [-81.339, -81.32, -81.301])

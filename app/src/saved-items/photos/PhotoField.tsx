@@ -66,7 +66,7 @@ export function PhotoField({
   }
 
   function renderSourceButton(source: PhotoSource): ReactNode {
-    const add = (): void => void addPhotos(source);
+    const addFromSource = (): void => void addPhotos(source);
     return (
       <Button
         label={source === 'camera' ? 'Camera' : 'Library'}
@@ -75,7 +75,7 @@ export function PhotoField({
         isBusy={activeSource === source}
         isDisabled={activeSource !== null}
         style={{ flexGrow: 1, flexBasis: 130 }}
-        onPress={() => (isFree ? runWithPro('photos', add) : add())}
+        onPress={() => (isFree ? runWithPro('photos', addFromSource) : addFromSource())}
       />
     );
   }

@@ -20,11 +20,12 @@ async function importNights(...nights) {
 
 test('lists a cell’s titles from the current one back, without those of the next cell', async () => {
   const neighbour = buildTitleRow('ON', '9', { cellIndex: 1 });
-  const restake = (HOLDER) => buildTitleRow('ON', '2', { ISSUE_DATE: '2027-01-11', HOLDER });
+  const buildRestakedRow = (HOLDER) =>
+    buildTitleRow('ON', '2', { ISSUE_DATE: '2027-01-11', HOLDER });
   const { watcher } = await importNights(
     [buildTitleRow('ON', '1'), neighbour],
-    [restake('(100) Sample Gold Corp.'), neighbour],
-    [restake('(100) Sample Ridge Mining'), neighbour],
+    [buildRestakedRow('(100) Sample Gold Corp.'), neighbour],
+    [buildRestakedRow('(100) Sample Ridge Mining'), neighbour],
   );
 
   expect(await watcher.get(CELL_URL)).toMatchObject({

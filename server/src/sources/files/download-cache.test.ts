@@ -19,11 +19,11 @@ let downloadDirectory: string;
 beforeEach(async () => {
   registries = await startFakeRegistries();
   downloadDirectory = await mkdtemp(path.join(tmpdir(), 'download-cache-test-'));
-  publish('first');
+  publishRow('first');
 });
 afterEach(() => Promise.all([registries.close(), rm(downloadDirectory, { recursive: true })]));
 
-function publish(name: string) {
+function publishRow(name: string) {
   registries.publish(SOURCE, [{ attributes: { NAME: name }, geometry: createSquare(-81, 48, 1) }]);
 }
 
@@ -41,7 +41,7 @@ test('reads an unchanged archive without downloading it again', async () => {
 
 test('downloads a changed archive', async () => {
   await readName();
-  publish('second');
+  publishRow('second');
   expect(await readName()).toBe('second');
 });
 

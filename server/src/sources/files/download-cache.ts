@@ -21,13 +21,13 @@ export function openDownloadCache(
 ): DownloadCache {
   const urlDirectory = path.join(downloadDirectory, hashText(url));
   const cachedPath = path.join(urlDirectory, hashText(fingerprint));
-  const clear = (): Promise<void> => rm(urlDirectory, { recursive: true, force: true });
+  const clearCache = (): Promise<void> => rm(urlDirectory, { recursive: true, force: true });
   return {
-    clear,
+    clear: clearCache,
     async getFile(download) {
       if (existsSync(cachedPath)) return cachedPath;
       const downloadedPath = await download();
-      await clear();
+      await clearCache();
       await mkdir(urlDirectory, { recursive: true });
       // The rename is atomic, so a killed process leaves no partial file under the final name.
       const partialPath = path.join(urlDirectory, randomUUID());

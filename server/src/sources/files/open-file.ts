@@ -71,8 +71,10 @@ async function* readBatches(
       ? openDownloadCache(downloadDirectory, url, fingerprint)
       : null;
   try {
-    const download = (): Promise<string> => downloadFile(url, temporaryDirectory, options);
-    const filePath = isHttpUrl(url) ? await (cache?.getFile(download) ?? download()) : url;
+    const startDownload = (): Promise<string> => downloadFile(url, temporaryDirectory, options);
+    const filePath = isHttpUrl(url)
+      ? await (cache?.getFile(startDownload) ?? startDownload())
+      : url;
     yield* readFileRows(filePath, fileOptions);
   } catch (error) {
     await cache?.clear();
