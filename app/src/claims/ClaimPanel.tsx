@@ -124,7 +124,7 @@ export function ClaimPanel({ params: { tenureId } }: { params: { tenureId: strin
     <MapSheet
       title={tenureId}
       eyebrow={`${claim?.typeLabel ?? 'Claim'} · ${province.name}`}
-      heightFraction={0.62}
+      heightFraction={0.64}
     >
       <QueryView query={query} skeleton={<RecordSkeleton />}>
         {(data) => <ClaimDetails claim={data} />}

@@ -100,7 +100,7 @@ export function GpsNotice({ gps, isFollowing }: { gps: Gps; isFollowing: boolean
         icon={LocateOff}
         tone="warning"
         title="Location is off"
-        detail="It shows whose ground you’re on."
+        detail="Turn it on to see whose ground you’re on."
         action={{ label: 'Settings', onPress: () => void system.openAppSettings() }}
       />
     );

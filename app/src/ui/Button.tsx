@@ -46,7 +46,13 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} color={text} />
       )}
-      <Text variant="headline" color={text} align="center" style={styles.label}>
+      <Text
+        variant="headline"
+        color={text}
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

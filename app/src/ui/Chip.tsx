@@ -36,7 +36,7 @@ export function Chip({
     >
       <Row style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
-        <Text variant="caption" weight="semibold" color={color}>
+        <Text variant="caption" weight="semibold" color={color} maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
         {trailing}

@@ -50,7 +50,7 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={isLabelHidden ? 1.3 : 2}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -16,7 +16,8 @@ interface Toast {
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 8000;
-const TAB_BAR_CLEARANCE = 76;
+/** Clears the tab bar, and the row above it that has the map's logo and credit. */
+const BOTTOM_OFFSET = 88;
 
 export const toastAtom = atom<Toast | null>(null);
 
@@ -25,7 +26,7 @@ const toastHeightAtom = atom(0);
 /** Returns how far a control that floats above the tab bar must rise to stay clear of the toast. */
 export function useToastClearance(): number {
   const height = useAtomValue(toastHeightAtom);
-  return useAtomValue(toastAtom) ? height : 0;
+  return useAtomValue(toastAtom) ? height + SPACING.sm : 0;
 }
 
 export function useShowToast(): (toast: Toast) => void {
@@ -54,7 +55,7 @@ export function ToastHost(): ReactNode {
     <Row
       gap="md"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <Text color="background" style={styles.message}>
         {message}
