@@ -3,6 +3,7 @@ import { Provider } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SWRConfig } from 'swr';
@@ -15,7 +16,7 @@ import type { PlatformServices } from './platform/platform-services';
 import { SyncEffects } from './saved-items/SyncEffects';
 import { connectionAtom, servicesAtom, type AppStore } from './state/services';
 import { StateView } from './ui/StateView';
-import { useTheme } from './ui/theme';
+import { ThemeContext, THEMES } from './ui/theme';
 import { ToastHost } from './ui/Toast';
 import { useAppFonts } from './ui/use-app-fonts';
 
@@ -55,7 +56,7 @@ function CrashedApp({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 export function App({ services }: { services: PlatformServices }): ReactNode {
-  const { colors } = useTheme();
+  const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const areFontsReady = useAppFonts();
   const [startup, setStartup] = useState<Startup>({ state: 'loading' });
 
@@ -71,23 +72,25 @@ export function App({ services }: { services: PlatformServices }): ReactNode {
   useEffect(startApp, [startApp]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <SafeAreaProvider>
-        <StatusBar style="auto" />
-        {areFontsReady && startup.state === 'ready' && (
-          <ErrorBoundary FallbackComponent={CrashedApp}>
-            <ReadyApp store={startup.store} />
-          </ErrorBoundary>
-        )}
-        {startup.state === 'failed' && (
-          <StateView
-            icon={TriangleAlert}
-            tone="warning"
-            title="Couldn’t open your data"
-            message="Nothing was deleted. Check that the phone has free space, then try again."
-            action={{ label: 'Try again', onPress: startApp }}
-          />
-        )}
+        <ThemeContext value={theme}>
+          <StatusBar style="auto" />
+          {areFontsReady && startup.state === 'ready' && (
+            <ErrorBoundary FallbackComponent={CrashedApp}>
+              <ReadyApp store={startup.store} />
+            </ErrorBoundary>
+          )}
+          {startup.state === 'failed' && (
+            <StateView
+              icon={TriangleAlert}
+              tone="warning"
+              title="Couldn’t open your data"
+              message="Nothing was deleted. Check that the phone has free space, then try again."
+              action={{ label: 'Try again', onPress: startApp }}
+            />
+          )}
+        </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -162,6 +162,18 @@ describe('the map', () => {
     expect(screen.queryByText('Part of the map didn’t load')).toBeNull();
   });
 
+  test('loads the tiles that failed without a signal once the signal is back', async () => {
+    const { phone, map } = await launchWithData();
+    const failedMap = screen.getByTestId('map');
+    await phone.setOnline(false);
+    await act(async () => map.props.onLoadError());
+
+    await phone.setOnline(true);
+
+    await waitFor(() => expect(screen.getByTestId('map') === failedMap).toBe(false));
+    expect(screen.queryByText('Part of the map didn’t load')).toBeNull();
+  });
+
   test('keeps the open tool when it is reloaded after a failed tile', async () => {
     const { map } = await launchWithData();
     await press('Measure');

@@ -59,7 +59,7 @@ function ProvinceMap(): ReactNode {
   const [idleCount, setIdleCount] = useState(0);
   const camera = useCameraControl(province, mapRef);
   const layers = useMapLayers(province, camera.idleViewport);
-  const tileLoading = useTileLoading(layers.content);
+  const tileLoading = useTileLoading(layers);
   const follow = useFollowMode(camera.moveCamera);
   usePositionOverlay(follow.gps.position);
 

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet, type ViewStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -94,17 +94,11 @@ export const THEMES: Record<ColorScheme, Theme> = {
   dark: { scheme: 'dark', colors: DARK_COLORS },
 };
 
-function subscribeToAppearance(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-function getTheme(): Theme {
-  return THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
-}
+/** `App` provides the theme of the phone's colour scheme. */
+export const ThemeContext = createContext(THEMES.light);
 
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, getTheme);
+  return useContext(ThemeContext);
 }
 
 /** Returns a hook that gives the style sheet for the current colour scheme. */
