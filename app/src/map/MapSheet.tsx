@@ -11,6 +11,9 @@ import { createUseStyles, FLOATING_SHADOW, RADIUS, SPACING } from '../ui/theme';
 import { sheetHeightAtom } from './map-camera';
 import { useMapPanels } from './map-panels';
 
+/** What fits on one line of a 320 pt screen in the larger size. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 interface MapSheetProps {
   title: string;
   /** A small line above the title, such as `Mining claim · Ontario`. */
@@ -76,7 +79,11 @@ export function MapSheet({
               {eyebrow}
             </Text>
           )}
-          <Text role="heading" variant={title.length > 18 ? 'subtitle' : 'title'} numberOfLines={3}>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
+            numberOfLines={3}
+          >
             {title}
           </Text>
         </Column>

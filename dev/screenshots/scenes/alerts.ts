@@ -3,6 +3,7 @@ import type { Route } from 'playwright-core';
 import { getShowcaseDistrict } from '../../sample-data/districts';
 import type { Scene, SceneContext } from '../scene';
 import { seedWatches } from '../seed-watches';
+import { stallRequests } from '../stall-requests';
 
 const FEATURED_CLAIM = { lat: 48.533, lon: -81.362 };
 
@@ -173,8 +174,8 @@ export const scenes: Scene[] = [
     name: 'alerts-loading',
     user: 'pro',
     async prepare({ page }) {
-      // These requests are never answered.
-      await page.route(/\/(watches|expiring)\b/, () => {});
+      await stallRequests(page, '/watches');
+      await stallRequests(page, '/expiring');
     },
     async run({ press, capture }) {
       await press('Alerts');

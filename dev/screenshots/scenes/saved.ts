@@ -2,6 +2,7 @@ import type { SavedItem } from '@mining-claims/core/saved-items/saved-item';
 import type { Route } from 'playwright-core';
 import { buildFavourite, buildNote, insertSavedItems } from '../../../test/support/saved-items';
 import type { Scene, SceneContext } from '../scene';
+import { stallRequests } from '../stall-requests';
 
 /** One batch of an export's reads. */
 const ANSWERED_REQUEST_COUNT = 8;
@@ -136,8 +137,7 @@ export const scenes: Scene[] = [
     name: 'saved-loading',
     user: 'pro',
     async prepare({ page }: SceneContext): Promise<void> {
-      // A route that is never answered keeps the request pending.
-      await page.route('**/users/*/saved-items*', () => {});
+      await stallRequests(page, '/saved-items');
     },
     async run({ press, capture }: SceneContext): Promise<void> {
       await press('Saved');

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Page } from 'playwright-core';
 import { getShowcaseDistrict } from '../../sample-data/districts';
 import type { Scene, SceneContext } from '../scene';
+import { stallRequests } from '../stall-requests';
 
 const SEARCH_URL = '**/search?*';
 const RESULT_COUNT = /\d+ results?$/;
@@ -13,15 +14,6 @@ async function openSearch({ page }: SceneContext): Promise<void> {
 
 function typeQuery(page: Page, text: string): Promise<void> {
   return page.getByRole('textbox', { name: 'Search' }).fill(text);
-}
-
-/** The requests ignore their timeout, which a capture of every variant can outlast. */
-async function stallRequests(page: Page, urlPart: string): Promise<void> {
-  await page.evaluate(`{
-    const sendRequest = window.fetch;
-    window.fetch = (url, init) =>
-      String(url).includes(${JSON.stringify(urlPart)}) ? new Promise(() => {}) : sendRequest(url, init);
-  }`);
 }
 
 async function captureSearch(
