@@ -16,7 +16,12 @@ async function fetchPlaceTileJson(apiUrl: string, provinceCode: string): Promise
   const { layers } = layerListSchema.parse(await response.json());
   const layer = findLayer(province, PLACE_LAYER_ID);
   const tileUrl = layers.find(({ id }) => id === PLACE_LAYER_ID)?.tileUrl;
-  return { tiles: [tileUrl], minzoom: layer?.minZoom, maxzoom: layer?.maxZoom };
+  // A province has no tiles until its gazetteer has been imported.
+  return {
+    tiles: [tileUrl ?? 'mapbox://empty/{z}/{x}/{y}'],
+    minzoom: layer?.minZoom,
+    maxzoom: layer?.maxZoom,
+  };
 }
 
 /** Answers `mapbox://` URLs with generated terrain, so that the preview contacts no Mapbox server. */
@@ -33,6 +38,8 @@ export function addSampleMapboxProtocol(maplibre: typeof MapLibre, apiUrl: strin
         return { data: await renderElevationTile({ z, x, y }) };
       case 'terrain':
         return { data: renderTerrainTile({ z, x, y }) };
+      case 'empty':
+        return { data: new ArrayBuffer(0) };
       case 'places':
         return { data: await fetchPlaceTileJson(apiUrl, path[0] ?? '') };
       default:
