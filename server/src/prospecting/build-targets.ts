@@ -10,7 +10,7 @@ import { stageFeatures } from '../features/feature-staging-repository';
 import { withImportSession } from '../import/import-session';
 import { listLayerVersions } from '../import/layer-versions';
 import { isSourceDue } from '../import/source-refresh';
-import { readSourceFeatures } from './target-repository';
+import { analyzeFeatures, readSourceFeatures } from './target-repository';
 
 /** Increase it when the scoring changes, so that the stored targets are rebuilt. */
 const SCORING_VERSION = 2;
@@ -49,5 +49,6 @@ export async function buildTargets(
       { province, layerId: TARGET_LAYER_ID, fingerprint, importDate, updatedAt },
       targets.length,
     );
+    await analyzeFeatures(session.database);
   });
 }

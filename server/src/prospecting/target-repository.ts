@@ -71,18 +71,22 @@ function listRankedTargets(
 ): Promise<RankedTarget[]> {
   // The layer ID is a literal, which the partial index's predicate needs. The filter keeps the
   // order of `ranked`; a second ORDER BY would make PostgreSQL sort every target first.
+  // Without `materialized`, statistics that predate the targets make it rank them once per target.
   const page = sql<{ targetId: string; rankOffset: number }>`(
-    select id as target_id, rank_offset from (
-      select province, id, geometry,
-        row_number() over (order by value desc, id rows unbounded preceding) - 1 as rank_offset
-      from features
-      where province = ${province} and layer_id = ${sql.lit(TARGET_LAYER_ID)}
-        and ${commodity ? sql`${commodity} = any(commodities)` : sql`true`}
-        and ${bounds ? matchBounds('geometry', bounds) : sql`true`}
-      order by value desc, id offset ${offset}
-    ) as ranked
-    where ${isOpenGroundOnly ? HAS_NO_TITLE : sql`true`}
-    limit ${limit}
+    with page as materialized (
+      select id as target_id, rank_offset from (
+        select province, id, geometry,
+          row_number() over (order by value desc, id rows unbounded preceding) - 1 as rank_offset
+        from features
+        where province = ${province} and layer_id = ${sql.lit(TARGET_LAYER_ID)}
+          and ${commodity ? sql`${commodity} = any(commodities)` : sql`true`}
+          and ${bounds ? matchBounds('geometry', bounds) : sql`true`}
+        order by value desc, id offset ${offset}
+      ) as ranked
+      where ${isOpenGroundOnly ? HAS_NO_TITLE : sql`true`}
+      limit ${limit}
+    )
+    select * from page
   )`;
   return selectFeatureRecords(database, province)
     .innerJoin(page.as('page'), 'page.targetId', 'features.id')
@@ -90,6 +94,11 @@ function listRankedTargets(
     .where('layerId', '=', TARGET_LAYER_ID)
     .orderBy('page.rankOffset')
     .execute();
+}
+
+/** The targets are too small a share of `features` to trigger an automatic ANALYZE. */
+export async function analyzeFeatures(database: Database): Promise<void> {
+  await sql`analyze features (province, layer_id)`.execute(database);
 }
 
 export function createPostgisTargetStore(database: Database, province: ProvinceCode): TargetStore {
